@@ -1,0 +1,53 @@
+const esmPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@kingstinct',
+  '@shopify',
+  '@noble',
+  '@hookform',
+  'expo.*',
+  '@expo',
+  'lucide-react-native',
+  'd3-.*',
+  'internmap',
+  'temporal-.*',
+  'fast-check',
+  'pure-rand',
+  'standard-navigation',
+];
+
+const common = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')})/)`],
+};
+
+function phoneProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.phone.test.ts?(x)', `**/*.${platform}.test.ts?(x)`],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.(phone|ios|android)\\.test\\.'],
+      transform: {
+        '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+      },
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};

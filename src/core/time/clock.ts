@@ -1,0 +1,95 @@
+import { Temporal } from 'temporal-polyfill';
+import * as v from 'valibot';
+import { DAY_MS, dayNumber, type LocalDate } from './calendar';
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+/** A time on the wall, `HH:mm`. */
+export type WallTime = string;
+/** An IANA name such as `Europe/London`. */
+export type Zone = string;
+
+export interface Clock {
+  now(): Instant;
+  zone(): Zone;
+}
+
+/** One reading of the clock, so that a calculation sees a single "now". */
+export interface Moment {
+  now: Instant;
+  zone: Zone;
+  today: LocalDate;
+  time: WallTime;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
+
+const offsetsAtUtcMidnight = new Map<string, number>();
+
+function lookUpOffset(instant: Instant, zone: Zone): number {
+  return (
+    Temporal.Instant.fromEpochMilliseconds(Math.floor(instant)).toZonedDateTimeISO(zone).offsetNanoseconds /
+    1e6
+  );
+}
+
+function offsetAtUtcMidnight(day: number, zone: Zone): number {
+  const key = `${zone} ${day}`;
+  const offset = offsetsAtUtcMidnight.get(key) ?? lookUpOffset(day * DAY_MS, zone);
+  offsetsAtUtcMidnight.set(key, offset);
+  return offset;
+}
+
+/** Zone look-ups go through Intl, which is slow on phones, so only a day on which the clocks change pays per call. */
+function offsetAt(instant: Instant, zone: Zone): number {
+  const day = Math.floor(instant / DAY_MS);
+  const offset = offsetAtUtcMidnight(day, zone);
+  return offset === offsetAtUtcMidnight(day + 1, zone) ? offset : lookUpOffset(instant, zone);
+}
+
+export function wallClockAt(instant: Instant, zone: Zone): { date: LocalDate; time: WallTime } {
+  const written = new Date(instant + offsetAt(instant, zone)).toISOString();
+  return { date: written.slice(0, 10), time: written.slice(11, 16) };
+}
+
+export function minutesIntoDay(time: WallTime): number {
+  return +time.slice(0, 2) * 60 + +time.slice(3, 5);
+}
+
+export function wallTimeOfMinutes(minutes: number): WallTime {
+  return new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** A time that the clocks skip moves forward by the gap; one that they repeat is the first. */
+export function instantAt(date: LocalDate, time: WallTime, zone: Zone): Instant {
+  const wall = dayNumber(date) * DAY_MS + minutesIntoDay(time) * MINUTE_MS;
+  const offset = offsetAt(wall - DAY_MS, zone);
+  if (offset === offsetAt(wall + DAY_MS, zone)) return wall - offset;
+  return Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(zone).epochMilliseconds;
+}
+
+export function momentAt(now: Instant, zone: Zone): Moment {
+  const { date, time } = wallClockAt(now, zone);
+  return { now, zone, today: date, time };
+}
+
+export function momentOf(clock: Clock): Moment {
+  return momentAt(clock.now(), clock.zone());
+}
+
+function isZone(name: string): boolean {
+  try {
+    offsetAtUtcMidnight(0, name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const InstantSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(32_503_680_000_000));
+export const WallTimeSchema = v.pipe(
+  v.string('Choose a time.'),
+  v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a real time.'),
+);
+export const ZoneSchema = v.pipe(v.string(), v.check(isZone, 'This time zone is not known.'));
