@@ -1,0 +1,3 @@
+export * from './average';
+export * from './day';
+export * from './sleep';
