@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { IdSchema, requiredText } from '../fields';
+import { LocalDateSchema, type DateRange } from '../time';
+
+export const START_KINDS = ['surgery', 'injury', 'symptoms'] as const;
+export type StartKind = (typeof START_KINDS)[number];
+
+export const CONDITION_SIDES = ['left', 'right', 'both'] as const;
+export type ConditionSide = (typeof CONDITION_SIDES)[number];
+
+const conditionFields = {
+  title: requiredText('Name the injury or condition.'),
+  startDate: v.nullable(LocalDateSchema),
+  /** What happened on the start date. */
+  startKind: v.nullable(v.picklist(START_KINDS)),
+  endDate: v.nullable(LocalDateSchema),
+  side: v.nullable(v.picklist(CONDITION_SIDES)),
+  /** Ids of body-map regions. With none, the condition claims no part of the map. */
+  regions: v.array(IdSchema),
+};
+
+export const ConditionSchema = v.object({ id: IdSchema, ...conditionFields });
+export type Condition = v.InferOutput<typeof ConditionSchema>;
+
+/** The order of the dates is checked on entry only: two devices may each have edited one of them. */
+export const ConditionFormSchema = v.pipe(
+  v.object(conditionFields),
+  v.forward(
+    v.partialCheck(
+      [['startDate'], ['endDate']],
+      ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
+      'The end cannot be before the start.',
+    ),
+    ['endDate'],
+  ),
+);
+export type ConditionFields = v.InferOutput<typeof ConditionFormSchema>;
+
+/** The conditions that were open on at least one day of the range. */
+export function conditionsDuring(conditions: readonly Condition[], { from, to }: DateRange): Condition[] {
+  return conditions.filter(
+    ({ startDate, endDate }) => (!startDate || startDate <= to) && (!endDate || from <= endDate),
+  );
+}
