@@ -1,0 +1,2 @@
+export * from './common-names';
+export * from './suggest';
