@@ -1,0 +1,3 @@
+export * from './axes';
+export * from './periods';
+export * from './shapes';
