@@ -1,0 +1,1 @@
+export { bundledMedNames, describeSuggestion, type MedNameSource, type MedSuggestion } from './source';
