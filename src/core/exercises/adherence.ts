@@ -1,0 +1,143 @@
+import type { Adherence } from '@/core/adherence';
+import {
+  dayNumber,
+  daysBetween,
+  eachWeek,
+  lengthInDays,
+  type DateRange,
+  type LocalDate,
+  type Weekday,
+} from '@/core/time';
+import { bookExercise, markOf, type Mark, type Outcome } from './booking';
+import { versionOn, type ExercisePlan } from './plan';
+import type { Prescription } from './prescription';
+import type { SessionEntry, SessionReason } from './rows';
+import { timelineOf } from './timeline';
+
+/** Scheduled is done + partial + skipped + no entry. Extra sessions stand apart; moved ones are among the rest. */
+export type SessionTally = Adherence & Record<Outcome, number>;
+
+export interface PainDuring {
+  ratings: number;
+  mean: number;
+  peak: number;
+}
+
+export interface ExerciseFigures {
+  plan: ExercisePlan;
+  /** As it stood at the end of the range. */
+  prescription: Prescription;
+  tally: SessionTally;
+  painDuring: PainDuring | null;
+  /** Why sessions were skipped or cut short. */
+  reasons: Partial<Record<SessionReason, number>>;
+  pausedDays: number;
+}
+
+export interface ExerciseAdherence {
+  range: DateRange;
+  total: SessionTally;
+  /** Every exercise that was prescribed or logged in the range, in program order. */
+  exercises: ExerciseFigures[];
+  /** One for each day of the range, in order. */
+  days: SessionTally[];
+}
+
+export interface ExerciseWeek {
+  range: DateRange;
+  isPartWeek: boolean;
+  tally: SessionTally;
+}
+
+const OUTCOMES: Outcome[] = ['done', 'partial', 'skipped', 'noEntry', 'extra', 'moved'];
+
+function emptyTally(): SessionTally {
+  return { credit: 0, scheduled: 0, done: 0, partial: 0, skipped: 0, noEntry: 0, extra: 0, moved: 0 };
+}
+
+function add(tally: SessionTally, outcome: Outcome, count: number): void {
+  tally[outcome] += count;
+  tally.credit = tally.done + tally.partial / 2;
+  tally.scheduled = tally.done + tally.partial + tally.skipped + tally.noEntry;
+}
+
+/** Counts are pooled, never percentages averaged: 1 of 1 and 1 of 7 make 25%. */
+export function pooledTally(tallies: readonly SessionTally[]): SessionTally {
+  const total = emptyTally();
+  for (const tally of tallies) for (const outcome of OUTCOMES) add(total, outcome, tally[outcome]);
+  return total;
+}
+
+function answersOf(marks: Mark[], from: number, to: number): Pick<ExerciseFigures, 'painDuring' | 'reasons'> {
+  const reasons: ExerciseFigures['reasons'] = {};
+  let ratings = 0;
+  let sum = 0;
+  let peak = 0;
+  for (const { day, movedTo, painDuring, reason } of marks) {
+    if ((movedTo ?? day) < from || (movedTo ?? day) > to) continue;
+    if (reason) reasons[reason] = (reasons[reason] ?? 0) + 1;
+    if (painDuring === null) continue;
+    ratings++;
+    sum += painDuring;
+    peak = Math.max(peak, painDuring);
+  }
+  return { reasons, painDuring: ratings === 0 ? null : { ratings, mean: sum / ratings, peak } };
+}
+
+/** `marks`, by exercise id, must reach `WEEK_REACH` days beyond both ends of the range. */
+export function exerciseAdherence(
+  plans: readonly ExercisePlan[],
+  marks: ReadonlyMap<string, Mark[]>,
+  range: DateRange,
+  today: LocalDate,
+): ExerciseAdherence {
+  const span = { from: dayNumber(range.from), to: dayNumber(range.to), today: dayNumber(today) };
+  const days = Array.from({ length: lengthInDays(range) }, emptyTally);
+
+  const exercises = plans.flatMap((plan): ExerciseFigures[] => {
+    const timeline = timelineOf(plan);
+    const ownMarks = marks.get(plan.exercise.id) ?? [];
+    const tally = emptyTally();
+    bookExercise(timeline, ownMarks, span, (day, outcome, count) => {
+      if (count === 0 || day < span.from || day > span.to) return;
+      add(tally, outcome, count);
+      add(days[day - span.from]!, outcome, count);
+    });
+
+    let pausedDays = 0;
+    let wasPrescribed = false;
+    const lastDay = Math.min(span.to, span.today, timeline.last);
+    for (let day = Math.max(span.from, timeline.first); day <= lastDay; day++) {
+      if (timeline.isPausedOn(day)) pausedDays++;
+      else wasPrescribed ||= timeline.ruleOn(day) !== null;
+    }
+    if (!wasPrescribed && pausedDays + tally.scheduled + tally.extra === 0) return [];
+    const { prescription } = versionOn(plan, range.to);
+    return [{ plan, prescription, tally, pausedDays, ...answersOf(ownMarks, span.from, span.to) }];
+  });
+
+  return { range, exercises, days, total: pooledTally(exercises.map(({ tally }) => tally)) };
+}
+
+export function marksByExercise(entries: readonly SessionEntry[]): Map<string, Mark[]> {
+  const marks = new Map<string, Mark[]>();
+  for (const entry of entries) {
+    if (!marks.has(entry.exerciseId)) marks.set(entry.exerciseId, []);
+    marks.get(entry.exerciseId)!.push(markOf(entry));
+  }
+  return marks;
+}
+
+/** The pooled figure for a part of the range. */
+export function tallyWithin({ range, days }: ExerciseAdherence, part: DateRange): SessionTally {
+  const start = Math.max(0, daysBetween(range.from, part.from));
+  return pooledTally(days.slice(start, Math.max(0, daysBetween(range.from, part.to) + 1)));
+}
+
+export function exerciseWeeks(adherence: ExerciseAdherence, firstWeekday: Weekday): ExerciseWeek[] {
+  return eachWeek(adherence.range, firstWeekday).map((range) => ({
+    range,
+    isPartWeek: lengthInDays(range) < 7,
+    tally: tallyWithin(adherence, range),
+  }));
+}

@@ -1,0 +1,139 @@
+import { dayNumber, wallTimeOfMinutes, type LocalDate, type WallTime } from '@/core/time';
+import { versionOn, type ExercisePlan } from './plan';
+import { sessionEntryId, type ExerciseVersion, type SessionEntry } from './rows';
+import { fallsOn, lastDayOfTargetWeek, namedRound, roundsPerDay } from './schedule';
+import { timelineOf, type Rule } from './timeline';
+
+/** One exercise in one round of one day. */
+export interface ExerciseSlot {
+  /** The id of the entry that answers it. */
+  id: string;
+  plan: ExercisePlan;
+  version: ExerciseVersion;
+  /** The day it was scheduled on, which is not the day shown if it was moved. */
+  date: LocalDate;
+  round: number;
+  entry: SessionEntry | null;
+  /** "1 of 3 this week" */
+  weeklyTarget: { logged: number; target: number } | null;
+}
+
+export interface ExerciseRound {
+  /** Unique within the day. */
+  key: string;
+  /** Weekly-target rounds may be done on any day, and reminder-only rounds are never owed. */
+  kind: 'due' | 'weeklyTarget' | 'reminderOnly';
+  /** When to remind: the prescribed time, or else one spread between 09:00 and 19:00. */
+  time: WallTime;
+  hasPrescribedTime: boolean;
+  name: string | null;
+  slots: ExerciseSlot[];
+}
+
+const FIRST_MINUTE = 9 * 60;
+const LAST_MINUTE = 19 * 60;
+const TIMES_OF_DAY: [RegExp, WallTime][] = [
+  [/morning|breakfast|waking/i, '09:00'],
+  [/afternoon/i, '15:00'],
+  [/midday|noon|lunch/i, '13:00'],
+  [/evening|dinner/i, '19:00'],
+  [/night|bed/i, '21:00'],
+];
+
+/** Rounds without times share the day's busiest grid, so twice a day joins the first and last of three. */
+function spreadTime(round: number, rounds: number, busiest: number): WallTime {
+  if (rounds < 2) return wallTimeOfMinutes(FIRST_MINUTE);
+  const place = Math.round(((round - 1) * (busiest - 1)) / (rounds - 1));
+  const minutes = FIRST_MINUTE + (place * (LAST_MINUTE - FIRST_MINUTE)) / (busiest - 1);
+  return wallTimeOfMinutes(Math.round(minutes / 5) * 5);
+}
+
+function weeklyTargetOf(
+  rule: Rule | null,
+  day: number,
+  round: number,
+  entries: SessionEntry[],
+): ExerciseSlot['weeklyTarget'] {
+  if (rule?.days.kind !== 'weeklyTarget') return null;
+  const last = lastDayOfTargetWeek(rule.anchor, day);
+  const logged = entries.filter((entry) => {
+    const daysLeft = last - dayNumber(entry.date);
+    return (
+      entry.round === round && entry.result && entry.result !== 'skipped' && daysLeft >= 0 && daysLeft < 7
+    );
+  });
+  return { logged: logged.length, target: rule.days.times.min };
+}
+
+function slotsOf(plan: ExercisePlan, entries: SessionEntry[], date: LocalDate): ExerciseSlot[] {
+  const day = dayNumber(date);
+  const rule = timelineOf(plan).ruleOn(day);
+  const slots = new Map<string, ExerciseSlot>();
+
+  for (let round = 1; rule && round <= rule.rounds; round++) {
+    const weeklyTarget = weeklyTargetOf(rule, day, round, entries);
+    if (weeklyTarget ? weeklyTarget.logged >= weeklyTarget.target : !fallsOn(rule.days, rule.anchor, day))
+      continue;
+    const id = sessionEntryId(plan.exercise.id, date, round);
+    slots.set(id, { id, plan, version: rule.version, date, round, entry: null, weeklyTarget });
+  }
+
+  for (const entry of entries) {
+    const { id, round } = entry;
+    if (round === null) continue;
+    if ((entry.movedTo ?? entry.date) !== date) slots.delete(id);
+    else if (entry.result || (entry.movedTo && rule)) {
+      const version = versionOn(plan, entry.versionFrom ?? date);
+      const weeklyTarget = weeklyTargetOf(rule, day, round, entries);
+      slots.set(id, { id, plan, version, date: entry.date, round, entry, weeklyTarget });
+    }
+  }
+  return [...slots.values()];
+}
+
+function roundsOf(slot: ExerciseSlot): number {
+  return Math.max(slot.round, roundsPerDay(slot.version.prescription.schedule));
+}
+
+function kindOf(slot: ExerciseSlot): ExerciseRound['kind'] {
+  if (slot.version.prescription.schedule.reminderOnly) return 'reminderOnly';
+  return slot.weeklyTarget ? 'weeklyTarget' : 'due';
+}
+
+/** The day's rounds in time order. `entries` must reach `WEEK_REACH` days either side of the date. */
+export function roundsOn(
+  plans: readonly ExercisePlan[],
+  entries: readonly SessionEntry[],
+  date: LocalDate,
+): ExerciseRound[] {
+  const slots = plans.flatMap((plan) =>
+    slotsOf(
+      plan,
+      entries.filter((entry) => entry.exerciseId === plan.exercise.id),
+      date,
+    ),
+  );
+  const untimed = slots.filter((slot) => !namedRound(slot.version.prescription.schedule, slot.round).time);
+  const busiest = Math.max(1, ...untimed.map(roundsOf));
+
+  const rounds = new Map<string, ExerciseRound>();
+  for (const slot of slots) {
+    const { name, time: prescribedTime } = namedRound(slot.version.prescription.schedule, slot.round);
+    const time =
+      prescribedTime ??
+      TIMES_OF_DAY.find(([words]) => words.test(name ?? ''))?.[1] ??
+      spreadTime(slot.round, roundsOf(slot), busiest);
+    const kind = kindOf(slot);
+    const key = `${time}-${kind}`;
+    const round = rounds.get(key) ?? { key, kind, time, hasPrescribedTime: false, name: null, slots: [] };
+    round.hasPrescribedTime ||= prescribedTime !== null;
+    round.name ??= name;
+    round.slots.push(slot);
+    rounds.set(key, round);
+  }
+  return [...rounds.keys()].sort().map((key) => rounds.get(key)!);
+}
+
+export function isOpen(slot: ExerciseSlot): boolean {
+  return !slot.entry?.result;
+}

@@ -1,0 +1,10 @@
+export * from './adherence';
+export * from './amount';
+export { WEEK_REACH, type Mark } from './booking';
+export * from './changes';
+export * from './day';
+export * from './plan';
+export * from './prescription';
+export * from './rows';
+export * from './schedule';
+export * from './wording';

@@ -1,0 +1,73 @@
+import { earlierOf, laterOf, type LocalDate } from '@/core/time';
+import type { Prescription } from './prescription';
+import {
+  exerciseVersionId,
+  type Exercise,
+  type ExerciseVersion,
+  type Program,
+  type ProgramPause,
+} from './rows';
+import { keepsRhythm } from './schedule';
+
+/** An exercise with all that decides when it is owed. */
+export interface ExercisePlan {
+  program: Program;
+  exercise: Exercise;
+  /** Oldest first, and never empty. */
+  versions: ExerciseVersion[];
+  /** Its own pauses and those of its whole program. */
+  pauses: ProgramPause[];
+}
+
+export interface DatedPrescription {
+  effectiveFrom: LocalDate;
+  prescription: Prescription;
+}
+
+export type ProgramStatus = 'upcoming' | 'active' | 'paused' | 'ended' | 'archived';
+
+/** The version in force, or before the exercise starts its first. */
+export function versionOn({ versions }: Pick<ExercisePlan, 'versions'>, date: LocalDate): ExerciseVersion {
+  return versions.findLast((version) => version.effectiveFrom <= date) ?? versions[0]!;
+}
+
+export function firstDateOf({ program, exercise }: ExercisePlan): LocalDate {
+  return laterOf(laterOf(program.startDate, program.trackFrom ?? program.startDate), exercise.from);
+}
+
+export function lastDateOf({ program, exercise }: ExercisePlan): LocalDate | null {
+  return program.endDate && exercise.until
+    ? earlierOf(program.endDate, exercise.until)
+    : (program.endDate ?? exercise.until);
+}
+
+export function coversDate({ from, until }: Pick<ProgramPause, 'from' | 'until'>, date: LocalDate): boolean {
+  return from <= date && (until === null || date <= until);
+}
+
+export function programStatusOn(program: Program, pauses: ProgramPause[], date: LocalDate): ProgramStatus {
+  const current = pauses.filter((pause) => pause.exerciseId === null && coversDate(pause, date));
+  if (current.some((pause) => pause.kind === 'archive')) return 'archived';
+  if (date < program.startDate) return 'upcoming';
+  if (program.endDate !== null && program.endDate < date) return 'ended';
+  return current.length > 0 ? 'paused' : 'active';
+}
+
+/** Version rows, oldest first. Each keeps the anchor of the one before while the rhythm is the same. */
+export function versionsOf(exerciseId: string, prescriptions: DatedPrescription[]): ExerciseVersion[] {
+  const versions: ExerciseVersion[] = [];
+  const byDate = new Map(prescriptions.map((dated) => [dated.effectiveFrom, dated.prescription]));
+  for (const effectiveFrom of [...byDate.keys()].sort()) {
+    const prescription = byDate.get(effectiveFrom)!;
+    const before = versions.at(-1);
+    const carriesOn = before && keepsRhythm(before.prescription.schedule.days, prescription.schedule.days);
+    versions.push({
+      id: exerciseVersionId(exerciseId, effectiveFrom),
+      exerciseId,
+      effectiveFrom,
+      anchor: carriesOn ? before.anchor : effectiveFrom,
+      prescription,
+    });
+  }
+  return versions;
+}

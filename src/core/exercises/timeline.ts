@@ -1,0 +1,63 @@
+import { dayNumber } from '@/core/time';
+import { firstDateOf, lastDateOf, type ExercisePlan } from './plan';
+import type { ExerciseVersion } from './rows';
+import { roundsPerDay, type ScheduleDays } from './schedule';
+
+/** A version's schedule in day numbers, ready for a loop over years. */
+export interface Rule {
+  version: ExerciseVersion;
+  from: number;
+  anchor: number;
+  days: ScheduleDays;
+  rounds: number;
+  /** False for as-needed and reminder-only exercises, which are never owed. */
+  counted: boolean;
+}
+
+export interface Timeline {
+  first: number;
+  last: number;
+  /** Null outside the exercise's dates and while it is paused or archived. */
+  ruleOn(day: number): Rule | null;
+  isPausedOn(day: number): boolean;
+}
+
+function ruleOf(version: ExerciseVersion): Rule {
+  const { schedule } = version.prescription;
+  return {
+    version,
+    from: dayNumber(version.effectiveFrom),
+    anchor: dayNumber(version.anchor),
+    days: schedule.days,
+    rounds: roundsPerDay(schedule),
+    counted: !schedule.reminderOnly && schedule.days.kind !== 'asNeeded',
+  };
+}
+
+export function timelineOf(plan: ExercisePlan): Timeline {
+  const lastDate = lastDateOf(plan);
+  const first = dayNumber(firstDateOf(plan));
+  const last = lastDate === null ? Infinity : dayNumber(lastDate);
+  const rules = plan.versions.map(ruleOf);
+  const pauses = plan.pauses.map(({ kind, from, until }) => ({
+    kind,
+    from: dayNumber(from),
+    to: until === null ? Infinity : dayNumber(until),
+  }));
+  const isStopped = (day: number, kind?: 'archive'): boolean =>
+    pauses.some((pause) => pause.from <= day && day <= pause.to && (!kind || pause.kind === kind));
+
+  // Callers walk the days in order, so the search starts from the last answer.
+  let index = 0;
+  return {
+    first,
+    last,
+    ruleOn(day) {
+      if (day < first || day > last || isStopped(day)) return null;
+      while (index > 0 && rules[index]!.from > day) index--;
+      while (index + 1 < rules.length && rules[index + 1]!.from <= day) index++;
+      return rules[index]!;
+    },
+    isPausedOn: (day) => first <= day && day <= last && isStopped(day) && !isStopped(day, 'archive'),
+  };
+}
