@@ -1,0 +1,4 @@
+export * from './comparison';
+export * from './figures';
+export * from './markers';
+export * from './series';
