@@ -1,3 +1,4 @@
+export * from './changes';
 export * from './doses';
 export * from './history';
 export * from './model';
