@@ -1,0 +1,92 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button } from './Button';
+import type { FeedbackState } from './feedback-state';
+import { Icon } from './Icon';
+import { PlacementContext } from './placement';
+import { Text } from './Text';
+import { radius, size, space, useTheme } from './theme';
+import { UndoButton } from './UndoButton';
+
+interface NoticesProps {
+  state: FeedbackState;
+  edge: Pick<ViewStyle, 'top' | 'bottom'>;
+}
+
+/** The current problem and toast, floating at one edge of their outlet. */
+export function Notices({
+  state: { toast, problem, announcement, dismiss },
+  edge,
+}: NoticesProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <PlacementContext value="card">
+      <View style={[styles.layer, edge]}>
+        {problem && (
+          <View
+            key={problem.id}
+            style={[styles.notice, { backgroundColor: colors.card, borderColor: colors.pain }]}
+          >
+            <Icon icon={CircleAlert} color="pain" />
+            <Text role="alert" variant="secondary" color="ink" style={styles.message}>
+              {problem.message}
+            </Text>
+            <Button label="Dismiss" icon={X} iconOnly variant="neutral" onPress={() => dismiss('problem')} />
+          </View>
+        )}
+        {toast && (
+          <View
+            key={toast.id}
+            style={[styles.notice, { backgroundColor: colors.ink, borderColor: colors.ink }]}
+          >
+            <Text role="alert" variant="secondary" color="bg" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.undo && (
+              <UndoButton
+                variant="tinted"
+                onPress={() => {
+                  dismiss('toast');
+                  toast.undo?.();
+                }}
+              />
+            )}
+          </View>
+        )}
+        {Platform.OS === 'web' && (
+          <View role="status" style={styles.unseen}>
+            {announcement && <Text key={announcement.id}>{announcement.message}</Text>}
+          </View>
+        )}
+      </View>
+    </PlacementContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: space.page,
+    right: space.page,
+    zIndex: 2,
+    alignItems: 'center',
+    gap: space.buttons,
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    width: '100%',
+    maxWidth: size.page - 2 * space.page,
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.rows,
+    padding: 4,
+    paddingLeft: 14,
+    borderRadius: radius.action + 2,
+    borderWidth: 2,
+  },
+  message: { flex: 1, paddingVertical: space.keys },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRestingFill } from './placement';
+import { SCORES, useScoreColors, type ScoreInputProps } from './score-scale';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useLargeText } from './text-size';
+import { radius, size, space, useTheme } from './theme';
+
+/** 0 to 10 as keys. The label is for screen readers: put the pad in a Card or a Field to show one. */
+export function ScorePad({
+  label,
+  value,
+  onChange,
+  ends = ['none', 'worst'],
+  tenIsBest,
+}: ScoreInputProps): ReactElement {
+  const resting = useTheme().colors[useRestingFill()];
+  const colorsOf = useScoreColors(tenIsBest);
+  const isLarge = useLargeText();
+  const cell = [styles.cell, { width: isLarge ? '33.33%' : '16.66%' } as const];
+  const endsFitACell = !isLarge && ends.every((end) => end.length <= 5);
+  const wordsFor: Record<number, string> = { 0: `, ${ends[0]}`, 10: `, ${ends[1]}` };
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.pad}>
+      {SCORES.map((score) => {
+        const chosen = score === value ? colorsOf(score) : null;
+        return (
+          <View key={score} style={cell}>
+            <Tappable
+              role="radio"
+              aria-checked={chosen !== null}
+              aria-label={`${label} ${score} of 10${wordsFor[score] ?? ''}`}
+              onPress={() => onChange(chosen ? null : score)}
+              style={[
+                styles.key,
+                { backgroundColor: chosen?.fill ?? resting, borderColor: chosen?.ring ?? resting },
+              ]}
+            >
+              <Text variant="section" style={chosen ? { color: chosen.numeral } : styles.numeral}>
+                {score}
+              </Text>
+            </Tappable>
+          </View>
+        );
+      })}
+      <View aria-hidden style={endsFitACell ? [cell, styles.ends] : styles.endsLine}>
+        <Text variant={endsFitACell ? 'tab' : 'caption'} color="ink2" centered style={styles.endWords}>
+          {`0 ${ends[0]}${endsFitACell ? '\n' : ' · '}10 ${ends[1]}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.keys / 2 },
+  cell: { padding: space.keys / 2 },
+  key: {
+    minHeight: size.control,
+    borderRadius: radius.control,
+    borderWidth: 2.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  numeral: { fontWeight: '500' },
+  ends: { padding: 0, justifyContent: 'center' },
+  endsLine: { width: '100%', padding: space.keys / 2 },
+  endWords: { fontWeight: '400' },
+});

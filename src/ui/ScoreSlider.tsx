@@ -1,0 +1,157 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Row } from './Row';
+import { SCORES, type ScoreInputProps } from './score-scale';
+import { ScorePad } from './ScorePad';
+import { ScorePin } from './ScorePin';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useLargeText } from './text-size';
+import { radius, size, useTheme } from './theme';
+
+const TRACK_HEIGHT = 30;
+const DRAG_SLOP = 8;
+const KEY_STEPS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  Home: -10,
+  End: 10,
+};
+
+type ScoreSliderProps = ScoreInputProps & { ends: readonly [string, string] };
+
+const onScale = (score: number): number => Math.min(10, Math.max(0, score));
+
+/** 0 to 10 with no thumb until answered. At large text sizes it becomes a number pad. */
+export function ScoreSlider(props: ScoreSliderProps): ReactElement {
+  const { label, value, ends } = props;
+  const isLarge = useLargeText();
+  return (
+    <Stack gap={isLarge ? 'keys' : 'none'}>
+      <Row spread aria-hidden style={styles.heading}>
+        <Text variant="row">{label}</Text>
+        <Text variant="secondary">
+          {value !== null && <Text variant="row">{value}</Text>}
+          {value === null ? 'Not answered' : ' of 10'}
+        </Text>
+      </Row>
+      {isLarge ? (
+        <ScorePad {...props} />
+      ) : (
+        <>
+          <Track {...props} />
+          <Row spread wrap={false} aria-hidden style={styles.ends}>
+            <Text variant="caption">{ends[0]}</Text>
+            <Text variant="caption">{ends[1]}</Text>
+          </Row>
+        </>
+      )}
+    </Stack>
+  );
+}
+
+function Track({ label, value, onChange, ends, tenIsBest }: ScoreSliderProps): ReactElement {
+  const { colors, ramp } = useTheme();
+  const width = useRef(0);
+  const touch = useRef({ left: 0, x: 0, y: 0, isDrag: false });
+  const scoreAt = (pageX: number): number =>
+    onScale(Math.floor(((pageX - touch.current.left) / width.current) * SCORES.length));
+  const step = (by: number): void =>
+    onChange(value === null && Math.abs(by) === 1 ? 0 : onScale((value ?? 0) + by));
+
+  // A touch answers nothing until it proves to be a tap or a sideways drag, so scrolling past is safe.
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const across = Math.abs(pageX - touch.current.x);
+    touch.current.isDrag ||= across > DRAG_SLOP && across > Math.abs(pageY - touch.current.y);
+    if (touch.current.isDrag && scoreAt(pageX) !== value) onChange(scoreAt(pageX));
+  }
+
+  function finish({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (touch.current.isDrag || Math.abs(pageY - touch.current.y) > 2 * DRAG_SLOP) return;
+    onChange(scoreAt(pageX) === value ? null : scoreAt(pageX));
+  }
+
+  return (
+    <View
+      accessible
+      tabIndex={0}
+      role="slider"
+      aria-label={`${label}, from 0, ${ends[0]}, to 10, ${ends[1]}`}
+      aria-valuemin={0}
+      aria-valuemax={10}
+      aria-valuenow={value ?? 0}
+      aria-valuetext={value === null ? 'Not answered' : `${value} of 10`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === 'increment') step(1);
+        else if (value) step(-1);
+        else onChange(null);
+      }}
+      onKeyDown={(event) => {
+        const { key } = event.nativeEvent;
+        if (KEY_STEPS[key]) step(KEY_STEPS[key]);
+        else if (/^\d$/.test(key)) onChange(key === '0' && value === 1 ? 10 : Number(key));
+        else if (key === 'Backspace' || key === 'Delete') onChange(null);
+        else return;
+        event.preventDefault();
+      }}
+      onLayout={({ nativeEvent }) => {
+        width.current = nativeEvent.layout.width;
+      }}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent: { pageX, pageY, locationX } }) => {
+        touch.current = { left: pageX - locationX, x: pageX, y: pageY, isDrag: false };
+      }}
+      onResponderMove={follow}
+      onResponderRelease={finish}
+      onResponderTerminationRequest={() => !touch.current.isDrag}
+      style={[styles.target, { outlineColor: colors.accent }]}
+    >
+      <View style={[styles.track, { backgroundColor: colors.fill }]}>
+        {value !== null && (
+          <View
+            style={[
+              styles.filled,
+              {
+                width: `${((value + 0.5) / SCORES.length) * 100}%`,
+                backgroundColor: tenIsBest ? colors.tint : ramp(0).fill,
+              },
+            ]}
+          />
+        )}
+        {SCORES.map((score) => (
+          <View key={score} style={[styles.stop, score === value && styles.thumb]}>
+            {score === value ? (
+              <ScorePin score={score} tenIsBest={tenIsBest} size={38} />
+            ) : (
+              <Text
+                variant="secondary"
+                selectable={false}
+                color={value !== null && score < value ? 'ink' : 'ink2'}
+              >
+                {score}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  ends: { marginTop: -4, pointerEvents: 'none' },
+  target: { height: size.control, justifyContent: 'center', borderRadius: radius.round, cursor: 'pointer' },
+  track: { height: TRACK_HEIGHT, borderRadius: radius.round, flexDirection: 'row', pointerEvents: 'none' },
+  filled: {
+    position: 'absolute',
+    height: TRACK_HEIGHT,
+    borderTopLeftRadius: TRACK_HEIGHT / 2,
+    borderBottomLeftRadius: TRACK_HEIGHT / 2,
+  },
+  stop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  thumb: { zIndex: 1 },
+});
