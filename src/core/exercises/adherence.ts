@@ -99,9 +99,10 @@ export function exerciseAdherence(
     const ownMarks = marks.get(plan.exercise.id) ?? [];
     const tally = emptyTally();
     bookExercise(timeline, ownMarks, span, (day, outcome, count) => {
-      if (count === 0 || day < span.from || day > span.to) return;
+      const dayTally = days[day - span.from];
+      if (!dayTally) return;
       add(tally, outcome, count);
-      add(days[day - span.from]!, outcome, count);
+      add(dayTally, outcome, count);
     });
 
     let pausedDays = 0;
@@ -122,8 +123,9 @@ export function exerciseAdherence(
 export function marksByExercise(entries: readonly SessionEntry[]): Map<string, Mark[]> {
   const marks = new Map<string, Mark[]>();
   for (const entry of entries) {
-    if (!marks.has(entry.exerciseId)) marks.set(entry.exerciseId, []);
-    marks.get(entry.exerciseId)!.push(markOf(entry));
+    const own = marks.get(entry.exerciseId) ?? [];
+    own.push(markOf(entry));
+    marks.set(entry.exerciseId, own);
   }
   return marks;
 }

@@ -109,7 +109,7 @@ export function bookExercise(
 
   const byDay = marksByDay(marks);
   const inOrder = [...byDay.keys()].sort((a, b) => a - b);
-  for (const day of inOrder) byDay.get(day)!.forEach(bookMark);
+  for (const day of inOrder) byDay.get(day)?.forEach(bookMark);
 
   const lastDay = Math.min(to, today, timeline.last);
   for (let day = Math.max(from - WEEK_REACH, timeline.first); day <= lastDay; day++) {

@@ -44,7 +44,7 @@ export function prescriptionDifferences(
 ): PrescriptionDifference[] {
   const afterwards = aspectsOf(after, formats);
   return aspectsOf(before, formats)
-    .map(([aspect, text], index) => ({ aspect, before: text, after: afterwards[index]![1] }))
+    .map(([aspect, text], index) => ({ aspect, before: text, after: afterwards[index]?.[1] ?? null }))
     .filter((difference) => difference.before !== difference.after);
 }
 
@@ -75,9 +75,11 @@ function exerciseChanges(plan: ExercisePlan, range: DateRange, formats: Formats)
     text: `${exercise.name} ${words}`,
   });
   const lastDate = lastDateOf(plan);
-  const changes = versions.slice(1).flatMap(({ effectiveFrom, prescription }, index) => {
-    if (!includesDate(range, effectiveFrom) || (lastDate !== null && effectiveFrom > lastDate)) return [];
-    const differences = prescriptionDifferences(versions[index]!.prescription, prescription, formats);
+  const changes = versions.flatMap(({ effectiveFrom, prescription }, index) => {
+    const before = versions[index - 1];
+    if (!before || !includesDate(range, effectiveFrom) || (lastDate !== null && effectiveFrom > lastDate))
+      return [];
+    const differences = prescriptionDifferences(before.prescription, prescription, formats);
     const words = differences.map((difference) => differenceText(difference, formats)).join('; ');
     return words ? [change(effectiveFrom, 'changed', words)] : [];
   });

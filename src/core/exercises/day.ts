@@ -131,7 +131,7 @@ export function roundsOn(
     round.slots.push(slot);
     rounds.set(key, round);
   }
-  return [...rounds.keys()].sort().map((key) => rounds.get(key)!);
+  return [...rounds.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
 export function isOpen(slot: ExerciseSlot): boolean {

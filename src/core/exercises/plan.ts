@@ -13,8 +13,8 @@ import { keepsRhythm } from './schedule';
 export interface ExercisePlan {
   program: Program;
   exercise: Exercise;
-  /** Oldest first, and never empty. */
-  versions: ExerciseVersion[];
+  /** Oldest first. */
+  versions: [ExerciseVersion, ...ExerciseVersion[]];
   /** Its own pauses and those of its whole program. */
   pauses: ProgramPause[];
 }
@@ -24,11 +24,19 @@ export interface DatedPrescription {
   prescription: Prescription;
 }
 
+/** An exercise before it is stored. It starts with its first version. */
+export interface ExerciseDraft {
+  name: string;
+  videoLink: string | null;
+  until: LocalDate | null;
+  versions: DatedPrescription[];
+}
+
 export type ProgramStatus = 'upcoming' | 'active' | 'paused' | 'ended' | 'archived';
 
 /** The version in force, or before the exercise starts its first. */
 export function versionOn({ versions }: Pick<ExercisePlan, 'versions'>, date: LocalDate): ExerciseVersion {
-  return versions.findLast((version) => version.effectiveFrom <= date) ?? versions[0]!;
+  return versions.findLast((version) => version.effectiveFrom <= date) ?? versions[0];
 }
 
 export function firstDateOf({ program, exercise }: ExercisePlan): LocalDate {
@@ -57,8 +65,7 @@ export function programStatusOn(program: Program, pauses: ProgramPause[], date: 
 export function versionsOf(exerciseId: string, prescriptions: DatedPrescription[]): ExerciseVersion[] {
   const versions: ExerciseVersion[] = [];
   const byDate = new Map(prescriptions.map((dated) => [dated.effectiveFrom, dated.prescription]));
-  for (const effectiveFrom of [...byDate.keys()].sort()) {
-    const prescription = byDate.get(effectiveFrom)!;
+  for (const [effectiveFrom, prescription] of [...byDate].sort(([a], [b]) => (a < b ? -1 : 1))) {
     const before = versions.at(-1);
     const carriesOn = before && keepsRhythm(before.prescription.schedule.days, prescription.schedule.days);
     versions.push({

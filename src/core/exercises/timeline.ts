@@ -54,9 +54,9 @@ export function timelineOf(plan: ExercisePlan): Timeline {
     last,
     ruleOn(day) {
       if (day < first || day > last || isStopped(day)) return null;
-      while (index > 0 && rules[index]!.from > day) index--;
-      while (index + 1 < rules.length && rules[index + 1]!.from <= day) index++;
-      return rules[index]!;
+      while (index > 0 && (rules[index]?.from ?? day) > day) index--;
+      while ((rules[index + 1]?.from ?? Infinity) <= day) index++;
+      return rules[index] ?? null;
     },
     isPausedOn: (day) => first <= day && day <= last && isStopped(day) && !isStopped(day, 'archive'),
   };
