@@ -1,0 +1,65 @@
+import { listInWords } from '../../wording';
+import { quoted } from './cells';
+import { readDate } from './dates';
+import { DIARY_FIELDS, fieldName, matchHeading, type DiaryField } from './headings';
+import type { DiaryTable } from './table';
+
+/** Each field's column. Null leaves the field out; a missing one is still to be decided. */
+export type Columns = Partial<Record<DiaryField, number | null>>;
+
+const CELLS_SAMPLED = 50;
+
+/** The heading, or for want of one the column's number. */
+export function columnName({ headings }: DiaryTable, column: number): string {
+  return headings[column] || `Column ${column + 1}`;
+}
+
+export function sampleCells({ rows }: DiaryTable, column: number): string[] {
+  return rows.slice(0, CELLS_SAMPLED).flatMap(({ cells }) => cells[column] || []);
+}
+
+function holdsDates(table: DiaryTable, column: number): boolean {
+  const cells = sampleCells(table, column);
+  return cells.filter(readDate).length * 2 > cells.length;
+}
+
+function candidatesFor(table: DiaryTable, field: DiaryField): number[] {
+  const all = table.headings.map((heading, column) => ({ column, match: matchHeading(heading) }));
+  const named = all.filter(({ match }) => match?.field === field);
+  const exact = named.filter(({ match }) => match?.isExact);
+  const tiers = [exact, named];
+  if (field === 'date') {
+    // "Day" may hold dates, weekdays or a count, so what the cells hold comes before the heading.
+    tiers.unshift(
+      ...[exact, named, all].map((tier) => tier.filter(({ column }) => holdsDates(table, column))),
+    );
+  }
+  return tiers.find((tier) => tier.length > 0)?.map(({ column }) => column) ?? [];
+}
+
+/** Completes the person's choices from the headings. What stays open comes back as a question. */
+export function findColumns(
+  table: DiaryTable,
+  chosen: Columns,
+): { columns: Columns; question: string | null } {
+  const columns = { ...chosen };
+  const questions: string[] = [];
+  for (const field of DIARY_FIELDS.filter((name) => chosen[name] === undefined)) {
+    const candidates = candidatesFor(table, field).filter(
+      (column) => !Object.values(columns).includes(column),
+    );
+    if (candidates.length > 1) {
+      const names = listInWords(candidates.map((column) => quoted(columnName(table, column))));
+      questions.push(`Which column is ${fieldName(field).toLowerCase()}? ${names} could each be it.`);
+    } else {
+      columns[field] = candidates[0] ?? null;
+    }
+  }
+  if (columns.date === null) questions.unshift('Which column holds the date?');
+  if (DIARY_FIELDS.every((field) => field === 'date' || columns[field] === null)) {
+    questions.push(
+      'Which columns hold pain, stiffness, sleep quality, energy, mood or a note? No heading names one.',
+    );
+  }
+  return { columns, question: questions[0] ?? null };
+}

@@ -1,0 +1,8 @@
+export type { HealthExport } from './apple-health/read-export';
+export { columnName, sampleCells } from './diary/columns';
+export type { OrderQuestion } from './diary/dates';
+export { DIARY_FIELDS, fieldName, type DiaryField } from './diary/headings';
+export { readDiary, type Diary, type DiaryChoices } from './diary/read-diary';
+export type { DiaryTable } from './diary/table';
+export type { Problem } from './problem';
+export { readImportFile, type FileToImport, type ImportFile } from './read-file';
