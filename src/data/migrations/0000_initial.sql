@@ -1,0 +1,66 @@
+CREATE TABLE `changes` (
+	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`tableName` text NOT NULL,
+	`rowId` text NOT NULL,
+	`stamp` integer NOT NULL,
+	`fields` text NOT NULL,
+	`replaces` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `changes_id_unique` ON `changes` (`id`);--> statement-breakpoint
+CREATE INDEX `changes_by_row` ON `changes` (`tableName`,`rowId`);--> statement-breakpoint
+CREATE TABLE `rivals` (
+	`tableName` text NOT NULL,
+	`rowId` text NOT NULL,
+	`field` text NOT NULL,
+	`rivalValues` text NOT NULL,
+	PRIMARY KEY(`tableName`, `rowId`, `field`)
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `profile` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`birthDate` text,
+	`disclaimerAcceptedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`name` text NOT NULL,
+	`mime` text NOT NULL,
+	`bytes` integer NOT NULL,
+	`hash` text NOT NULL,
+	`addedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_by_owner` ON `attachments` (`ownerId`);--> statement-breakpoint
+CREATE TABLE `questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`addedAt` integer NOT NULL,
+	`askedOn` text,
+	`answer` text
+);
+--> statement-breakpoint
+CREATE INDEX `questions_by_asked` ON `questions` (`askedOn`);--> statement-breakpoint
+CREATE TABLE `records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`time` text,
+	`zone` text NOT NULL,
+	`at` integer NOT NULL,
+	`place` text,
+	`notes` text,
+	`reminderMin` integer
+);
+--> statement-breakpoint
+CREATE INDEX `records_by_date` ON `records` (`date`);

@@ -1,0 +1,90 @@
+import { and, asc, between, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
+import type { CareRecord, Question, RecordKind } from '@/core/records';
+import { addDays, instantAt, type DateRange } from '@/core/time';
+import { attachments, questions, records } from './schema';
+import type { Db, Tx } from './store';
+
+export type RecordDraft = Omit<CareRecord, 'at'>;
+
+export async function readRecord(db: Db, id: string): Promise<CareRecord | null> {
+  return (await db.select().from(records).where(eq(records.id, id)))[0] ?? null;
+}
+
+export function readRecordsOfKind(db: Db, kind: RecordKind): Promise<CareRecord[]> {
+  return db.select().from(records).where(eq(records.kind, kind)).orderBy(asc(records.at));
+}
+
+/** Oldest first. */
+export function readRecordsIn(db: Db, { from, to }: DateRange): Promise<CareRecord[]> {
+  return db
+    .select()
+    .from(records)
+    .where(between(records.date, from, to))
+    .orderBy(asc(records.at));
+}
+
+/** Records of any kind that have not begun, soonest first. One without a time is upcoming all day. */
+export async function readUpcomingRecords(db: Db): Promise<CareRecord[]> {
+  const { now, today } = db.moment;
+  // A record's own zone may be a day behind this device's.
+  const near = await db
+    .select()
+    .from(records)
+    .where(gte(records.date, addDays(today, -1)))
+    .orderBy(asc(records.at));
+  return near.filter((record) => (record.time ? record.at >= now : record.date >= today));
+}
+
+/** The latest appointment before today. Today's is left out, since the report is usually made for it. */
+export async function readLastAppointment(db: Db): Promise<CareRecord | null> {
+  const [last] = await db
+    .select()
+    .from(records)
+    .where(and(eq(records.kind, 'appointment'), lte(records.date, addDays(db.moment.today, -1))))
+    .orderBy(desc(records.date))
+    .limit(1);
+  return last ?? null;
+}
+
+export function saveRecord(tx: Tx, draft: RecordDraft): Promise<void> {
+  const at = instantAt(draft.date, draft.time ?? '00:00', draft.zone);
+  return tx.put(records, { ...draft, at, reminderMin: draft.time ? draft.reminderMin : null });
+}
+
+export async function deleteRecord(tx: Tx, id: string): Promise<void> {
+  const attached = await tx
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(eq(attachments.ownerId, id));
+  await tx.removeAll(
+    attachments,
+    attached.map((attachment) => attachment.id),
+  );
+  await tx.remove(records, id);
+}
+
+/** Oldest first. */
+export function readOpenQuestions(db: Db): Promise<Question[]> {
+  return db.select().from(questions).where(isNull(questions.askedOn)).orderBy(asc(questions.addedAt));
+}
+
+export function readAskedQuestions(db: Db, limit: number): Promise<Question[]> {
+  return db
+    .select()
+    .from(questions)
+    .where(isNotNull(questions.askedOn))
+    .orderBy(desc(questions.askedOn), asc(questions.addedAt))
+    .limit(limit);
+}
+
+export function addQuestion(tx: Tx, text: string): Promise<void> {
+  return tx.put(questions, { id: tx.newId(), text, addedAt: tx.moment.now });
+}
+
+export function saveQuestion(tx: Tx, question: Pick<Question, 'id'> & Partial<Question>): Promise<void> {
+  return tx.put(questions, question);
+}
+
+export function deleteQuestion(tx: Tx, id: string): Promise<void> {
+  return tx.remove(questions, id);
+}

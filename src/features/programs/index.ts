@@ -1,0 +1,2 @@
+export { programsRoutes } from './routes';
+export const ExercisesCard = (_props: { date: string }): null => null;

@@ -1,0 +1,9 @@
+import { defineRoutes } from '@/state/routes';
+
+declare module '@/state/routes' {
+ interface RouteParams {
+Day: { date: string };
+}
+}
+
+export const todayRoutes = defineRoutes({ Today: '' }, () => import('./screens'));

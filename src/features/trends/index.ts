@@ -1,0 +1,1 @@
+export { trendsRoutes } from './routes';

@@ -1,0 +1,3 @@
+import { defineRoutes } from '@/state/routes';
+
+export const trendsRoutes = defineRoutes({ Trends: 'trends' }, () => import('./screens'));

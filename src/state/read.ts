@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Db, Traced } from '@/data/store';
+import { usePulse } from './moment';
+import { useServices } from './services';
+
+type Reader<Args extends unknown[], Value> = (db: Db, ...args: Args) => Promise<Value>;
+type Reading<Value> = Traced<Value> & { key: string };
+
+/** The latest reading, which may be of earlier arguments. An inactive one rests, and catches up when it is active again. */
+export function useLiveReading<Args extends unknown[], Value>(
+  active: boolean,
+  read: Reader<Args, Value>,
+  args: Args,
+): { value: Value | undefined; matchesArgs: boolean } {
+  const { store } = useServices();
+  const pulse = usePulse();
+  const key = JSON.stringify(args);
+  const [reading, setReading] = useState<Reading<Value>>();
+  const latest = useRef(reading);
+  const run = useEffectEvent(() => store.trace((db) => read(db, ...args)));
+
+  useEffect(() => {
+    if (!active) return;
+    let state: 'idle' | 'reading' | 'stopped' = 'idle';
+    const refresh = (): void => {
+      if (state !== 'idle' || (latest.current?.key === key && !latest.current.isStale())) return;
+      state = 'reading';
+      run().then(
+        (traced) => {
+          if (state === 'stopped') return;
+          state = 'idle';
+          latest.current = { ...traced, key };
+          setReading(latest.current);
+          refresh();
+        },
+        // Thrown while rendering, so that the error boundary shows it.
+        (error: unknown) =>
+          setReading(() => {
+            throw error;
+          }),
+      );
+    };
+    const unsubscribe = pulse.subscribe(refresh);
+    refresh();
+    return () => {
+      state = 'stopped';
+      unsubscribe();
+    };
+  }, [active, key, pulse]);
+
+  return { value: reading?.value, matchesArgs: reading?.key === key };
+}
+
+/**
+ * What `read` gives for these arguments, kept up to date while the screen is in view. It is undefined until the first
+ * answer. Everything that `read` depends on must be among the arguments, which must be JSON.
+ */
+export function useRead<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value | undefined {
+  const { value, matchesArgs } = useLiveReading(useIsFocused(), read, args);
+  return matchesArgs ? value : undefined;
+}
+
+/** Like `useRead`, but keeps the last answer while new arguments are read, so that a search or a chart doesn't blink. */
+export function useSteadyRead<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value | undefined {
+  return useLiveReading(useIsFocused(), read, args).value;
+}
