@@ -9,3 +9,7 @@ export const ProfileSchema = v.object({
   disclaimerAcceptedAt: v.nullable(InstantSchema),
 });
 export type Profile = v.InferOutput<typeof ProfileSchema>;
+
+export const MEDICAL_NOTICE =
+  'This app records and counts what you enter. It gives no diagnosis, treatment or medical advice. ' +
+  'Ask your doctor or therapist before you make any decision about your care.';

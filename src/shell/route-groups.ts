@@ -17,4 +17,21 @@ import { trendsRoutes } from '@/features/trends';
 import type { RouteGroup } from '@/state/routes';
 
 /** In the order in which they are fetched once the first screen shows. */
-export const ROUTE_GROUPS: RouteGroup[] = [todayRoutes, onboardingRoutes, settingsRoutes, recordsRoutes, backupRoutes, checkInRoutes, trendsRoutes, programsRoutes, pasteRoutes, progressRoutes, medsRoutes, remindersRoutes, healthRoutes, importRoutes, reportRoutes, syncRoutes];
+export const ROUTE_GROUPS: RouteGroup[] = [
+  todayRoutes,
+  onboardingRoutes,
+  settingsRoutes,
+  recordsRoutes,
+  backupRoutes,
+  checkInRoutes,
+  trendsRoutes,
+  programsRoutes,
+  pasteRoutes,
+  progressRoutes,
+  medsRoutes,
+  remindersRoutes,
+  healthRoutes,
+  importRoutes,
+  reportRoutes,
+  syncRoutes,
+];

@@ -56,12 +56,18 @@ export function useLiveReading<Args extends unknown[], Value>(
  * What `read` gives for these arguments, kept up to date while the screen is in view. It is undefined until the first
  * answer. Everything that `read` depends on must be among the arguments, which must be JSON.
  */
-export function useRead<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value | undefined {
+export function useRead<Args extends unknown[], Value>(
+  read: Reader<Args, Value>,
+  ...args: Args
+): Value | undefined {
   const { value, matchesArgs } = useLiveReading(useIsFocused(), read, args);
   return matchesArgs ? value : undefined;
 }
 
 /** Like `useRead`, but keeps the last answer while new arguments are read, so that a search or a chart doesn't blink. */
-export function useSteadyRead<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value | undefined {
+export function useSteadyRead<Args extends unknown[], Value>(
+  read: Reader<Args, Value>,
+  ...args: Args
+): Value | undefined {
   return useLiveReading(useIsFocused(), read, args).value;
 }

@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { isLocalDate, type LocalDate } from '@/core/time';
@@ -28,6 +32,9 @@ export function defineRoutes<Name extends RouteName>(
 ): RouteGroup {
   return { paths, load };
 }
+
+/** For code outside any screen, such as the handler of a tapped reminder. */
+export const navigationRef = createNavigationContainerRef<ParamList>();
 
 export function useNavigator(): Navigator {
   return useNavigation() as unknown as Navigator;

@@ -5,7 +5,10 @@ import { useFeedback } from '@/ui/feedback';
 import { useServices } from './services';
 
 /** Runs `work`. If it fails, shows `failure` with the cause and gives null. */
-export type Attempt = <Value>(failure: string, work: () => Promise<Value>) => Promise<{ value: Value } | null>;
+export type Attempt = <Value>(
+  failure: string,
+  work: () => Promise<Value>,
+) => Promise<{ value: Value } | null>;
 
 export function useAttempt(): Attempt {
   const feedback = useFeedback();
@@ -30,7 +33,10 @@ export interface SaveOptions {
 }
 
 /** Stores all of `work` or none. On failure it says why and gives null, so that the caller stays where it is. */
-export type Save = <Value>(work: (tx: Tx) => Promise<Value>, options?: SaveOptions) => Promise<Saved<Value> | null>;
+export type Save = <Value>(
+  work: (tx: Tx) => Promise<Value>,
+  options?: SaveOptions,
+) => Promise<Saved<Value> | null>;
 
 export function useSave(): Save {
   const { store } = useServices();

@@ -1,10 +1,10 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Backup: undefined;
-Restore: undefined;
-}
+  interface RouteParams {
+    Backup: undefined;
+    Restore: undefined;
+  }
 }
 
 export const backupRoutes = defineRoutes({ Backup: 'settings/backup' }, () => import('./screens'));

@@ -1,9 +1,9 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Import: undefined;
-}
+  interface RouteParams {
+    Import: undefined;
+  }
 }
 
 export const importRoutes = defineRoutes({ Import: 'settings/import' }, () => import('./screens'));

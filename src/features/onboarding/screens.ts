@@ -1,1 +1,1 @@
-export const OnboardingScreen = (): null => null;
+export { OnboardingScreen } from './OnboardingScreen';

@@ -1,11 +1,11 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Record: { id: string };
-RecordForm: { id?: string; kind?: string } | undefined;
-Questions: undefined;
-}
+  interface RouteParams {
+    Record: { id: string };
+    RecordForm: { id?: string; kind?: string } | undefined;
+    Questions: undefined;
+  }
 }
 
 export const recordsRoutes = defineRoutes({ Records: 'records' }, () => import('./screens'));

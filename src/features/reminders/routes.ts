@@ -1,9 +1,12 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-ReminderSettings: undefined;
-}
+  interface RouteParams {
+    ReminderSettings: undefined;
+  }
 }
 
-export const remindersRoutes = defineRoutes({ ReminderSettings: 'settings/reminders' }, () => import('./screens'));
+export const remindersRoutes = defineRoutes(
+  { ReminderSettings: 'settings/reminders' },
+  () => import('./screens'),
+);

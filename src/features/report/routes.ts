@@ -1,9 +1,9 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Report: undefined;
-}
+  interface RouteParams {
+    Report: undefined;
+  }
 }
 
 export const reportRoutes = defineRoutes({ Report: 'report' }, () => import('./screens'));

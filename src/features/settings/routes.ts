@@ -1,10 +1,10 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Settings: undefined;
-Privacy: undefined;
-}
+  interface RouteParams {
+    Settings: undefined;
+    Privacy: undefined;
+  }
 }
 
 export const settingsRoutes = defineRoutes({ Settings: 'settings' }, () => import('./screens'));

@@ -1,1 +1,1 @@
-export const SettingsScreen = (): null => null;
+export { SettingsScreen } from './SettingsScreen';

@@ -3,4 +3,6 @@ import type { Services } from '@/state/services';
 export { syncRoutes } from './routes';
 export const SyncSettingsRow = (): null => null;
 export const SyncNotice = (): null => null;
-export const startSync = (_services: Services): (() => void) => () => {};
+export const startSync =
+  (_services: Services): (() => void) =>
+  () => {};

@@ -1,10 +1,10 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-SyncSettings: undefined;
-DeleteAll: undefined;
-}
+  interface RouteParams {
+    SyncSettings: undefined;
+    DeleteAll: undefined;
+  }
 }
 
 export const syncRoutes = defineRoutes({ SyncSettings: 'settings/sync' }, () => import('./screens'));

@@ -1,9 +1,9 @@
 import { defineRoutes } from '@/state/routes';
 
 declare module '@/state/routes' {
- interface RouteParams {
-Day: { date: string };
-}
+  interface RouteParams {
+    Day: { date: string };
+  }
 }
 
-export const todayRoutes = defineRoutes({ Today: '' }, () => import('./screens'));
+export const todayRoutes = defineRoutes({ Today: '', Day: 'day/:date' }, () => import('./screens'));

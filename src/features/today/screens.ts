@@ -1,1 +1,2 @@
-export const TodayScreen = (): null => null;
+export { DayScreen } from './DayScreen';
+export { TodayScreen } from './TodayScreen';

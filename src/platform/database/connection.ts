@@ -1,4 +1,10 @@
-import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import type { Database, SqlConnection } from '@/core/storage';
 
 export const DATABASE_NAME = 'recovery.db';
@@ -36,7 +42,9 @@ export async function openStoredDatabase(pragmas: string): Promise<Database> {
     ...connect(sqlite),
     saveMigrationCopy: async () => {
       const copy = await openDatabaseAsync(MIGRATION_COPY_NAME);
-      await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: copy }).finally(() => copy.closeAsync());
+      await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: copy }).finally(() =>
+        copy.closeAsync(),
+      );
     },
     removeMigrationCopy: async () => {
       // Deleting an absent database is an error, and opening one is the only way to know that it exists.

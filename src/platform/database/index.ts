@@ -6,7 +6,9 @@ import { DATABASE_NAME, openStoredDatabase } from './connection';
 export { openMemoryDatabase } from './connection';
 
 export function openDatabase(): Promise<Database> {
-  return openStoredDatabase('pragma busy_timeout = 5000; pragma journal_mode = wal; pragma synchronous = full');
+  return openStoredDatabase(
+    'pragma busy_timeout = 5000; pragma journal_mode = wal; pragma synchronous = full',
+  );
 }
 
 /** A phone runs one copy of the app, so the database is always this one's. */

@@ -17,7 +17,8 @@ let claim: Promise<void> | undefined;
 /** Only one tab can hold the database. Resolves when this one does, which may be when another closes. */
 export function claimDatabase(whileOpenElsewhere: () => void): Promise<void> {
   return (claim ??= new Promise((resolve, reject) => {
-    if (!window.isSecureContext) throw new Error('Browsers keep a database only for pages served over HTTPS or from this computer.');
+    if (!window.isSecureContext)
+      throw new Error('Browsers keep a database only for pages served over HTTPS or from this computer.');
     const waiting = setTimeout(whileOpenElsewhere, HANDOVER_MS);
     const holdUntilClosed = (): Promise<never> => {
       clearTimeout(waiting);

@@ -39,7 +39,10 @@ export const deviceFiles: FileStorage = {
 };
 
 /** A copy with a proper name, for an image view or another app to read. */
-export async function temporaryCopy({ name, bytes }: OutgoingFile): Promise<{ url: string; release(): void }> {
+export async function temporaryCopy({
+  name,
+  bytes,
+}: OutgoingFile): Promise<{ url: string; release(): void }> {
   const file = await writeToCache(name, bytes);
   return { url: file.uri, release: () => discard(file.parentDirectory) };
 }

@@ -12,7 +12,10 @@ export const deviceFiles: FileStorage = {
   clear: () => clear(shelf),
 };
 
-export async function temporaryCopy({ mime, bytes }: OutgoingFile): Promise<{ url: string; release(): void }> {
+export async function temporaryCopy({
+  mime,
+  bytes,
+}: OutgoingFile): Promise<{ url: string; release(): void }> {
   const url = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mime }));
   return { url, release: () => URL.revokeObjectURL(url) };
 }

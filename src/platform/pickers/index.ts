@@ -1,6 +1,12 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { File, FileMode } from 'expo-file-system';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, UIImagePickerPreferredAssetRepresentationMode, type ImagePickerResult } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import type { PickedFile } from '@/core/storage';
 import { Refusal } from '@/core/wording';
 
@@ -18,7 +24,12 @@ function fromCopy(uri: string, name: string): PickedFile {
     chunks: async function* () {
       const handle = file.open(FileMode.ReadOnly);
       try {
-        for (let chunk = await handle.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = await handle.readBytes(CHUNK_BYTES)) yield chunk;
+        for (
+          let chunk = await handle.readBytes(CHUNK_BYTES);
+          chunk.length > 0;
+          chunk = await handle.readBytes(CHUNK_BYTES)
+        )
+          yield chunk;
       } finally {
         handle.close();
       }
@@ -36,7 +47,10 @@ export async function pickFile(): Promise<PickedFile | null> {
   try {
     const [{ uri, name }] = await pick();
     // The copy gets a name of ours, since a provider's may hold anything.
-    const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'picked' }], destination: 'cachesDirectory' });
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: 'picked' }],
+      destination: 'cachesDirectory',
+    });
     if (copy.status !== 'success') throw new Error(copy.copyError);
     return fromCopy(copy.localUri, name ?? 'File');
   } catch (error) {
@@ -47,12 +61,16 @@ export async function pickFile(): Promise<PickedFile | null> {
 
 export async function pickPhoto(): Promise<PickedFile | null> {
   const { Compatible } = UIImagePickerPreferredAssetRepresentationMode;
-  return fromPhoto(await launchImageLibraryAsync({ mediaTypes: ['images'], preferredAssetRepresentationMode: Compatible }));
+  return fromPhoto(
+    await launchImageLibraryAsync({ mediaTypes: ['images'], preferredAssetRepresentationMode: Compatible }),
+  );
 }
 
 export async function takePhoto(): Promise<PickedFile | null> {
   if (!(await requestCameraPermissionsAsync()).granted) {
-    throw new Refusal('The camera is turned off for this app. Allow it in your phone’s settings, or choose a photo.');
+    throw new Refusal(
+      'The camera is turned off for this app. Allow it in your phone’s settings, or choose a photo.',
+    );
   }
   return fromPhoto(await launchCameraAsync({ mediaTypes: ['images'] }));
 }

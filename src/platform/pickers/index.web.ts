@@ -20,7 +20,7 @@ function fromFile(file: File): PickedFile {
   };
 }
 
-function choose(options: Partial<HTMLInputElement>): Promise<PickedFile | null> {
+function choose(options: { accept?: string; capture?: string }): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), options, { type: 'file', hidden: true });
     input.onchange = input.oncancel = () => {
@@ -36,4 +36,5 @@ function choose(options: Partial<HTMLInputElement>): Promise<PickedFile | null> 
 
 export const pickFile = (): Promise<PickedFile | null> => choose({});
 export const pickPhoto = (): Promise<PickedFile | null> => choose({ accept: 'image/*' });
-export const takePhoto = (): Promise<PickedFile | null> => choose({ accept: 'image/*', capture: 'environment' });
+export const takePhoto = (): Promise<PickedFile | null> =>
+  choose({ accept: 'image/*', capture: 'environment' });

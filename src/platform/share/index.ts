@@ -27,5 +27,7 @@ export async function openFile(file: OutgoingFile): Promise<void> {
   const { url } = await temporaryCopy(file);
   const copy = new File(url);
   const options = { mimeType: file.mime };
-  await ((await copy.canPreview(options)) ? copy.preview({ ...options, title: file.name }) : shareUrl(url, file));
+  await ((await copy.canPreview(options))
+    ? copy.preview({ ...options, title: file.name })
+    : shareUrl(url, file));
 }

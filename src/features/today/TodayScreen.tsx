@@ -1,0 +1,49 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import type { ReactElement } from 'react';
+import { addDays } from '@/core/time';
+import { PainCard } from '@/features/check-in';
+import { HealthTiles } from '@/features/health';
+import { DosesCard } from '@/features/meds';
+import { ExercisesCard } from '@/features/programs';
+import { NextAppointmentCard } from '@/features/records';
+import { useToday } from '@/state/moment';
+import type { ScreenProps } from '@/state/routes';
+import { Button } from '@/ui/Button';
+import { useFormats } from '@/ui/formats';
+import { Screen } from '@/ui/Screen';
+
+export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
+  const today = useToday();
+  const formats = useFormats();
+  return (
+    <Screen
+      title="Today"
+      subtitle={formats.weekdayAndDay(today)}
+      actions={
+        <>
+          <Button label="Report" icon={FileText} onPress={() => navigation.navigate('Report')} />
+          <Button
+            label="Settings"
+            icon={Settings2}
+            iconOnly
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <DosesCard date={today} />
+      <PainCard date={today} />
+      <ExercisesCard date={today} />
+      <NextAppointmentCard />
+      <HealthTiles date={today} />
+      <Button
+        label="Fill in an earlier day"
+        icon={CalendarDays}
+        variant="card"
+        onPress={() => navigation.navigate('Day', { date: addDays(today, -1) })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** The page's own background stands in for a splash screen. */
+export function hideSplash(): void {}

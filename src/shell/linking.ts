@@ -1,0 +1,29 @@
+import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import { basePath } from '@/platform/address';
+import { ROUTE_GROUPS } from './route-groups';
+import { isTab } from './tabs';
+
+export function homePath(isDemo: boolean): string {
+  return isDemo ? `${basePath}demo` : basePath;
+}
+
+export function isDemoPath(path: string): boolean {
+  return `${path}/`.startsWith(`${homePath(true)}/`);
+}
+
+export function linkingFor(isDemo: boolean): LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> {
+  const paths = ROUTE_GROUPS.flatMap((group) => Object.entries(group.paths));
+  return {
+    // With no prefix, a phone opens no link from another app.
+    prefixes: [],
+    config: {
+      path: homePath(isDemo).replace(/^\/|\/$/g, '') || undefined,
+      // A screen opened by its address has the tabs behind it, so that Back has somewhere to go.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: Object.fromEntries(paths.filter(([name]) => isTab(name))) },
+        ...Object.fromEntries(paths.filter(([name]) => !isTab(name))),
+      },
+    },
+  };
+}
