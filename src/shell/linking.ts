@@ -1,5 +1,6 @@
-import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { basePath } from '@/platform/address';
+import type { ParamList } from '@/state/routes';
 import { ROUTE_GROUPS } from './route-groups';
 import { isTab } from './tabs';
 
@@ -11,7 +12,7 @@ export function isDemoPath(path: string): boolean {
   return `${path}/`.startsWith(`${homePath(true)}/`);
 }
 
-export function linkingFor(isDemo: boolean): LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> {
+export function linkingFor(isDemo: boolean): LinkingOptions<ParamList> {
   const paths = ROUTE_GROUPS.flatMap((group) => Object.entries(group.paths));
   return {
     // With no prefix, a phone opens no link from another app.

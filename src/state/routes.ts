@@ -15,7 +15,7 @@ export interface RouteParams extends Record<TabName, undefined> {
 }
 
 export type RouteName = keyof RouteParams;
-type ParamList = { [Name in RouteName]: RouteParams[Name] };
+export type ParamList = { [Name in RouteName]: RouteParams[Name] };
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<ParamList, Name>;
 export type Navigator = NativeStackNavigationProp<ParamList>;
 
