@@ -1,4 +1,5 @@
 import type { Adherence } from '@/core/adherence';
+import { meanOf } from '@/core/mean';
 import {
   dayNumber,
   daysBetween,
@@ -8,10 +9,10 @@ import {
   type LocalDate,
   type Weekday,
 } from '@/core/time';
-import { bookExercise, markOf, type Mark, type Outcome } from './booking';
+import { bookExercise, type Mark, type Outcome } from './booking';
 import { versionOn, type ExercisePlan } from './plan';
 import type { Prescription } from './prescription';
-import type { SessionEntry, SessionReason } from './rows';
+import type { SessionReason } from './rows';
 import { timelineOf } from './timeline';
 
 /** Scheduled is done + partial + skipped + no entry. Extra sessions stand apart; moved ones are among the rest. */
@@ -70,18 +71,15 @@ export function pooledTally(tallies: readonly SessionTally[]): SessionTally {
 
 function answersOf(marks: Mark[], from: number, to: number): Pick<ExerciseFigures, 'painDuring' | 'reasons'> {
   const reasons: ExerciseFigures['reasons'] = {};
-  let ratings = 0;
-  let sum = 0;
-  let peak = 0;
+  const scores: number[] = [];
   for (const { day, movedTo, painDuring, reason } of marks) {
     if ((movedTo ?? day) < from || (movedTo ?? day) > to) continue;
     if (reason) reasons[reason] = (reasons[reason] ?? 0) + 1;
-    if (painDuring === null) continue;
-    ratings++;
-    sum += painDuring;
-    peak = Math.max(peak, painDuring);
+    if (painDuring !== null) scores.push(painDuring);
   }
-  return { reasons, painDuring: ratings === 0 ? null : { ratings, mean: sum / ratings, peak } };
+  const mean = meanOf(scores);
+  const peak = scores.reduce((highest, score) => Math.max(highest, score), 0);
+  return { reasons, painDuring: mean === null ? null : { ratings: scores.length, mean, peak } };
 }
 
 /** `marks`, by exercise id, must reach `WEEK_REACH` days beyond both ends of the range. */
@@ -118,16 +116,6 @@ export function exerciseAdherence(
   });
 
   return { range, exercises, days, total: pooledTally(exercises.map(({ tally }) => tally)) };
-}
-
-export function marksByExercise(entries: readonly SessionEntry[]): Map<string, Mark[]> {
-  const marks = new Map<string, Mark[]>();
-  for (const entry of entries) {
-    const own = marks.get(entry.exerciseId) ?? [];
-    own.push(markOf(entry));
-    marks.set(entry.exerciseId, own);
-  }
-  return marks;
 }
 
 /** The pooled figure for a part of the range. */

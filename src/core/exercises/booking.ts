@@ -1,5 +1,4 @@
-import { dayNumber } from '@/core/time';
-import type { SessionEntry, SessionReason, SessionResult } from './rows';
+import type { SessionReason, SessionResult } from './rows';
 import { fallsOn, lastDayOfTargetWeek } from './schedule';
 import type { Rule, Timeline } from './timeline';
 
@@ -14,11 +13,6 @@ export interface Mark {
   result: SessionResult | null;
   painDuring: number | null;
   reason: SessionReason | null;
-}
-
-export function markOf({ date, round, movedTo, result, painDuring, reason }: SessionEntry): Mark {
-  const movedToDay = movedTo === null ? null : dayNumber(movedTo);
-  return { day: dayNumber(date), round, movedTo: movedToDay, result, painDuring, reason };
 }
 
 export type Outcome = SessionResult | 'noEntry' | 'extra' | 'moved';

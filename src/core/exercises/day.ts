@@ -65,7 +65,12 @@ function weeklyTargetOf(
   return { logged: logged.length, target: rule.days.times.min };
 }
 
-function slotsOf(plan: ExercisePlan, entries: SessionEntry[], date: LocalDate): ExerciseSlot[] {
+export function slotsOf(
+  plan: ExercisePlan,
+  allEntries: readonly SessionEntry[],
+  date: LocalDate,
+): ExerciseSlot[] {
+  const entries = allEntries.filter((entry) => entry.exerciseId === plan.exercise.id);
   const day = dayNumber(date);
   const rule = timelineOf(plan).ruleOn(day);
   const slots = new Map<string, ExerciseSlot>();
@@ -106,13 +111,7 @@ export function roundsOn(
   entries: readonly SessionEntry[],
   date: LocalDate,
 ): ExerciseRound[] {
-  const slots = plans.flatMap((plan) =>
-    slotsOf(
-      plan,
-      entries.filter((entry) => entry.exerciseId === plan.exercise.id),
-      date,
-    ),
-  );
+  const slots = plans.flatMap((plan) => slotsOf(plan, entries, date));
   const untimed = slots.filter((slot) => !namedRound(slot.version.prescription.schedule, slot.round).time);
   const busiest = Math.max(1, ...untimed.map(roundsOf));
 
@@ -132,6 +131,29 @@ export function roundsOn(
     rounds.set(key, round);
   }
   return [...rounds.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
+}
+
+export interface ExerciseDay {
+  date: LocalDate;
+  rounds: ExerciseRound[];
+  /** Every exercise in force, scheduled or not, or with an extra session that day. */
+  prescribed: { plan: ExercisePlan; version: ExerciseVersion; extras: SessionEntry[] }[];
+  paused: ExercisePlan[];
+  /** The entries of the days around it, which say where a session can move. */
+  entries: SessionEntry[];
+}
+
+export function exerciseDay(plans: ExercisePlan[], entries: SessionEntry[], date: LocalDate): ExerciseDay {
+  const day = dayNumber(date);
+  const allExtras = entries.filter((entry) => entry.date === date && entry.round === null);
+  const prescribed = plans.flatMap((plan) => {
+    const extras = allExtras.filter((entry) => entry.exerciseId === plan.exercise.id);
+    return extras.length > 0 || timelineOf(plan).ruleOn(day)
+      ? [{ plan, version: versionOn(plan, date), extras }]
+      : [];
+  });
+  const paused = plans.filter((plan) => timelineOf(plan).isPausedOn(day));
+  return { date, rounds: roundsOn(plans, entries, date), prescribed, paused, entries };
 }
 
 export function isOpen(slot: ExerciseSlot): boolean {

@@ -8,3 +8,4 @@ export * from './prescription';
 export * from './rows';
 export * from './schedule';
 export * from './wording';
+export * from './moves';

@@ -91,6 +91,9 @@ export const SessionEntrySchema = v.object({
 });
 export type SessionEntry = v.InferOutput<typeof SessionEntrySchema>;
 
+export type SessionAnswer = Pick<SessionEntry, 'painDuring' | 'reason'> & { result: SessionResult };
+export const AS_PRESCRIBED: SessionAnswer = { result: 'done', painDuring: null, reason: null };
+
 export function exerciseVersionId(exerciseId: string, effectiveFrom: LocalDate): string {
   return `${exerciseId}/${effectiveFrom}`;
 }

@@ -34,7 +34,15 @@ function ruleOf(version: ExerciseVersion): Rule {
   };
 }
 
+const timelines = new WeakMap<ExercisePlan, Timeline>();
+
 export function timelineOf(plan: ExercisePlan): Timeline {
+  const timeline = timelines.get(plan) ?? createTimeline(plan);
+  timelines.set(plan, timeline);
+  return timeline;
+}
+
+function createTimeline(plan: ExercisePlan): Timeline {
   const lastDate = lastDateOf(plan);
   const first = dayNumber(firstDateOf(plan));
   const last = lastDate === null ? Infinity : dayNumber(lastDate);

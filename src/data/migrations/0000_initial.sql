@@ -1,3 +1,57 @@
+CREATE TABLE `exerciseVersions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`exerciseId` text NOT NULL,
+	`effectiveFrom` text NOT NULL,
+	`anchor` text NOT NULL,
+	`prescription` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `exercise_versions_by_date` ON `exerciseVersions` (`exerciseId`,`effectiveFrom`);--> statement-breakpoint
+CREATE TABLE `exercises` (
+	`id` text PRIMARY KEY NOT NULL,
+	`programId` text NOT NULL,
+	`name` text NOT NULL,
+	`position` real NOT NULL,
+	`fromDate` text NOT NULL,
+	`until` text,
+	`videoLink` text
+);
+--> statement-breakpoint
+CREATE TABLE `programPauses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`programId` text NOT NULL,
+	`exerciseId` text,
+	`kind` text NOT NULL,
+	`fromDate` text NOT NULL,
+	`until` text,
+	`reason` text
+);
+--> statement-breakpoint
+CREATE TABLE `programs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`prescribedBy` text,
+	`conditionId` text,
+	`startDate` text NOT NULL,
+	`endDate` text,
+	`trackFrom` text,
+	`remindersOn` integer NOT NULL,
+	`sourceText` text
+);
+--> statement-breakpoint
+CREATE TABLE `sessionEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`exerciseId` text NOT NULL,
+	`date` text NOT NULL,
+	`round` integer,
+	`movedTo` text,
+	`result` text,
+	`painDuring` integer,
+	`reason` text,
+	`versionFrom` text
+);
+--> statement-breakpoint
+CREATE INDEX `session_entries_by_date` ON `sessionEntries` (`exerciseId`,`date`,`round`,`movedTo`,`result`,`painDuring`,`reason`);--> statement-breakpoint
 CREATE TABLE `changes` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -1,0 +1,224 @@
+import * as fc from 'fast-check';
+import {
+  everyNDays,
+  HOURLY,
+  kilos,
+  MORNING_AND_EVENING,
+  onWeekdays,
+  prescribed,
+  scheduled,
+  timesADay,
+  timesAWeek,
+} from '@test/exercises';
+import { march, marchDays, programScenario } from '@test/programs';
+import { british } from '@test/time';
+import { amountOf, emptyDaysFor, isOpen, loadOverTime, planChanges, SESSION_RESULTS } from '@/core/exercises';
+import { addDays, WEEKDAYS } from '@/core/time';
+import {
+  archiveProgram,
+  countLoggedSessions,
+  deleteProgram,
+  endExerciseFrom,
+  moveSlot,
+  readExercisePlans,
+  readProgram,
+  restoreProgram,
+  savePause,
+  saveProgram,
+  swapExercises,
+  updateExerciseFrom,
+} from '.';
+
+const DAILY = prescribed();
+
+test('an update leaves earlier days on their version', async () => {
+  const s = await programScenario('2026-03-16 09:00');
+  const id = await s.add(scheduled(onWeekdays(1, 3, 5), { reps: amountOf(10) }));
+  await s.log(id, [2, 4, 6, 9, 11, 13].map(march));
+  await s.write((tx) => updateExerciseFrom(tx, id, march(16), prescribed({ reps: amountOf(15) })));
+  expect(await s.figure(2, 15)).toBe('100% (6 of 6)');
+  expect((await s.adherence(2, 15)).exercises[0]?.prescription.reps).toEqual(amountOf(10));
+  expect((await s.slots(march(13)))[0]?.version.prescription.reps).toEqual(amountOf(10));
+  expect((await s.slots(march(17)))[0]?.version.prescription.reps).toEqual(amountOf(15));
+});
+
+test('a round logged before an update that day keeps its version and its credit', async () => {
+  const s = await programScenario('2026-03-03 12:00');
+  const id = await s.add(scheduled(timesADay(2), { load: kilos(30) }));
+  await s.log(id, [march(3)]);
+  await s.write((tx) => updateExerciseFrom(tx, id, march(3), scheduled(onWeekdays(1), { load: kilos(40) })));
+  s.clock.set('2026-03-04 09:00');
+  expect(await s.figure(3, 3)).toBe('100% (1 of 1)');
+  expect((await s.slots(march(3))).map(({ version }) => version.prescription.load)).toEqual([kilos(30)]);
+});
+
+test('a change of reps keeps the rhythm of every other day', async () => {
+  const s = await programScenario('2026-03-05 09:00');
+  const id = await s.add(scheduled(everyNDays(2)));
+  await s.write((tx) =>
+    updateExerciseFrom(tx, id, march(5), scheduled(everyNDays(2), { reps: amountOf(12) })),
+  );
+  expect([(await s.slots(march(5))).length, (await s.slots(march(6))).length]).toEqual([0, 1]);
+});
+
+test('a new exercise is not owed for the past, and an ended one keeps its record', async () => {
+  const s = await programScenario('2026-03-16 09:00');
+  await s.log(await s.add(DAILY), marchDays(2, 15));
+  await s.add(DAILY, 'Bridges', 16);
+  expect(await s.figure(2, 15)).toBe('100% (14 of 14)');
+  const clams = await s.add(DAILY, 'Clams');
+  await s.log(clams, marchDays(2, 3));
+  await s.write((tx) => endExerciseFrom(tx, clams, march(16)));
+  expect(await s.figure(2, 15)).toBe('57% (16 of 28)');
+  expect(await s.slots(march(16), clams)).toEqual([]);
+});
+
+test('archiving closes the schedule, and restoring opens a new period', async () => {
+  const s = await programScenario('2026-03-16 09:00');
+  await s.log(await s.add(DAILY), marchDays(2, 13));
+  await s.write((tx) => archiveProgram(tx, s.programId));
+  s.clock.set('2026-03-30 09:00');
+  expect(await s.figure(2, 29)).toBe('86% (12 of 14)');
+  await s.write((tx) => restoreProgram(tx, s.programId));
+  s.clock.set('2026-03-31 09:00');
+  expect(await s.figure(2, 31)).toBe('80% (12 of 15)');
+  expect((await s.adherence(2, 31)).exercises[0]?.pausedDays).toBe(0);
+});
+
+test('archiving keeps the rounds logged that day and drops the rest', async () => {
+  const s = await programScenario('2026-03-03 12:00');
+  await s.log(await s.add(scheduled(timesADay(3))), [march(3)]);
+  await s.write((tx) => archiveProgram(tx, s.programId));
+  s.clock.set('2026-03-05 09:00');
+  expect(await s.figure(3, 5)).toBe('100% (1 of 1)');
+});
+
+test('deleting a program takes its sessions, and Undo returns them', async () => {
+  const s = await programScenario('2026-03-16 09:00');
+  const id = await s.add(scheduled(timesADay(3)));
+  await s.log(
+    id,
+    marchDays(2, 15).flatMap((date) => [date, date, date]),
+  );
+  expect(await s.store.read((db) => countLoggedSessions(db, [id]))).toBe(42);
+  const { undo } = await s.store.write((tx) => deleteProgram(tx, s.programId));
+  expect(await s.figure(2, 15)).toBe('— (0 of 0)');
+  await undo();
+  expect(await s.figure(2, 15)).toBe('100% (42 of 42)');
+});
+
+test('a corrected start date takes the first exercises with it', async () => {
+  const s = await programScenario('2026-03-09 09:00');
+  await s.add(DAILY);
+  await s.add(DAILY, 'Bridges', 8);
+  await s.write((tx) => saveProgram(tx, { id: s.programId, startDate: march(1) }));
+  expect((await s.adherence(1, 8)).exercises.map(({ tally }) => tally.scheduled)).toEqual([8, 1]);
+});
+
+test('exercises are reordered, and share rounds across the day', async () => {
+  const s = await programScenario('2026-03-02 09:00');
+  const [a, b] = [await s.add(scheduled(timesADay(3)), 'A'), await s.add(scheduled(timesADay(2)), 'B')];
+  await s.add(DAILY, 'C');
+  await s.add(scheduled(MORNING_AND_EVENING), 'D');
+  await s.write((tx) => swapExercises(tx, s.programId, a, b));
+  const { rounds } = await s.day(march(2));
+  expect(
+    rounds.map(({ time, slots }) => `${time} ${slots.map(({ plan }) => plan.exercise.name).join('')}`),
+  ).toEqual(['09:00 BACD', '14:00 A', '19:00 BAD']);
+});
+
+test('changes to the plan are listed in words, with the load over time', async () => {
+  const s = await programScenario('2026-03-30 09:00');
+  const press = await s.add(prescribed({ load: kilos(30) }), 'Leg press');
+  const clams = await s.add(DAILY, 'Clams', 4);
+  await s.write(async (tx) => {
+    await updateExerciseFrom(tx, press, march(9), prescribed({ load: kilos(40) }));
+    await updateExerciseFrom(tx, press, march(12), scheduled(onWeekdays(1, 4), { load: kilos(40) }));
+    await endExerciseFrom(tx, clams, march(16));
+    await savePause(tx, {
+      programId: s.programId,
+      exerciseId: null,
+      from: march(20),
+      until: march(22),
+      reason: null,
+    });
+  });
+  const range = { from: march(3), to: march(30) };
+  const plans = await s.store.read((db) => readExercisePlans(db, range));
+  expect(planChanges(plans, range, british).map(({ date, text }) => `${british.day(date)} ${text}`)).toEqual([
+    '4 Mar Clams added',
+    '9 Mar Leg press 30 to 40 kg',
+    '12 Mar Leg press daily to Mon, Thu',
+    '16 Mar Clams ended',
+    '20 Mar Knee rehab paused',
+    '23 Mar Knee rehab resumed',
+  ]);
+  expect(loadOverTime(plans[0]!, range)).toMatchObject([
+    { from: march(3), load: kilos(30) },
+    { from: march(9), load: kilos(40) },
+  ]);
+});
+
+test('no edit effective from a day changes adherence before that day', async () => {
+  const day = fc.integer({ min: 2, max: 24 });
+  const prescription = fc
+    .tuple(
+      fc.oneof(
+        fc.subarray([...WEEKDAYS], { minLength: 1 }).map((days) => onWeekdays(...days)),
+        fc.integer({ min: 1, max: 5 }).map((times) => timesAWeek(times)),
+        fc.integer({ min: 2, max: 4 }).map(everyNDays),
+        fc.constantFrom({ days: { kind: 'asNeeded', maxPerDay: null } } as const, { reminderOnly: true }),
+      ),
+      fc.constantFrom(timesADay(1), timesADay(2), HOURLY),
+    )
+    .map(([days, rounds]) => scheduled({ ...days, ...rounds }));
+  const kind = fc.constantFrom('update', 'add', 'end', 'pause', 'archive', 'restore', 'end program');
+  const edits = fc.array(fc.record({ kind, from: day, prescription }), { minLength: 1, maxLength: 4 });
+  const logs = fc.array(
+    fc.tuple(day, fc.constantFrom(...SESSION_RESULTS), fc.option(fc.nat(), { freq: 2 })),
+    { minLength: 6, maxLength: 14 },
+  );
+
+  const property = fc.asyncProperty(prescription, logs, edits, async (first, logs, edits) => {
+    const s = await programScenario('2026-03-31 09:00');
+    const id = await s.add(first);
+    for (const [logged, result, move] of logs) {
+      const slot = (await s.slots(march(logged))).find(isOpen);
+      const free = slot ? emptyDaysFor(slot, (await s.day(march(logged))).entries, 1) : [];
+      const date = (move !== null && free[move % free.length]) || march(logged);
+      if (slot && date !== march(logged)) await s.write((tx) => moveSlot(tx, slot, date, 1));
+      await s.log(id, [date], { result });
+    }
+
+    const { programId } = s;
+    for (const { kind, from, prescription } of [...edits].sort((a, b) => a.from - b.from)) {
+      const date = march(from);
+      const before = (await s.adherence(1, from - 1)).days;
+      s.clock.set(`${date} 09:00`);
+      if (kind === 'add') await s.add(prescription, 'Another', from);
+      await s.write(async (tx) => {
+        const { program, plans } = (await readProgram(tx, programId))!;
+        if (kind === 'update') await updateExerciseFrom(tx, id, date, prescription);
+        if (kind === 'end' && !plans[0]?.exercise.until) await endExerciseFrom(tx, id, date);
+        if (kind === 'pause')
+          await savePause(tx, {
+            programId,
+            exerciseId: id,
+            from: date,
+            until: addDays(date, 3),
+            reason: null,
+          });
+        if (kind === 'archive') await archiveProgram(tx, programId);
+        if (kind === 'restore') await restoreProgram(tx, programId);
+        if (kind === 'end program' && from > 2 && !program.endDate)
+          await saveProgram(tx, { id: programId, endDate: addDays(date, -1) });
+      });
+      s.clock.set('2026-03-31 09:00');
+      expect((await s.adherence(1, from - 1)).days).toEqual(before);
+      // However the range is cut, a day has the same figure.
+      expect((await s.adherence(1, 31)).days.slice(0, from - 1)).toEqual(before);
+      expect((await s.adherence(from, from)).total).toEqual((await s.adherence(1, 31)).days[from - 1]);
+    }
+  });
+  await fc.assert(property, { seed: 20260302, numRuns: 50 });
+});

@@ -1,0 +1,139 @@
+import { and, asc, count, eq, isNotNull } from 'drizzle-orm';
+import {
+  versionsOf,
+  type DatedPrescription,
+  type Exercise,
+  type ExerciseDraft,
+  type ExercisePlan,
+  type Prescription,
+} from '@/core/exercises';
+import { addDays, laterOf, type LocalDate } from '@/core/time';
+import { Refusal } from '@/core/wording';
+import { attachments, exercises, exerciseVersions, sessionEntries } from '../schema';
+import { isAmong, type Db, type Tx } from '../store';
+import { readExercisePlan } from './plans';
+
+async function existingPlan(tx: Tx, exerciseId: string): Promise<ExercisePlan> {
+  const plan = await readExercisePlan(tx, exerciseId);
+  if (!plan) throw new Refusal('This exercise has been deleted.');
+  return plan;
+}
+
+/** Versions that stay as they are cause no write. */
+export async function replaceVersions(
+  tx: Tx,
+  plan: ExercisePlan,
+  prescriptions: DatedPrescription[],
+): Promise<void> {
+  const versions = versionsOf(plan.exercise.id, prescriptions);
+  const dropped = plan.versions.filter((old) => !versions.some(({ id }) => id === old.id));
+  await tx.removeAll(
+    exerciseVersions,
+    dropped.map(({ id }) => id),
+  );
+  await tx.putAll(exerciseVersions, versions);
+}
+
+function readOrder(db: Db, programId: string): Promise<Pick<Exercise, 'id' | 'position'>[]> {
+  return db
+    .select({ id: exercises.id, position: exercises.position })
+    .from(exercises)
+    .where(eq(exercises.programId, programId))
+    .orderBy(asc(exercises.position), asc(exercises.id));
+}
+
+/** Adds it at the end of the program, and gives its id. */
+export async function addExercise(
+  tx: Tx,
+  programId: string,
+  { versions: prescriptions, ...draft }: ExerciseDraft,
+): Promise<string> {
+  const id = tx.newId();
+  const versions = versionsOf(id, prescriptions);
+  const from = versions[0]?.effectiveFrom;
+  if (!from) throw new Refusal(`${draft.name} needs a prescription.`);
+  const position = ((await readOrder(tx, programId)).at(-1)?.position ?? 0) + 1;
+  const { name, videoLink, until } = draft;
+  await tx.put(exercises, { id, programId, name, videoLink, position, from, until });
+  await tx.putAll(exerciseVersions, versions);
+  return id;
+}
+
+/** The name and the video link belong to the exercise, not to a version. */
+export function describeExercise(
+  tx: Tx,
+  id: string,
+  { name, videoLink }: Pick<Exercise, 'name' | 'videoLink'>,
+): Promise<void> {
+  return tx.put(exercises, { id, name, videoLink });
+}
+
+/** Earlier days keep their version, and so do changes planned for later. On a version's own date it corrects that version. */
+export async function updateExerciseFrom(
+  tx: Tx,
+  exerciseId: string,
+  date: LocalDate,
+  prescription: Prescription,
+): Promise<void> {
+  const plan = await existingPlan(tx, exerciseId);
+  const effectiveFrom = laterOf(date, plan.versions[0].effectiveFrom);
+  await replaceVersions(tx, plan, [...plan.versions, { effectiveFrom, prescription }]);
+}
+
+/** The version before it carries on instead. */
+export async function removeExerciseVersion(
+  tx: Tx,
+  exerciseId: string,
+  effectiveFrom: LocalDate,
+): Promise<void> {
+  const plan = await existingPlan(tx, exerciseId);
+  const [first, ...later] = plan.versions;
+  await replaceVersions(tx, plan, [
+    first,
+    ...later.filter((version) => version.effectiveFrom !== effectiveFrom),
+  ]);
+}
+
+export async function countLoggedSessions(db: Db, exerciseIds: readonly string[]): Promise<number> {
+  const [row] = await db
+    .select({ sessions: count() })
+    .from(sessionEntries)
+    .where(and(isAmong(sessionEntries.exerciseId, exerciseIds), isNotNull(sessionEntries.result)));
+  return row?.sessions ?? 0;
+}
+
+export async function removePhotos(tx: Tx, exerciseIds: readonly string[]): Promise<void> {
+  const photos = await tx
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(isAmong(attachments.ownerId, exerciseIds));
+  await tx.removeAll(
+    attachments,
+    photos.map(({ id }) => id),
+  );
+}
+
+export async function deleteExercise(tx: Tx, id: string): Promise<void> {
+  await removePhotos(tx, [id]);
+  await tx.remove(exercises, id);
+}
+
+/** Its record stays. One that ends before it began has none, and is deleted. */
+export async function endExerciseFrom(tx: Tx, id: string, firstDayWithout: LocalDate): Promise<void> {
+  const { exercise } = await existingPlan(tx, id);
+  if (firstDayWithout <= exercise.from && (await countLoggedSessions(tx, [id])) === 0)
+    return deleteExercise(tx, id);
+  await tx.put(exercises, { id, until: addDays(firstDayWithout, -1) });
+}
+
+export function cancelExerciseEnd(tx: Tx, id: string): Promise<void> {
+  return tx.put(exercises, { id, until: null });
+}
+
+export async function swapExercises(tx: Tx, programId: string, a: string, b: string): Promise<void> {
+  const order = (await readOrder(tx, programId)).map(({ id }) => (id === a ? b : id === b ? a : id));
+  await tx.putAll(
+    exercises,
+    order.map((id, index) => ({ id, position: index + 1 })),
+  );
+}
