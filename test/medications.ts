@@ -69,7 +69,6 @@ export function entryOf(written: string, fields: Partial<DoseEntry> = {}): DoseE
     amount: '250 mg',
     units: 1,
     reason: null,
-    note: null,
     ...fields,
   };
 }

@@ -1,7 +1,7 @@
 import { laterOf, minutesIntoDay, type Moment } from '../time';
 import type { MedicationPlan, Regimen, Slot } from './model';
 import { planTimeAt } from './plan';
-import { MIDNIGHT, timeOfPlanTime, type PlanTime } from './plan-time';
+import { isMidnight, type PlanTime } from './plan-time';
 
 type Timed = Pick<Slot, 'time'>;
 
@@ -47,7 +47,7 @@ export function versionId(medicationId: string, startsAt: PlanTime): string {
 export function startOfChangeNow(plan: MedicationPlan, moment: Moment): PlanTime {
   return plan.versions
     .map(({ startsAt }) => startsAt)
-    .filter((startsAt, index) => index === 0 || timeOfPlanTime(startsAt) !== MIDNIGHT)
+    .filter((startsAt, index) => index === 0 || !isMidnight(startsAt))
     .reduce(laterOf, planTimeAt(plan.medication, moment));
 }
 

@@ -13,6 +13,7 @@ import {
 } from '../time';
 import { LONGEST_INTERVAL_DAYS, type DoseEntry, type MedicationPlan, type Slot } from './model';
 import { currentInterruption, zoneOfPlan } from './plan';
+import { planTime, type PlanTime } from './plan-time';
 import { timetableOf } from './timetable';
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
@@ -51,11 +52,11 @@ export function doseId({ medicationId, date, slotId }: DoseKey): string {
   return `${medicationId}:${date}:${slotId}`;
 }
 
-function unansweredState(plan: MedicationPlan, dueAt: Instant, moment: Moment): DoseState {
+function unansweredState(plan: MedicationPlan, at: PlanTime, dueAt: Instant, moment: Moment): DoseState {
   if (moment.now >= dueAt + MISSED_AFTER_MS) return 'missed';
-  if (plan.medication.hidden) return 'withdrawn';
-  if (moment.now < dueAt) return 'later';
-  return currentInterruption(plan, moment) ? 'withdrawn' : 'due';
+  const interruption = currentInterruption(plan, moment);
+  if (plan.medication.hidden || (interruption && at < interruption.startsAt)) return 'withdrawn';
+  return moment.now < dueAt ? 'later' : 'due';
 }
 
 function doseOf(
@@ -78,7 +79,9 @@ function doseOf(
     amount: slot.dose,
     units: slot.units,
     entry,
-    state: entry?.status ?? (tracked ? unansweredState(plan, dueAt, moment) : 'untracked'),
+    state:
+      entry?.status ??
+      (tracked ? unansweredState(plan, planTime(date, slot.time), dueAt, moment) : 'untracked'),
   };
 }
 

@@ -8,7 +8,7 @@ import {
   type LocalDate,
 } from '../time';
 import type { Interruption, MedicationPlan, MedicationVersion, Regimen } from './model';
-import { dateOfPlanTime, MIDNIGHT, timeOfPlanTime, type PlanTime } from './plan-time';
+import { dateOfPlanTime, isMidnight, type PlanTime } from './plan-time';
 import { doseFrequencyInWords, nameWithDose, regimenInWords, singleDose } from './wording';
 
 /** A stretch of days on one regimen, such as one step of a taper. `to` is null while it has no end. */
@@ -28,7 +28,7 @@ export interface MedicationChange {
 
 /** The last day that holds any time before `end`. */
 export function lastDayBefore(end: PlanTime): LocalDate {
-  return addDays(dateOfPlanTime(end), timeOfPlanTime(end) === MIDNIGHT ? -1 : 0);
+  return addDays(dateOfPlanTime(end), isMidnight(end) ? -1 : 0);
 }
 
 /** The end date or the day of a stop that still holds, whichever is first. */

@@ -8,6 +8,8 @@ export const LONGEST_INTERVAL_DAYS = 366;
 const DOSE_LIMIT = 60;
 const INSTRUCTIONS_LIMIT = 200;
 const MOST_UNITS = 100_000;
+const UNITS_RULE = 'Enter a number from 0 to 100,000.';
+const WARNING_RULE = 'Enter a whole number of days from 0 to 90.';
 
 export const MedicationSchema = v.object({
   id: IdSchema,
@@ -28,7 +30,11 @@ export type Medication = v.InferOutput<typeof MedicationSchema>;
 /** A dose is the person's own words ("250 mg", "2 tablets"); the app never calculates with it. */
 export const DoseTextSchema = optionalText(DOSE_LIMIT);
 /** How much of the supply one dose uses. */
-const UnitsSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MOST_UNITS));
+export const UnitsSchema = v.pipe(
+  v.number(UNITS_RULE),
+  v.minValue(0, UNITS_RULE),
+  v.maxValue(MOST_UNITS, UNITS_RULE),
+);
 
 const RepeatSchema = v.variant('kind', [
   v.object({ kind: v.literal('daily') }),
@@ -101,9 +107,17 @@ export const DoseEntrySchema = v.object({
   amount: DoseTextSchema,
   units: UnitsSchema,
   reason: v.nullable(v.picklist(DOSE_SKIP_REASONS)),
-  note: optionalText(NOTE_LIMIT),
 });
 export type DoseEntry = v.InferOutput<typeof DoseEntrySchema>;
+
+/** Its id is the dose's. It is apart from the entry because a dose with no answer can have a note too. */
+export const DoseNoteSchema = v.object({
+  id: IdSchema,
+  medicationId: IdSchema,
+  date: LocalDateSchema,
+  text: requiredText('Enter a note.', NOTE_LIMIT),
+});
+export type DoseNote = v.InferOutput<typeof DoseNoteSchema>;
 
 /** The latest count of a medication's supply; its id is the medication's. What is left is derived. */
 export const SupplyCountSchema = v.object({
@@ -111,7 +125,12 @@ export const SupplyCountSchema = v.object({
   quantity: UnitsSchema,
   countedAt: InstantSchema,
   /** How many days before it runs out the person wants to be told. */
-  warnDays: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(90)),
+  warnDays: v.pipe(
+    v.number(WARNING_RULE),
+    v.integer(WARNING_RULE),
+    v.minValue(0, WARNING_RULE),
+    v.maxValue(90, WARNING_RULE),
+  ),
 });
 export type SupplyCount = v.InferOutput<typeof SupplyCountSchema>;
 

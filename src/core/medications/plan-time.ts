@@ -11,7 +11,7 @@ import {
 /** A date and time on a medication's own clock, `YYYY-MM-DD HH:mm`. It sorts as text. */
 export type PlanTime = string;
 
-export const MIDNIGHT: WallTime = '00:00';
+const MIDNIGHT: WallTime = '00:00';
 export const DAY_MINUTES = 1440;
 
 export function planTime(date: LocalDate, time: WallTime = MIDNIGHT): PlanTime {
@@ -24,6 +24,10 @@ export function dateOfPlanTime(at: PlanTime): LocalDate {
 
 export function timeOfPlanTime(at: PlanTime): WallTime {
   return at.slice(11);
+}
+
+export function isMidnight(at: PlanTime): boolean {
+  return timeOfPlanTime(at) === MIDNIGHT;
 }
 
 /** Wall-clock minutes since 1970, in which loops over years of doses count. */

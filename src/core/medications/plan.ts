@@ -1,6 +1,6 @@
 import { wallClockAt, type Moment, type Zone } from '../time';
 import type { Interruption, Medication, MedicationPlan, MedicationVersion } from './model';
-import { dateOfPlanTime, planTime, type PlanTime } from './plan-time';
+import { dateOfPlanTime, isMidnight, planTime, type PlanTime } from './plan-time';
 
 export type PlanStatus = 'upcoming' | 'active' | 'paused' | 'stopped' | 'ended';
 
@@ -33,10 +33,12 @@ export function unfinishedInterruptions(plan: MedicationPlan, moment: Moment): I
   return plan.interruptions.filter(({ endsAt }) => endsAt === null || endsAt > now);
 }
 
-/** A stop outranks a pause. */
+/** A stop outranks a pause. One with a time of day was made on the spot, so it holds after a flight west too. */
 export function currentInterruption(plan: MedicationPlan, moment: Moment): Interruption | undefined {
   const now = planTimeAt(plan.medication, moment);
-  const begun = unfinishedInterruptions(plan, moment).filter(({ startsAt }) => startsAt <= now);
+  const begun = unfinishedInterruptions(plan, moment).filter(
+    ({ startsAt }) => startsAt <= now || !isMidnight(startsAt),
+  );
   return begun.find(({ kind }) => kind === 'stop') ?? begun[0];
 }
 
