@@ -1,4 +1,5 @@
 import {
+  addDays,
   dateOfDayNumber,
   dayNumber,
   HOUR_MS,
@@ -50,6 +51,11 @@ export interface ScheduledDose extends DoseKey {
 
 export function doseId({ medicationId, date, slotId }: DoseKey): string {
   return `${medicationId}:${date}:${slotId}`;
+}
+
+/** In any zone, unanswered doses before these dates are missed and those after them are still to come. */
+export function datesNearNow({ today }: Moment): DateRange {
+  return { from: addDays(today, -2), to: addDays(today, 2) };
 }
 
 function unansweredState(plan: MedicationPlan, at: PlanTime, dueAt: Instant, moment: Moment): DoseState {

@@ -22,9 +22,14 @@ export function currentVersion(plan: MedicationPlan, moment: Moment): Medication
   return versionAt(plan, planTimeAt(plan.medication, moment));
 }
 
+/** The version in force and those after it. */
+export function remainingVersions(plan: MedicationPlan, moment: Moment): MedicationVersion[] {
+  return plan.versions.slice(plan.versions.indexOf(currentVersion(plan, moment)));
+}
+
 /** Steps that were entered ahead and have not begun. */
 export function upcomingVersions(plan: MedicationPlan, moment: Moment): MedicationVersion[] {
-  return plan.versions.slice(plan.versions.indexOf(currentVersion(plan, moment)) + 1);
+  return remainingVersions(plan, moment).slice(1);
 }
 
 /** The pauses and stops that are in force or still ahead. */
@@ -33,12 +38,15 @@ export function unfinishedInterruptions(plan: MedicationPlan, moment: Moment): I
   return plan.interruptions.filter(({ endsAt }) => endsAt === null || endsAt > now);
 }
 
-/** A stop outranks a pause. One with a time of day was made on the spot, so it holds after a flight west too. */
-export function currentInterruption(plan: MedicationPlan, moment: Moment): Interruption | undefined {
+/** One with a time of day was made on the spot, so it holds even after a flight west has turned the clock back. */
+export function currentInterruptions(plan: MedicationPlan, moment: Moment): Interruption[] {
   const now = planTimeAt(plan.medication, moment);
-  const begun = unfinishedInterruptions(plan, moment).filter(
-    ({ startsAt }) => startsAt <= now || !isMidnight(startsAt),
-  );
+  return unfinishedInterruptions(plan, moment).filter(({ startsAt }) => startsAt <= now || !isMidnight(startsAt));
+}
+
+/** A stop outranks a pause. */
+export function currentInterruption(plan: MedicationPlan, moment: Moment): Interruption | undefined {
+  const begun = currentInterruptions(plan, moment);
   return begun.find(({ kind }) => kind === 'stop') ?? begun[0];
 }
 
@@ -50,6 +58,10 @@ export function planStatus(plan: MedicationPlan, moment: Moment): PlanStatus {
   if (endDate !== null && endDate < today) return 'ended';
   if (interruption) return 'paused';
   return today < startDate ? 'upcoming' : 'active';
+}
+
+export function isFinished(plan: MedicationPlan, moment: Moment): boolean {
+  return ['stopped', 'ended'].includes(planStatus(plan, moment));
 }
 
 /** Whether the same doses fall at the same local times every day from now on, so that a reminder may repeat. */

@@ -1,12 +1,10 @@
 import { addDays, dateOfDayNumber, dayNumber, type LocalDate, type Moment } from '../time';
-import { scheduledDoses } from './doses';
+import { datesNearNow, scheduledDoses } from './doses';
 import type { DoseEntry, MedicationPlan, SupplyCount } from './model';
 import { currentVersion, planStatus } from './plan';
 import { timetableOf } from './timetable';
 
 const FURTHEST_FORECAST_DAYS = 730;
-/** Doses further from today than this are neither answered nor due, in any zone. */
-const DAYS_NEAR_NOW = 2;
 /** With no schedule to forecast from, a supply is low at this many usual doses. */
 const FEW_DOSES = 5;
 
@@ -31,7 +29,7 @@ function firstUncoveredDate(
   entries: readonly DoseEntry[],
   moment: Moment,
 ): LocalDate | null {
-  const near = { from: addDays(moment.today, -DAYS_NEAR_NOW), to: addDays(moment.today, DAYS_NEAR_NOW) };
+  const near = datesNearNow(moment);
   let needed = 0;
   for (const { state, units, date } of scheduledDoses([plan], entries, near, moment)) {
     if (state === 'due' || state === 'later') needed += units;
@@ -46,7 +44,7 @@ function firstUncoveredDate(
   return null;
 }
 
-/** `unitsUsed` is the sum over doses taken since the count; `entries` cover two days either side of today. */
+/** `unitsUsed` is the sum over doses taken since the count; `entries` cover the dates near now. */
 export function supplyOf(
   plan: MedicationPlan,
   count: SupplyCount,

@@ -8,7 +8,7 @@ import {
   type DateRange,
   type Moment,
 } from '../time';
-import { MISSED_AFTER_MS } from './doses';
+import { datesNearNow, MISSED_AFTER_MS } from './doses';
 import type { DoseEntry, DoseSkipReason, MedicationPlan } from './model';
 import { zoneOfPlan } from './plan';
 import { timetableOf } from './timetable';
@@ -48,9 +48,6 @@ export interface DoseTally {
   /** One for each plan given, in the same order. */
   medications: MedicationTally[];
 }
-
-/** Further than this from today, no zone changes whether a dose has turned missed. */
-const DAYS_NEAR_NOW = 3;
 
 const noDoses = (): DoseCounts => ({ taken: 0, skipped: 0, missed: 0, asNeeded: 0, extra: 0 });
 
@@ -94,13 +91,14 @@ function eachMissedDay(
 
   const timetable = timetableOf(plan);
   const zone = zoneOfPlan(plan.medication, moment);
-  const today = dayNumber(moment.today);
-  const last = Math.min(dayNumber(range.to), today + DAYS_NEAR_NOW);
+  const near = datesNearNow(moment);
+  const firstNear = dayNumber(near.from);
+  const last = Math.min(dayNumber(range.to), dayNumber(near.to));
   for (let day = first; day <= last; day++) {
     for (const slot of timetable.slotsOn(day)) {
       if (hasAnswer.get(slot.id)?.[day - first] || !timetable.isTracked(day, slot)) continue;
       const isOpen =
-        day >= today - DAYS_NEAR_NOW &&
+        day >= firstNear &&
         moment.now < instantAt(dateOfDayNumber(day), slot.time, zone) + MISSED_AFTER_MS;
       if (!isOpen) onMissed(day);
     }

@@ -1,0 +1,6 @@
+export * from './answers';
+export * from './entries';
+export * from './plan-changes';
+export * from './plans';
+export * from './supply';
+export * from './zone';
