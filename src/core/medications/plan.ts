@@ -41,7 +41,9 @@ export function unfinishedInterruptions(plan: MedicationPlan, moment: Moment): I
 /** One with a time of day was made on the spot, so it holds even after a flight west has turned the clock back. */
 export function currentInterruptions(plan: MedicationPlan, moment: Moment): Interruption[] {
   const now = planTimeAt(plan.medication, moment);
-  return unfinishedInterruptions(plan, moment).filter(({ startsAt }) => startsAt <= now || !isMidnight(startsAt));
+  return unfinishedInterruptions(plan, moment).filter(
+    ({ startsAt }) => startsAt <= now || !isMidnight(startsAt),
+  );
 }
 
 /** A stop outranks a pause. */

@@ -13,7 +13,11 @@ export const SupplyDraftSchema = v.object({
 });
 export type SupplyDraft = v.InferOutput<typeof SupplyDraftSchema>;
 
-export function supplyDraftOf(plan: MedicationPlan, supply: Supply | null, moment: Moment): Partial<SupplyDraft> {
+export function supplyDraftOf(
+  plan: MedicationPlan,
+  supply: Supply | null,
+  moment: Moment,
+): Partial<SupplyDraft> {
   const amounts = remainingVersions(plan, moment).flatMap(({ regimen }): SupplyDraft['uses'] =>
     regimen.asNeeded ? [regimen] : regimen.slots,
   );

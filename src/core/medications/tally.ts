@@ -98,8 +98,7 @@ function eachMissedDay(
     for (const slot of timetable.slotsOn(day)) {
       if (hasAnswer.get(slot.id)?.[day - first] || !timetable.isTracked(day, slot)) continue;
       const isOpen =
-        day >= firstNear &&
-        moment.now < instantAt(dateOfDayNumber(day), slot.time, zone) + MISSED_AFTER_MS;
+        day >= firstNear && moment.now < instantAt(dateOfDayNumber(day), slot.time, zone) + MISSED_AFTER_MS;
       if (!isOpen) onMissed(day);
     }
   }

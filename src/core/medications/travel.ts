@@ -19,16 +19,21 @@ export function clockDiffers(zone: Zone, moment: Moment): boolean {
 }
 
 /** What to ask after the zone has changed. A medication that was pinned on purpose isn't swept up with others. */
-export function zoneChoice(plans: readonly MedicationPlan[], lastZone: Zone | null, moment: Moment): ZoneChoice | null {
+export function zoneChoice(
+  plans: readonly MedicationPlan[],
+  lastZone: Zone | null,
+  moment: Moment,
+): ZoneChoice | null {
   if (lastZone === null || !clockDiffers(lastZone, moment)) return null;
   const timed = plans.filter(
     (plan) =>
-      !isFinished(plan, moment) &&
-      remainingVersions(plan, moment).some(({ regimen }) => !regimen.asNeeded),
+      !isFinished(plan, moment) && remainingVersions(plan, moment).some(({ regimen }) => !regimen.asNeeded),
   );
   const pinnedTo = (zone: Zone | null): MedicationPlan[] =>
     timed.filter(({ medication }) => medication.homeZone === zone);
   if (pinnedTo(null).length > 0) return { plans: pinnedTo(null), homeZone: lastZone };
-  const homeZone = timed.map(({ medication }) => medication.homeZone).find((zone) => zone && clockDiffers(zone, moment));
+  const homeZone = timed
+    .map(({ medication }) => medication.homeZone)
+    .find((zone) => zone && clockDiffers(zone, moment));
   return homeZone ? { plans: pinnedTo(homeZone), homeZone } : null;
 }

@@ -40,7 +40,14 @@ function unscheduledEntry(
   const kind = old?.kind ?? (currentVersion(plan, tx.moment).regimen.asNeeded ? 'asNeeded' : 'extra');
   // The date stays the one that was lived, unless the time itself is corrected.
   const { date, time } = old?.takenAt === taken.takenAt ? old : wallClockAt(taken.takenAt, tx.moment.zone);
-  const dose = { id: old?.id ?? tx.newId(), medicationId: plan.medication.id, kind, date, time, slotId: null };
+  const dose = {
+    id: old?.id ?? tx.newId(),
+    medicationId: plan.medication.id,
+    kind,
+    date,
+    time,
+    slotId: null,
+  };
   return { ...dose, ...taken, status: 'taken', recordedAt: old?.recordedAt ?? tx.moment.now, reason: null };
 }
 
@@ -49,7 +56,12 @@ async function readDosesNamed(db: Db, keys: readonly DoseKey[]): Promise<Schedul
   const dates = keys.map(({ date }) => date);
   const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
   const ids = new Set(keys.map(doseId));
-  const doses = scheduledDoses(await readPlansSince(db, range.from), await readDoseEntries(db, range), range, db.moment);
+  const doses = scheduledDoses(
+    await readPlansSince(db, range.from),
+    await readDoseEntries(db, range),
+    range,
+    db.moment,
+  );
   return doses.filter(({ id }) => ids.has(id));
 }
 
@@ -63,7 +75,9 @@ export async function confirmDoses(
   answer: QuickAnswer = 'taken',
 ): Promise<ScheduledDose[]> {
   const { now } = tx.moment;
-  const open = (await readDosesNamed(tx, keys)).filter(({ entry, dueAt }) => !entry && isEditable(dueAt, now));
+  const open = (await readDosesNamed(tx, keys)).filter(
+    ({ entry, dueAt }) => !entry && isEditable(dueAt, now),
+  );
   const entries = open.map((dose) =>
     scheduledEntry(dose, {
       status: answer === 'skipped' ? 'skipped' : 'taken',
@@ -109,6 +123,11 @@ export async function saveDose(tx: Tx, dose: Dose, draft: DoseDraft): Promise<vo
   const noted = isScheduled(dose) ? dose : entry;
   const id = noted?.id ?? dose.entry?.id;
   if (noted && draft.note) {
-    await tx.put(doseNotes, { id: noted.id, medicationId: noted.medicationId, date: noted.date, text: draft.note });
+    await tx.put(doseNotes, {
+      id: noted.id,
+      medicationId: noted.medicationId,
+      date: noted.date,
+      text: draft.note,
+    });
   } else if (id) await tx.remove(doseNotes, id);
 }

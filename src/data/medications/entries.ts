@@ -14,11 +14,17 @@ import { readMedicationPlans } from './plans';
 
 /** Includes the entries of deleted medications, which match no plan. */
 export function readDoseEntries(db: Db, { from, to }: DateRange): Promise<DoseEntry[]> {
-  return db.select().from(doseEntries).where(between(doseEntries.date, from, to));
+  return db
+    .select()
+    .from(doseEntries)
+    .where(between(doseEntries.date, from, to));
 }
 
 /** Oldest first, each with its medication's name. */
-export async function readDoseNotes(db: Db, { from, to }: DateRange): Promise<(DoseNote & { name: string })[]> {
+export async function readDoseNotes(
+  db: Db,
+  { from, to }: DateRange,
+): Promise<(DoseNote & { name: string })[]> {
   const rows = await db
     .select({ note: doseNotes, name: medications.name })
     .from(doseNotes)
@@ -36,7 +42,9 @@ export async function readDoseNote(db: Db, doseId: string): Promise<string | nul
 /** Ten years of entries leave the database as a few dozen rows. */
 function readAnsweredDays(db: Db, { from, to }: DateRange): Promise<AnsweredDays[]> {
   const { medicationId, kind, slotId, status, reason, date } = doseEntries;
-  const days = sql`json_group_array(unixepoch(${date}) / 86400)`.mapWith((list): number[] => JSON.parse(list));
+  const days = sql`json_group_array(unixepoch(${date}) / 86400)`.mapWith((list): number[] =>
+    JSON.parse(list),
+  );
   return db
     .select({ medicationId, kind, slotId, status, reason, days })
     .from(doseEntries)
@@ -46,7 +54,12 @@ function readAnsweredDays(db: Db, { from, to }: DateRange): Promise<AnsweredDays
 
 /** Dose counts for a range: pooled, by day and by medication. Pass the plans if they are already read. */
 export async function readDoseTally(db: Db, range: DateRange, plans?: MedicationPlan[]): Promise<DoseTally> {
-  return tallyDoses(plans ?? (await readMedicationPlans(db)), await readAnsweredDays(db, range), range, db.moment);
+  return tallyDoses(
+    plans ?? (await readMedicationPlans(db)),
+    await readAnsweredDays(db, range),
+    range,
+    db.moment,
+  );
 }
 
 export interface RecentUse {
@@ -57,7 +70,10 @@ export interface RecentUse {
 
 export async function readRecentUse(db: Db, medicationId: string): Promise<RecentUse> {
   const isOwn = eq(doseEntries.medicationId, medicationId);
-  const lastTakenAt = db.select({ at: max(doseEntries.takenAt) }).from(doseEntries).where(isOwn);
+  const lastTakenAt = db
+    .select({ at: max(doseEntries.takenAt) })
+    .from(doseEntries)
+    .where(isOwn);
   const [use] = await db
     .select({ timesIn24Hours: count(), lastTakenAt: sql<Instant | null>`${lastTakenAt}` })
     .from(doseEntries)

@@ -15,7 +15,11 @@ import type { Tx } from '../store';
 import { requirePlan } from './plans';
 
 /** Saves the form and gives the medication's id. */
-export async function saveMedication(tx: Tx, draft: MedicationDraft, edit: MedicationEdit | null): Promise<string> {
+export async function saveMedication(
+  tx: Tx,
+  draft: MedicationDraft,
+  edit: MedicationEdit | null,
+): Promise<string> {
   const id = edit?.plan.medication.id ?? tx.newId();
   // Another device may have changed the plan since the form was opened.
   const fresh = edit && { ...edit, plan: await requirePlan(tx, id) };
@@ -46,7 +50,11 @@ function interrupt(tx: Tx, interruption: Omit<Interruption, 'id'>): Promise<void
 }
 
 /** A pause from today starts now, so that this morning's doses still count. */
-export async function pauseMedication(tx: Tx, medicationId: string, { from, resumeOn }: PauseDraft): Promise<void> {
+export async function pauseMedication(
+  tx: Tx,
+  medicationId: string,
+  { from, resumeOn }: PauseDraft,
+): Promise<void> {
   const now = planTimeAt((await requirePlan(tx, medicationId)).medication, tx.moment);
   const startsAt = from === tx.moment.today ? now : planTime(from);
   await interrupt(tx, { medicationId, kind: 'pause', startsAt, endsAt: resumeOn && planTime(resumeOn) });

@@ -33,7 +33,11 @@ export async function readSupplies(db: Db, knownPlans?: MedicationPlan[]): Promi
 }
 
 /** Doses already logged keep what they used, so the units can change in place. */
-export async function saveSupply(tx: Tx, id: string, { quantity, warnDays, uses }: SupplyDraft): Promise<void> {
+export async function saveSupply(
+  tx: Tx,
+  id: string,
+  { quantity, warnDays, uses }: SupplyDraft,
+): Promise<void> {
   const plan = await requirePlan(tx, id);
   await tx.put(supplyCounts, { id, quantity, warnDays, countedAt: tx.moment.now });
   await tx.putAll(

@@ -77,6 +77,66 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `dose_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medicationId` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`time` text NOT NULL,
+	`slotId` text,
+	`status` text NOT NULL,
+	`takenAt` integer,
+	`recordedAt` integer NOT NULL,
+	`amount` text,
+	`units` real NOT NULL,
+	`reason` text
+);
+--> statement-breakpoint
+CREATE INDEX `dose_entries_by_date` ON `dose_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `dose_entries_by_taken` ON `dose_entries` (`medicationId`,`takenAt`);--> statement-breakpoint
+CREATE TABLE `dose_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medicationId` text NOT NULL,
+	`date` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `dose_notes_by_date` ON `dose_notes` (`date`);--> statement-breakpoint
+CREATE TABLE `medication_interruptions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medicationId` text NOT NULL,
+	`kind` text NOT NULL,
+	`startsAt` text NOT NULL,
+	`endsAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `medication_versions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medicationId` text NOT NULL,
+	`startsAt` text NOT NULL,
+	`regimen` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `medication_versions_by_start` ON `medication_versions` (`medicationId`,`startsAt`);--> statement-breakpoint
+CREATE TABLE `medications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`instructions` text,
+	`startDate` text NOT NULL,
+	`endDate` text,
+	`trackFrom` text,
+	`remindersOn` integer NOT NULL,
+	`homeZone` text,
+	`hidden` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `supply_counts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`quantity` real NOT NULL,
+	`countedAt` integer NOT NULL,
+	`warnDays` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `profile` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text,
