@@ -1,6 +1,6 @@
 import { and, asc, between, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
-import type { CareRecord, Question, RecordKind } from '@/core/records';
-import { addDays, instantAt, type DateRange } from '@/core/time';
+import { isUpcoming, searchRecords, splitAtNow, type CareRecord, type Question, type RecordKind } from '@/core/records';
+import { addDays, instantAt, type DateRange, type LocalDate } from '@/core/time';
 import { attachments, questions, records } from './schema';
 import type { Db, Tx } from './store';
 
@@ -10,8 +10,12 @@ export async function readRecord(db: Db, id: string): Promise<CareRecord | null>
   return (await db.select().from(records).where(eq(records.id, id)))[0] ?? null;
 }
 
-export function readRecordsOfKind(db: Db, kind: RecordKind): Promise<CareRecord[]> {
-  return db.select().from(records).where(eq(records.kind, kind)).orderBy(asc(records.at));
+/** One kind's records or, with a query, the matches of every kind. */
+export async function readRecordList(db: Db, kind: RecordKind, query: string): Promise<ReturnType<typeof splitAtNow>> {
+  const listed = query.trim()
+    ? searchRecords(await db.select().from(records), query)
+    : await db.select().from(records).where(eq(records.kind, kind));
+  return splitAtNow(listed, db.moment);
 }
 
 /** Oldest first. */
@@ -23,16 +27,16 @@ export function readRecordsIn(db: Db, { from, to }: DateRange): Promise<CareReco
     .orderBy(asc(records.at));
 }
 
-/** Records of any kind that have not begun, soonest first. One without a time is upcoming all day. */
+/** Records of any kind that have not begun, soonest first. */
 export async function readUpcomingRecords(db: Db): Promise<CareRecord[]> {
-  const { now, today } = db.moment;
+  const { today } = db.moment;
   // A record's own zone may be a day behind this device's.
   const near = await db
     .select()
     .from(records)
     .where(gte(records.date, addDays(today, -1)))
     .orderBy(asc(records.at));
-  return near.filter((record) => (record.time ? record.at >= now : record.date >= today));
+  return near.filter((record) => isUpcoming(record, db.moment));
 }
 
 /** The latest appointment before today. Today's is left out, since the report is usually made for it. */
@@ -77,12 +81,13 @@ export function readAskedQuestions(db: Db, limit: number): Promise<Question[]> {
     .limit(limit);
 }
 
-export function addQuestion(tx: Tx, text: string): Promise<void> {
-  return tx.put(questions, { id: tx.newId(), text, addedAt: tx.moment.now });
+export function readQuestionsAskedOn(db: Db, date: LocalDate): Promise<Question[]> {
+  return db.select().from(questions).where(eq(questions.askedOn, date)).orderBy(asc(questions.addedAt));
 }
 
-export function saveQuestion(tx: Tx, question: Pick<Question, 'id'> & Partial<Question>): Promise<void> {
-  return tx.put(questions, question);
+/** Without an id, it is a new question. */
+export function saveQuestion(tx: Tx, { id, ...fields }: Omit<Question, 'id' | 'addedAt'> & { id?: string }): Promise<void> {
+  return tx.put(questions, id ? { ...fields, id } : { ...fields, id: tx.newId(), addedAt: tx.moment.now });
 }
 
 export function deleteQuestion(tx: Tx, id: string): Promise<void> {

@@ -1,1 +1,3 @@
+export * from './listing';
 export * from './model';
+export * from './wording';

@@ -1,3 +1,4 @@
+export { Attachments } from './Attachments';
+export { DayRecords } from './DayRecords';
+export { NextAppointmentCard } from './NextAppointmentCard';
 export { recordsRoutes } from './routes';
-export const NextAppointmentCard = (): null => null;
-export const Attachments = (_props: { ownerId: string }): null => null;

@@ -8,4 +8,7 @@ declare module '@/state/routes' {
   }
 }
 
-export const recordsRoutes = defineRoutes({ Records: 'records' }, () => import('./screens'));
+export const recordsRoutes = defineRoutes(
+  { Records: 'records', Record: 'record/:id', RecordForm: 'records/edit', Questions: 'questions' },
+  () => import('./screens'),
+);

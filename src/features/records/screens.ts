@@ -1,1 +1,4 @@
-export const RecordsScreen = (): null => null;
+export { QuestionsScreen } from './QuestionsScreen';
+export { RecordFormScreen } from './RecordFormScreen';
+export { RecordScreen } from './RecordScreen';
+export { RecordsScreen } from './RecordsScreen';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { isUpcoming, whenInWords, type CareRecord } from '@/core/records';
+import { joinDetails } from '@/core/wording';
+import { useMoment } from '@/state/moment';
+import { useNavigator } from '@/state/routes';
+import { useFormats } from '@/ui/formats';
+import { ListRow } from '@/ui/ListRow';
+import { DateBadge } from './DateBadge';
+
+export function RecordRow({ record, extra }: { record: CareRecord; extra?: string | false }): ReactElement {
+  const navigator = useNavigator();
+  const moment = useMoment();
+  const formats = useFormats();
+  return (
+    <ListRow
+      leading={<DateBadge date={record.date} upcoming={isUpcoming(record, moment)} />}
+      title={record.title}
+      detail={joinDetails(whenInWords(record, moment, formats), record.place, extra)}
+      onPress={() => navigator.navigate('Record', { id: record.id })}
+    />
+  );
+}

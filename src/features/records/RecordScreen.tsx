@@ -1,0 +1,71 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import Folder from 'lucide-react-native/icons/folder';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { isUpcoming, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
+import { calendarFile } from '@/core/records/calendar-file';
+import { leadInWords } from '@/core/reminders';
+import { deleteRecord, readRecord } from '@/data/records';
+import { shareFile } from '@/platform/share';
+import { useMoment } from '@/state/moment';
+import { useRead } from '@/state/read';
+import type { ScreenProps } from '@/state/routes';
+import { useAttempt, useSave } from '@/state/save';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { useFormats } from '@/ui/formats';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Attachments } from './Attachments';
+import { AppointmentQuestions } from './QuestionList';
+
+export function RecordScreen({ navigation, route }: ScreenProps<'Record'>): ReactElement | null {
+  const record = useRead(readRecord, route.params.id);
+  const moment = useMoment();
+  const formats = useFormats();
+  const save = useSave();
+  const attempt = useAttempt();
+  if (record === undefined) return null;
+  if (record === null) {
+    return (
+      <Screen title="Record" onBack={navigation.goBack}>
+        <EmptyState icon={Folder} title="This record is gone" message="It has been deleted" />
+      </Screen>
+    );
+  }
+
+  const { id } = record;
+  const isAhead = isUpcoming(record, moment);
+  const remove = async (): Promise<void> => {
+    if (await save((tx) => deleteRecord(tx, id), { toast: `${record.title} deleted` })) navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={RECORD_KIND_NAMES[record.kind].one}
+      onBack={navigation.goBack}
+      actions={<Button label="Edit" onPress={() => navigation.navigate('RecordForm', { id })} />}
+    >
+      <Card list title={record.title}>
+        <ListRow icon={Clock} title={whenInWords(record, moment, formats)} />
+        {record.place && <ListRow icon={MapPin} title={record.place} />}
+        {isAhead && record.reminderMin !== null && <ListRow icon={Bell} title={leadInWords(record.reminderMin)} />}
+      </Card>
+      {isAhead && (
+        <Button label="Add to calendar" icon={CalendarPlus} variant="card" onPress={() => attempt('The event was not shared.', () => shareFile(calendarFile(record, moment.now)))} />
+      )}
+      {record.notes && (
+        <Card title="Notes">
+          <Text selectable>{record.notes}</Text>
+        </Card>
+      )}
+      {record.kind === 'appointment' && <AppointmentQuestions date={record.date} />}
+      <Attachments ownerId={id} />
+      <Button label="Delete record" variant="neutral" onPress={remove} />
+    </Screen>
+  );
+}
