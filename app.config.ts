@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   slug: 'injury-recovery-tracker',
   version,
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   extra: { iCloud },
   ios: {
     bundleIdentifier: BUNDLE_ID,
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
     permissions: [
       'android.permission.SCHEDULE_EXACT_ALARM',
       ...['STEPS', 'EXERCISE', 'RESTING_HEART_RATE', 'SLEEP', 'HEALTH_DATA_HISTORY'].map(
@@ -31,11 +33,22 @@ const config: ExpoConfig = {
     ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
-    ['expo-notifications', { enableRemoteNotifications: false, color: ACCENT }],
-    ['expo-splash-screen', { backgroundColor: LIGHT_BACKGROUND, dark: { backgroundColor: DARK_BACKGROUND } }],
+    [
+      'expo-notifications',
+      { enableRemoteNotifications: false, color: ACCENT, icon: './assets/notification-icon.png' },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -15,7 +15,6 @@
     <meta name="theme-color" content="#F6F3ED" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121615" media="(prefers-color-scheme: dark)" />
     <title>Recovery Tracker</title>
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,

@@ -8,7 +8,11 @@ import type { Db, Store, Tx } from './store';
 export type StoredFile = Pick<Attachment, 'name' | 'mime' | 'bytes' | 'hash'>;
 
 /** Checks a chosen file and copies it in. The copy comes before its row, so that no row names a missing file. */
-export async function storeFile(file: PickedFile, files: FileStorage, sha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>): Promise<StoredFile> {
+export async function storeFile(
+  file: PickedFile,
+  files: FileStorage,
+  sha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>,
+): Promise<StoredFile> {
   const { readAttachable } = await import('@/core/records/attachment-check');
   const { bytes, mime } = await readAttachable(file);
   const hash = await sha256(bytes as Uint8Array<ArrayBuffer>);
@@ -17,12 +21,21 @@ export async function storeFile(file: PickedFile, files: FileStorage, sha256: (b
 }
 
 export function readAttachments(db: Db, ownerId: string): Promise<Attachment[]> {
-  return db.select().from(attachments).where(eq(attachments.ownerId, ownerId)).orderBy(asc(attachments.addedAt));
+  return db
+    .select()
+    .from(attachments)
+    .where(eq(attachments.ownerId, ownerId))
+    .orderBy(asc(attachments.addedAt));
 }
 
 /** Attaching the same content twice gives one attachment. */
 export function attach(tx: Tx, ownerId: string, file: StoredFile): Promise<void> {
-  return tx.put(attachments, { ...file, id: `${ownerId}:${file.hash.slice(0, 16)}`, ownerId, addedAt: tx.moment.now });
+  return tx.put(attachments, {
+    ...file,
+    id: `${ownerId}:${file.hash.slice(0, 16)}`,
+    ownerId,
+    addedAt: tx.moment.now,
+  });
 }
 
 export function detach(tx: Tx, id: string): Promise<void> {

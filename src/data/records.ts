@@ -1,5 +1,12 @@
 import { and, asc, between, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
-import { isUpcoming, searchRecords, splitAtNow, type CareRecord, type Question, type RecordKind } from '@/core/records';
+import {
+  isUpcoming,
+  searchRecords,
+  splitAtNow,
+  type CareRecord,
+  type Question,
+  type RecordKind,
+} from '@/core/records';
 import { addDays, instantAt, type DateRange, type LocalDate } from '@/core/time';
 import { attachments, questions, records } from './schema';
 import type { Db, Tx } from './store';
@@ -11,7 +18,11 @@ export async function readRecord(db: Db, id: string): Promise<CareRecord | null>
 }
 
 /** One kind's records or, with a query, the matches of every kind. */
-export async function readRecordList(db: Db, kind: RecordKind, query: string): Promise<ReturnType<typeof splitAtNow>> {
+export async function readRecordList(
+  db: Db,
+  kind: RecordKind,
+  query: string,
+): Promise<ReturnType<typeof splitAtNow>> {
   const listed = query.trim()
     ? searchRecords(await db.select().from(records), query)
     : await db.select().from(records).where(eq(records.kind, kind));
@@ -86,7 +97,10 @@ export function readQuestionsAskedOn(db: Db, date: LocalDate): Promise<Question[
 }
 
 /** Without an id, it is a new question. */
-export function saveQuestion(tx: Tx, { id, ...fields }: Omit<Question, 'id' | 'addedAt'> & { id?: string }): Promise<void> {
+export function saveQuestion(
+  tx: Tx,
+  { id, ...fields }: Omit<Question, 'id' | 'addedAt'> & { id?: string },
+): Promise<void> {
   return tx.put(questions, id ? { ...fields, id } : { ...fields, id: tx.newId(), addedAt: tx.moment.now });
 }
 

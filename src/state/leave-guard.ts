@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { warnBeforeClosing } from '@/platform/address';
 import { useFeedback } from '@/ui/feedback';
 
+const DISCARD = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
+
 /**
  * Asks before a changed form is left, by any route: a button, a swipe, Back, or closing the tab.
  * Call the returned function once the form is saved. It leaves without asking, by default to the screen before.
@@ -13,8 +15,7 @@ export function useLeaveGuard(changed: boolean): (leave?: () => void) => void {
   const saved = useRef(false);
 
   usePreventRemove(changed, async ({ data }) => {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (saved.current || (await feedback.confirm(question))) navigation.dispatch(data.action);
+    if (saved.current || (await feedback.confirm(DISCARD))) navigation.dispatch(data.action);
   });
   useEffect(() => (changed ? warnBeforeClosing() : undefined), [changed]);
 
@@ -25,4 +26,13 @@ export function useLeaveGuard(changed: boolean): (leave?: () => void) => void {
     },
     [navigation],
   );
+}
+
+/** The same for a form in a sheet: gives the sheet's `onClose`. */
+export function useCloseGuard(changed: boolean, close: () => void): () => Promise<void> {
+  const feedback = useFeedback();
+  useLeaveGuard(changed);
+  return async () => {
+    if (!changed || (await feedback.confirm(DISCARD))) close();
+  };
 }

@@ -16,7 +16,9 @@ const SIGNATURE_BYTES = 100;
 /** The file's content and true type, or a refusal with the reason. */
 export async function readAttachable(file: PickedFile): Promise<{ bytes: Uint8Array; mime: AttachmentType }> {
   if (file.size > ATTACHMENT_LIMIT_BYTES) {
-    throw new Refusal(`“${file.name}” is ${sizeInWords(file.size)}, and the limit is ${sizeInWords(ATTACHMENT_LIMIT_BYTES)}.`);
+    throw new Refusal(
+      `“${file.name}” is ${sizeInWords(file.size)}, and the limit is ${sizeInWords(ATTACHMENT_LIMIT_BYTES)}.`,
+    );
   }
   if (file.size === 0) throw new Refusal(`“${file.name}” is empty.`);
   const bytes = await file.bytes();

@@ -9,7 +9,10 @@ const utcStamp = (instant: Instant): string => new Date(instant).toISOString().r
 const dayStamp = (date: LocalDate): string => date.replaceAll('-', '');
 
 function textLine(name: string, text: string): string {
-  const escaped = text.replace(/[\\;,]/g, '\\$&').replace(/\r\n?|\n/g, '\\n').replace(/\p{Cc}/gu, ' ');
+  const escaped = text
+    .replace(/[\\;,]/g, '\\$&')
+    .replace(/\r\n?|\n/g, '\\n')
+    .replace(/\p{Cc}/gu, ' ');
   const line = `${name}:${escaped}`;
   if (new TextEncoder().encode(line).length <= 75) return line;
   return (line.match(new RegExp(`.{1,${CHARACTERS_PER_FOLD}}`, 'gsu')) ?? []).join('\r\n ');
@@ -19,7 +22,10 @@ function textLine(name: string, text: string): string {
 export function calendarFile(record: CareRecord, now: Instant): OutgoingFile {
   const when = record.time
     ? [`DTSTART:${utcStamp(record.at)}`, 'DURATION:PT1H']
-    : [`DTSTART;VALUE=DATE:${dayStamp(record.date)}`, `DTEND;VALUE=DATE:${dayStamp(addDays(record.date, 1))}`];
+    : [
+        `DTSTART;VALUE=DATE:${dayStamp(record.date)}`,
+        `DTEND;VALUE=DATE:${dayStamp(addDays(record.date, 1))}`,
+      ];
   const lines = [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
@@ -34,5 +40,9 @@ export function calendarFile(record: CareRecord, now: Instant): OutgoingFile {
     'END:VCALENDAR',
     '',
   ];
-  return { name: safeFileName(record.title, 'ics'), mime: 'text/calendar', bytes: new TextEncoder().encode(lines.join('\r\n')) };
+  return {
+    name: safeFileName(record.title, 'ics'),
+    mime: 'text/calendar',
+    bytes: new TextEncoder().encode(lines.join('\r\n')),
+  };
 }

@@ -8,7 +8,10 @@ export function isUpcoming(record: CareRecord, { now, today }: Moment): boolean 
 }
 
 /** Upcoming records soonest first, and the rest latest first. */
-export function splitAtNow(records: readonly CareRecord[], moment: Moment): { upcoming: CareRecord[]; past: CareRecord[] } {
+export function splitAtNow(
+  records: readonly CareRecord[],
+  moment: Moment,
+): { upcoming: CareRecord[]; past: CareRecord[] } {
   const inOrder = [...records].sort((a, b) => a.at - b.at);
   return {
     upcoming: inOrder.filter((record) => isUpcoming(record, moment)),

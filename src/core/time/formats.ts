@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type Weekday,
 } from './calendar';
-import { MINUTE_MS, minutesIntoDay, type WallTime } from './clock';
+import { MINUTE_MS, minutesIntoDay, type WallTime, type Zone } from './clock';
 
 export interface LocaleSettings {
   /** A BCP 47 tag such as `en-GB`. */
@@ -110,4 +110,9 @@ export function createFormats(settings: LocaleSettings): Formats {
       return format(value);
     },
   };
+}
+
+/** "New York" */
+export function placeOfZone(zone: Zone): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }

@@ -17,7 +17,8 @@ function useIsPresent(path: string): boolean | undefined {
   const attempt = useAttempt();
   const [isPresent, setPresent] = useState<boolean>();
   useEffect(() => {
-    const look = (): void => void attempt('The files could not be read.', () => files.has(path).then(setPresent));
+    const look = (): void =>
+      void attempt('The files could not be read.', () => files.has(path).then(setPresent));
     look();
     return files.onChange(look);
   }, [attempt, files, path]);
@@ -32,11 +33,16 @@ export function AttachmentRow({ file, onRemove }: { file: StoredFile; onRemove()
   const isPresent = useIsPresent(path);
 
   const handTo = (receiver: (file: OutgoingFile) => Promise<void>): void =>
-    void attempt('The file could not be opened.', async () => receiver({ name: attachmentFileName(file), mime: file.mime, bytes: await files.read(path) }));
+    void attempt('The file could not be opened.', async () =>
+      receiver({ name: attachmentFileName(file), mime: file.mime, bytes: await files.read(path) }),
+    );
 
   async function offerActions(): Promise<void> {
     const share = { label: 'Share', value: () => handTo(shareFile) };
-    const action = await feedback.choose({ title: file.name, options: [...(isPresent ? [share] : []), { label: 'Remove', value: onRemove }] });
+    const action = await feedback.choose({
+      title: file.name,
+      options: [...(isPresent ? [share] : []), { label: 'Remove', value: onRemove }],
+    });
     action?.();
   }
 
@@ -47,7 +53,15 @@ export function AttachmentRow({ file, onRemove }: { file: StoredFile; onRemove()
       detail={isPresent === false ? 'Waiting for file' : sizeInWords(file.bytes)}
       spokenLabel={`Open ${file.name}`}
       onPress={isPresent ? () => handTo(openFile) : undefined}
-      trailing={<Button label={`Share or remove ${file.name}`} icon={Ellipsis} iconOnly variant="neutral" onPress={offerActions} />}
+      trailing={
+        <Button
+          label={`Share or remove ${file.name}`}
+          icon={Ellipsis}
+          iconOnly
+          variant="neutral"
+          onPress={offerActions}
+        />
+      }
     />
   );
 }

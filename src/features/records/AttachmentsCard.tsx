@@ -22,12 +22,19 @@ interface AttachmentsCardProps<File extends StoredFile> {
 }
 
 const SOURCES = [
-  ...(hasCamera ? [{ label: 'Camera', spokenLabel: 'Attach from the camera', icon: Camera, pick: takePhoto }] : []),
+  ...(hasCamera
+    ? [{ label: 'Camera', spokenLabel: 'Attach from the camera', icon: Camera, pick: takePhoto }]
+    : []),
   { label: 'Photo', spokenLabel: 'Attach a photo', icon: ImageIcon, pick: pickPhoto },
   { label: 'File', spokenLabel: 'Attach a file', icon: Paperclip, pick: pickFile },
 ];
 
-export function AttachmentsCard<File extends StoredFile>({ title = 'Files', attached, onAdd, onRemove }: AttachmentsCardProps<File>): ReactElement {
+export function AttachmentsCard<File extends StoredFile>({
+  title = 'Files',
+  attached,
+  onAdd,
+  onRemove,
+}: AttachmentsCardProps<File>): ReactElement {
   const { files } = useServices();
   const attempt = useAttempt();
 

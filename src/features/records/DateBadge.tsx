@@ -23,5 +23,12 @@ export function DateBadge({ date, upcoming }: { date: LocalDate; upcoming: boole
 }
 
 const styles = StyleSheet.create({
-  leaf: { minWidth: size.control, minHeight: size.control, padding: space.tight, borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+  leaf: {
+    minWidth: size.control,
+    minHeight: size.control,
+    padding: space.tight,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -8,7 +8,12 @@ import { RecordRow } from './RecordRow';
 export function NextAppointmentCard(): ReactElement | null {
   const next = useRead(async (db) => {
     const [record] = await readUpcomingRecords(db);
-    return record && { record, questions: record.kind === 'appointment' ? (await readOpenQuestions(db)).length : 0 };
+    return (
+      record && {
+        record,
+        questions: record.kind === 'appointment' ? (await readOpenQuestions(db)).length : 0,
+      }
+    );
   });
   if (!next) return null;
   return (

@@ -18,10 +18,19 @@ const FormSchema = v.omit(QuestionSchema, ['id', 'addedAt']);
 type FormValues = v.InferOutput<typeof FormSchema>;
 export type QuestionDraft = FormValues & { id?: string };
 
-export function QuestionEditor({ draft: { id, text, askedOn, answer }, onClose }: { draft: QuestionDraft; onClose(): void }): ReactElement {
+export function QuestionEditor({
+  draft: { id, text, askedOn, answer },
+  onClose,
+}: {
+  draft: QuestionDraft;
+  onClose(): void;
+}): ReactElement {
   const save = useSave();
   const today = useToday();
-  const { control, handleSubmit, formState } = useForm<FormValues>({ defaultValues: { text, askedOn, answer }, resolver: valibotResolver(FormSchema) });
+  const { control, handleSubmit, formState } = useForm<FormValues>({
+    defaultValues: { text, askedOn, answer },
+    resolver: valibotResolver(FormSchema),
+  });
   const isAsked = useWatch({ control, name: 'askedOn' }) !== null;
   const close = useCloseGuard(formState.isDirty, onClose);
 
@@ -39,11 +48,35 @@ export function QuestionEditor({ draft: { id, text, askedOn, answer }, onClose }
       action={id && <Button label="Delete" variant="neutral" onPress={() => remove(id)} />}
       footer={<Button label="Save" busy={formState.isSubmitting} onPress={submit} />}
     >
-      <Controller control={control} name="text" render={(state) => <TextField label="Your question" multiline lines={2} autoFocus={!id} {...bound(state)} />} />
+      <Controller
+        control={control}
+        name="text"
+        render={(state) => (
+          <TextField label="Your question" multiline lines={2} autoFocus={!id} {...bound(state)} />
+        )}
+      />
       {id && (
-        <Controller control={control} name="askedOn" render={({ field }) => <CheckRow label="Asked" value={isAsked} onChange={(asked) => field.onChange(asked ? (askedOn ?? today) : null)} />} />
+        <Controller
+          control={control}
+          name="askedOn"
+          render={({ field }) => (
+            <CheckRow
+              label="Asked"
+              value={isAsked}
+              onChange={(asked) => field.onChange(asked ? (askedOn ?? today) : null)}
+            />
+          )}
+        />
       )}
-      {isAsked && <Controller control={control} name="answer" render={(state) => <TextField label="What was said" optional multiline limit={NOTE_LIMIT} {...bound(state)} />} />}
+      {isAsked && (
+        <Controller
+          control={control}
+          name="answer"
+          render={(state) => (
+            <TextField label="What was said" optional multiline limit={NOTE_LIMIT} {...bound(state)} />
+          )}
+        />
+      )}
     </Sheet>
   );
 }

@@ -28,18 +28,36 @@ export function QuestionList({ title, questions, open }: QuestionListProps): Rea
   if (!open && questions.length === 0) return null;
   return (
     <Card title={title}>
-      {questions.length === 0 && <Text variant="secondary">Open questions go at the top of your report.</Text>}
+      {questions.length === 0 && (
+        <Text variant="secondary">Open questions go at the top of your report.</Text>
+      )}
       {questions.map((question) => (
         <ListRow
           key={question.id}
           title={question.text}
           leading={question.askedOn && <StatusMark status="done" />}
-          detail={question.askedOn && joinDetails(formats.relativeDay(question.askedOn, today), question.answer)}
+          detail={
+            question.askedOn && joinDetails(formats.relativeDay(question.askedOn, today), question.answer)
+          }
           onPress={() => setEditing(question)}
-          trailing={question.askedOn ? undefined : <Button label="Asked" spokenLabel={`Mark as asked: ${question.text}`} onPress={() => setEditing({ ...question, askedOn: today })} />}
+          trailing={
+            question.askedOn ? undefined : (
+              <Button
+                label="Asked"
+                spokenLabel={`Mark as asked: ${question.text}`}
+                onPress={() => setEditing({ ...question, askedOn: today })}
+              />
+            )
+          }
         />
       ))}
-      {open && <Button label="Add a question" icon={Plus} onPress={() => setEditing({ text: '', askedOn: null, answer: null })} />}
+      {open && (
+        <Button
+          label="Add a question"
+          icon={Plus}
+          onPress={() => setEditing({ text: '', askedOn: null, answer: null })}
+        />
+      )}
       {editing && <QuestionEditor draft={editing} onClose={() => setEditing(null)} />}
     </Card>
   );

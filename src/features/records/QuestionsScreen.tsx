@@ -16,7 +16,9 @@ export function QuestionsScreen({ navigation }: ScreenProps<'Questions'>): React
     <Screen title="Questions" onBack={navigation.goBack}>
       {open && <QuestionList title="For your next appointment" questions={open} open />}
       {asked && <QuestionList title="Asked" questions={asked.slice(0, shown)} />}
-      {asked && asked.length > shown && <Button label="Show more" variant="card" onPress={() => setShown(shown + PAGE)} />}
+      {asked && asked.length > shown && (
+        <Button label="Show more" variant="card" onPress={() => setShown(shown + PAGE)} />
+      )}
     </Screen>
   );
 }

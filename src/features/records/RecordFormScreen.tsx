@@ -2,11 +2,16 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { CareRecordSchema, RECORD_KIND_NAMES, RECORD_KINDS, RECORD_NOTES_LIMIT } from '@/core/records';
-import { APPOINTMENT_LEADS, leadInWords } from '@/core/reminders';
+import {
+  CareRecordSchema,
+  leadInWords,
+  REMINDER_LEADS,
+  RECORD_KIND_NAMES,
+  RECORD_KINDS,
+  RECORD_NOTES_LIMIT,
+} from '@/core/records';
 import { attach, type StoredFile } from '@/data/attachments';
 import { readRecord, saveRecord } from '@/data/records';
-import { readReminderPreferences } from '@/data/reminders';
 import type { Db } from '@/data/store';
 import { useLeaveGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
@@ -30,15 +35,30 @@ const FormSchema = v.omit(CareRecordSchema, ['id', 'at']);
 type FormValues = v.InferOutput<typeof FormSchema>;
 
 const KINDS = RECORD_KINDS.map((kind) => ({ value: kind, label: RECORD_KIND_NAMES[kind].one }));
-const LEADS = [{ value: null, label: 'None' }, ...APPOINTMENT_LEADS.map((minutes) => ({ value: minutes, label: leadInWords(minutes) }))];
+const LEADS = [
+  { value: null, label: 'None' },
+  ...REMINDER_LEADS.map((minutes) => ({ value: minutes, label: leadInWords(minutes) })),
+];
 
-async function readStartingValues(db: Db, id?: string, kind?: string): Promise<{ id?: string; values: FormValues }> {
+async function readStartingValues(
+  db: Db,
+  id?: string,
+  kind?: string,
+): Promise<{ id?: string; values: FormValues }> {
   const record = id ? await readRecord(db, id) : null;
   if (record) return { id, values: v.parse(FormSchema, record) };
   const { today, zone } = db.moment;
-  const { appointmentLeadMin } = await readReminderPreferences(db);
+  const appointmentLeadMin = 1440;
   const blank = { title: '', time: null, place: null, notes: null };
-  return { values: { ...blank, kind: RECORD_KINDS.find((known) => known === kind) ?? 'appointment', date: today, zone, reminderMin: appointmentLeadMin } };
+  return {
+    values: {
+      ...blank,
+      kind: RECORD_KINDS.find((known) => known === kind) ?? 'appointment',
+      date: today,
+      zone,
+      reminderMin: appointmentLeadMin,
+    },
+  };
 }
 
 export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactElement | null {
@@ -50,7 +70,10 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
   const navigator = useNavigator();
   const save = useSave();
   const today = useToday();
-  const { control, handleSubmit, formState } = useForm<FormValues>({ defaultValues: values, resolver: valibotResolver(FormSchema) });
+  const { control, handleSubmit, formState } = useForm<FormValues>({
+    defaultValues: values,
+    resolver: valibotResolver(FormSchema),
+  });
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
   const [newFiles, setNewFiles] = useState<StoredFile[]>([]);
   const leave = useLeaveGuard(formState.isDirty || newFiles.length > 0);
@@ -70,25 +93,76 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
   });
 
   return (
-    <Screen title={id ? 'Edit record' : 'New record'} onBack={navigator.goBack} footer={<Button label="Save" busy={formState.isSubmitting} onPress={submit} />}>
-      <Controller control={control} name="kind" render={({ field }) => <Segmented label="Kind of record" options={KINDS} value={field.value} onChange={field.onChange} />} />
+    <Screen
+      title={id ? 'Edit record' : 'New record'}
+      onBack={navigator.goBack}
+      footer={<Button label="Save" busy={formState.isSubmitting} onPress={submit} />}
+    >
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Segmented label="Kind of record" options={KINDS} value={field.value} onChange={field.onChange} />
+        )}
+      />
       <Card>
-        <Controller control={control} name="title" render={(state) => <TextField label="Title" ref={state.field.ref} {...bound(state)} />} />
-        <Controller control={control} name="date" render={(state) => <DateField label="Date" {...bound(state)} />} />
-        <Controller control={control} name="time" render={(state) => <TimeField label="Time" optional {...bound(state)} />} />
-        {time && <Controller control={control} name="zone" render={(state) => <ZoneField {...bound(state)} />} />}
+        <Controller
+          control={control}
+          name="title"
+          render={(state) => <TextField label="Title" ref={state.field.ref} {...bound(state)} />}
+        />
+        <Controller
+          control={control}
+          name="date"
+          render={(state) => <DateField label="Date" {...bound(state)} />}
+        />
+        <Controller
+          control={control}
+          name="time"
+          render={(state) => <TimeField label="Time" optional {...bound(state)} />}
+        />
+        {time && (
+          <Controller control={control} name="zone" render={(state) => <ZoneField {...bound(state)} />} />
+        )}
         {time && date >= today && (
-          <Controller control={control} name="reminderMin" render={(state) => <Chips label="Reminder" options={LEADS} {...bound(state)} />} />
+          <Controller
+            control={control}
+            name="reminderMin"
+            render={(state) => <Chips label="Reminder" options={LEADS} {...bound(state)} />}
+          />
         )}
       </Card>
       <Card>
-        <Controller control={control} name="place" render={(state) => <TextField label="Provider or place" optional ref={state.field.ref} {...bound(state)} />} />
-        <Controller control={control} name="notes" render={(state) => <TextField label="Notes" optional multiline limit={RECORD_NOTES_LIMIT} ref={state.field.ref} {...bound(state)} />} />
+        <Controller
+          control={control}
+          name="place"
+          render={(state) => (
+            <TextField label="Provider or place" optional ref={state.field.ref} {...bound(state)} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="notes"
+          render={(state) => (
+            <TextField
+              label="Notes"
+              optional
+              multiline
+              limit={RECORD_NOTES_LIMIT}
+              ref={state.field.ref}
+              {...bound(state)}
+            />
+          )}
+        />
       </Card>
       {id ? (
         <Attachments ownerId={id} />
       ) : (
-        <AttachmentsCard attached={newFiles} onAdd={(file) => setNewFiles([...without(file), file])} onRemove={(file) => setNewFiles(without(file))} />
+        <AttachmentsCard
+          attached={newFiles}
+          onAdd={(file) => setNewFiles([...without(file), file])}
+          onRemove={(file) => setNewFiles(without(file))}
+        />
       )}
     </Screen>
   );

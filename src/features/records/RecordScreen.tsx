@@ -4,9 +4,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Folder from 'lucide-react-native/icons/folder';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { isUpcoming, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
+import { isUpcoming, leadInWords, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
 import { calendarFile } from '@/core/records/calendar-file';
-import { leadInWords } from '@/core/reminders';
 import { deleteRecord, readRecord } from '@/data/records';
 import { shareFile } from '@/platform/share';
 import { useMoment } from '@/state/moment';
@@ -53,10 +52,19 @@ export function RecordScreen({ navigation, route }: ScreenProps<'Record'>): Reac
       <Card list title={record.title}>
         <ListRow icon={Clock} title={whenInWords(record, moment, formats)} />
         {record.place && <ListRow icon={MapPin} title={record.place} />}
-        {isAhead && record.reminderMin !== null && <ListRow icon={Bell} title={leadInWords(record.reminderMin)} />}
+        {isAhead && record.reminderMin !== null && (
+          <ListRow icon={Bell} title={leadInWords(record.reminderMin)} />
+        )}
       </Card>
       {isAhead && (
-        <Button label="Add to calendar" icon={CalendarPlus} variant="card" onPress={() => attempt('The event was not shared.', () => shareFile(calendarFile(record, moment.now)))} />
+        <Button
+          label="Add to calendar"
+          icon={CalendarPlus}
+          variant="card"
+          onPress={() =>
+            attempt('The event was not shared.', () => shareFile(calendarFile(record, moment.now)))
+          }
+        />
       )}
       {record.notes && (
         <Card title="Notes">

@@ -25,7 +25,15 @@ const NONE_YET: Record<RecordKind, { title: string; message: string }> = {
   imaging: { title: 'No imaging yet', message: 'Keep scans, X-rays and their reports here' },
 };
 
-function RecordGroup({ title, records, showKind }: { title: string; records: CareRecord[]; showKind: boolean }): ReactElement | null {
+function RecordGroup({
+  title,
+  records,
+  showKind,
+}: {
+  title: string;
+  records: CareRecord[];
+  showKind: boolean;
+}): ReactElement | null {
   const [shown, setShown] = useState(PAGE);
   if (records.length === 0) return null;
   return (
@@ -35,7 +43,9 @@ function RecordGroup({ title, records, showKind }: { title: string; records: Car
           <RecordRow key={record.id} record={record} extra={showKind && RECORD_KIND_NAMES[record.kind].one} />
         ))}
       </Card>
-      {records.length > shown && <Button label="Show more" variant="card" onPress={() => setShown(shown + PAGE)} />}
+      {records.length > shown && (
+        <Button label="Show more" variant="card" onPress={() => setShown(shown + PAGE)} />
+      )}
     </>
   );
 }
@@ -54,18 +64,32 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElem
       actions={
         <>
           <Button label="Add" spokenLabel="Add a record" icon={Plus} onPress={add} />
-          <Button label={query === null ? 'Search records' : 'Close search'} icon={query === null ? Search : X} iconOnly onPress={() => setQuery(query === null ? '' : null)} />
+          <Button
+            label={query === null ? 'Search records' : 'Close search'}
+            icon={query === null ? Search : X}
+            iconOnly
+            onPress={() => setQuery(query === null ? '' : null)}
+          />
         </>
       }
       toolbar={
         query === null ? (
           <Segmented label="Kind of record" options={KINDS} value={kind} onChange={setKind} />
         ) : (
-          <TextField label="Search all records" hideLabel placeholder="Title, place or notes" autoFocus returnKeyType="search" value={query} onChange={setQuery} />
+          <TextField
+            label="Search all records"
+            hideLabel
+            placeholder="Title, place or notes"
+            autoFocus
+            returnKeyType="search"
+            value={query}
+            onChange={setQuery}
+          />
         )
       }
     >
-      {list && list.upcoming.length + list.past.length === 0 &&
+      {list &&
+        list.upcoming.length + list.past.length === 0 &&
         (isSearch ? (
           <EmptyState icon={Search} title="No records match" message="Try another word" />
         ) : (
@@ -77,7 +101,11 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElem
           <ListRow
             icon={MessageCircleQuestionMark}
             title="Questions to ask"
-            detail={questions.length > 0 ? `${questions.length} for your next appointment` : 'Note them as they come to mind'}
+            detail={
+              questions.length > 0
+                ? `${questions.length} for your next appointment`
+                : 'Note them as they come to mind'
+            }
             onPress={() => navigation.navigate('Questions')}
           />
         </Card>

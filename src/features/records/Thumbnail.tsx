@@ -11,7 +11,13 @@ import { Icon } from '@/ui/Icon';
 import { radius, size, useTheme } from '@/ui/theme';
 
 /** An icon stands in for a PDF, a file that has not arrived, and a picture that this device cannot draw. */
-export function Thumbnail({ file: { hash, name, mime }, isPresent }: { file: StoredFile; isPresent: boolean }): ReactElement {
+export function Thumbnail({
+  file: { hash, name, mime },
+  isPresent,
+}: {
+  file: StoredFile;
+  isPresent: boolean;
+}): ReactElement {
   const { colors } = useTheme();
   const { files } = useServices();
   const attempt = useAttempt();
@@ -21,7 +27,11 @@ export function Thumbnail({ file: { hash, name, mime }, isPresent }: { file: Sto
   useEffect(() => {
     if (!isPicture || !isPresent) return;
     const copying = attempt('The picture could not be read.', async () => {
-      const copy = await temporaryCopy({ name: attachmentFileName({ name, mime }), mime, bytes: await files.read(attachmentPath(hash)) });
+      const copy = await temporaryCopy({
+        name: attachmentFileName({ name, mime }),
+        mime,
+        bytes: await files.read(attachmentPath(hash)),
+      });
       setUrl(copy.url);
       return copy;
     });
@@ -31,11 +41,25 @@ export function Thumbnail({ file: { hash, name, mime }, isPresent }: { file: Sto
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.tint }]}>
       <Icon icon={isPicture ? FileImage : FileText} />
-      {url && <Image source={{ uri: url }} resizeMethod="resize" style={StyleSheet.absoluteFill} onError={() => setUrl(null)} />}
+      {url && (
+        <Image
+          source={{ uri: url }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+          onError={() => setUrl(null)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: size.action, height: size.action, borderRadius: radius.bar, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    width: size.action,
+    height: size.action,
+    borderRadius: radius.bar,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

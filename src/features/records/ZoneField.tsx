@@ -1,8 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { findZones } from '@/core/records/zone-choices';
-import type { Zone } from '@/core/time';
-import { zoneName } from '@/core/zone-name';
+import { placeOfZone, type Zone } from '@/core/time';
 import { useMoment } from '@/state/moment';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -17,14 +16,14 @@ export function ZoneField({ value, onChange }: { value: Zone; onChange(zone: Zon
   const zones = query?.trim() ? findZones(query, MATCHES_SHOWN) : [...new Set([here, value])];
   return (
     <>
-      <ListRow icon={Globe} title="Time zone" value={zoneName(value)} onPress={() => setQuery('')} />
+      <ListRow icon={Globe} title="Time zone" value={placeOfZone(value)} onPress={() => setQuery('')} />
       {query !== null && (
         <Sheet title="Time zone" subtitle="Where it takes place" onClose={() => setQuery(null)}>
           <TextField label="City" autoFocus value={query} onChange={setQuery} />
           {zones.map((zone) => (
             <ListRow
               key={zone}
-              title={zoneName(zone)}
+              title={placeOfZone(zone)}
               value={zone === here ? 'Here' : null}
               onPress={() => {
                 onChange(zone);
@@ -32,7 +31,9 @@ export function ZoneField({ value, onChange }: { value: Zone; onChange(zone: Zon
               }}
             />
           ))}
-          {zones.length === 0 && <Text variant="secondary">Try the nearest large city that keeps the same time.</Text>}
+          {zones.length === 0 && (
+            <Text variant="secondary">Try the nearest large city that keeps the same time.</Text>
+          )}
         </Sheet>
       )}
     </>
