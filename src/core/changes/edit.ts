@@ -35,11 +35,14 @@ export function fieldsToDelete(history: readonly Change[]): Fields {
 /** Places a new write after all that the row has seen, however far ahead another device's clock ran. */
 export function placeAfter(
   history: readonly Change[],
+  row: FoldedRow,
   fields: Fields,
   now: number,
 ): Pick<Change, 'stamp' | 'replaces'> {
   if (history.length === 0) return { stamp: now, replaces: [] };
-  const overwritten = Object.keys(fields).flatMap((field) => headsOf(history, field));
+  // A row whose first change is still on its way showed nothing, so the writer has seen none of its values.
+  const wasUnseen = !row.live && row.sources.deleted?.fields.deleted === false;
+  const overwritten = wasUnseen ? [] : Object.keys(fields).flatMap((field) => headsOf(history, field));
   return {
     stamp: history.reduce((stamp, change) => Math.max(stamp, change.stamp + 1), now),
     replaces: [...new Set(overwritten.map((change) => change.id))],

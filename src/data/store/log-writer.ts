@@ -58,7 +58,7 @@ export function createLogWriter(db: Db, { tables, newId }: LogContext, edits: Ed
           table: table.name,
           rowId: item.id,
           fields,
-          ...placeAfter(history, fields, db.moment.now),
+          ...placeAfter(history, before, fields, db.moment.now),
         };
         history.push(change);
         appended.push(change);
