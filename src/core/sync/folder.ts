@@ -30,7 +30,7 @@ const CONTENT = /^g[^_]+_(changes|attachment)_[0-9a-f]{64}$/;
 
 /** What a listing says. A file with any other name is not ours and is never touched. */
 export interface Folder {
-  /** Whose data this is: key checks where it is encrypted, else random ids. */
+  /** Whose data this is: key checks where it is encrypted, else random ids. Lowest first. */
   vaults: string[];
   /** The latest generation, or null in a folder with none. */
   generation: Generation | null;
@@ -48,6 +48,7 @@ export function surveyFolder(listing: readonly ListedFile[]): Folder {
     folder.files.push({ ...file, generation });
     if (!folder.generation || isLater(generation, folder.generation)) folder.generation = generation;
   }
+  folder.vaults.sort();
   return folder;
 }
 

@@ -39,7 +39,7 @@ const NONCE_AND_TAG_BYTES = 12 + 16;
 const SALT = utf8ToBytes('injury-recovery-tracker sync 1');
 
 /** The code is random and too long to guess, so it needs no slow password hash. */
-export function encryptingSeal(cipher: Cipher, recoveryCode: string): Seal {
+export function encryptingSeal(cipher: Cipher, recoveryCode: string): Seal & { keyCheck: string } {
   const derive = (purpose: string, bytes: number): Uint8Array =>
     hkdf(sha256, utf8ToBytes(recoveryCode), SALT, utf8ToBytes(purpose), bytes);
   const contentKey = derive('content', 32);
@@ -51,4 +51,8 @@ export function encryptingSeal(cipher: Cipher, recoveryCode: string): Seal {
     open: (stored) => cipher.decrypt(contentKey, stored),
     alias: (hash) => bytesToHex(hmac(sha256, nameKey, utf8ToBytes(hash))),
   };
+}
+
+export function randomId(cipher: Cipher): string {
+  return bytesToHex(cipher.randomBytes(16));
 }

@@ -177,4 +177,9 @@ CREATE TABLE `records` (
 	`reminderMin` integer
 );
 --> statement-breakpoint
-CREATE INDEX `records_by_date` ON `records` (`date`);
+CREATE INDEX `records_by_date` ON `records` (`date`);--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`name` text PRIMARY KEY NOT NULL,
+	`bytes` integer NOT NULL,
+	`holds` text
+);

@@ -1,8 +1,6 @@
-import type { Services } from '@/state/services';
-
+export { RivalValue } from './RivalValue';
 export { syncRoutes } from './routes';
-export const SyncSettingsRow = (): null => null;
-export const SyncNotice = (): null => null;
-export const startSync =
-  (_services: Services): (() => void) =>
-  () => {};
+export { startSync } from './start';
+export { SyncNotice } from './SyncNotice';
+export { SyncQuestionBanner } from './SyncQuestionBanner';
+export { SyncSettingsRow } from './SyncSettingsRow';

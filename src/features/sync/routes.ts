@@ -7,4 +7,7 @@ declare module '@/state/routes' {
   }
 }
 
-export const syncRoutes = defineRoutes({ SyncSettings: 'settings/sync' }, () => import('./screens'));
+export const syncRoutes = defineRoutes(
+  { SyncSettings: 'settings/sync', DeleteAll: 'settings/delete' },
+  () => import('./screens'),
+);

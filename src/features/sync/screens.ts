@@ -1,1 +1,2 @@
-export const SyncSettingsScreen = (): null => null;
+export { DeleteAllScreen } from './DeleteAllScreen';
+export { SyncSettingsScreen } from './SyncSettingsScreen';

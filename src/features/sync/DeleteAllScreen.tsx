@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import type { SyncFacts } from '@/core/sync/status';
+import { clearDemo, deleteAll } from '@/data/erase';
+import type { ScreenProps } from '@/state/routes';
+import { useAttempt } from '@/state/save';
+import { useServices } from '@/state/services';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { useFeedback } from '@/ui/feedback';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { applyChoice } from './device';
+import { useSyncFacts } from './facts';
+
+const CONFIRMATION = 'DELETE';
+
+function fateOfCloudCopy({ target, link }: SyncFacts): string {
+  if (!target || !link.member) {
+    return 'This device isn’t syncing, so no cloud copy is touched. To erase one too, turn sync on first.';
+  }
+  const place = target === 'icloud' ? 'in iCloud' : 'on your server';
+  return `The copy ${place} is erased too, now or when it can next be reached. Your other devices will ask before erasing their own.`;
+}
+
+export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>): ReactElement {
+  const services = useServices();
+  const attempt = useAttempt();
+  const feedback = useFeedback();
+  const facts = useSyncFacts();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const [isBusy, setBusy] = useState(false);
+
+  const erase = async (): Promise<void> => {
+    if (typed.trim().toUpperCase() !== CONFIRMATION) return setError(`Type ${CONFIRMATION} to go ahead.`);
+    setBusy(true);
+    const isDone = await attempt('Deleting did not finish.', () =>
+      services.isDemo ? clearDemo(services) : applyChoice(services, deleteAll),
+    );
+    setBusy(false);
+    if (isDone)
+      feedback.toast({
+        message: services.isDemo ? 'Sample data deleted' : 'All data deleted from this device',
+      });
+  };
+
+  return (
+    <Screen
+      title="Delete all data"
+      onBack={navigation.goBack}
+      footer={<Button label="Delete everything" variant="card" busy={isBusy} onPress={erase} />}
+    >
+      {services.isDemo ? (
+        <Card title="Only the sample data">
+          <Text>This clears the demo. Your own entries, reminders and sync are not touched.</Text>
+        </Card>
+      ) : (
+        <Card title="This can’t be undone">
+          <Text>
+            Every check-in, program, medicine, record, attachment, report, reminder and setting is erased from
+            this device.
+          </Text>
+          {facts && <Text>{fateOfCloudCopy(facts)}</Text>}
+          <Text variant="secondary">
+            Backups and reports that you saved or shared elsewhere stay where they are, and so does your
+            health app’s data.
+          </Text>
+          <Button label="Make a backup first" onPress={() => navigation.navigate('Backup')} />
+        </Card>
+      )}
+      <Card>
+        <TextField
+          label={`Type ${CONFIRMATION} to confirm`}
+          value={typed}
+          onChange={setTyped}
+          error={error}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Card>
+    </Screen>
+  );
+}
