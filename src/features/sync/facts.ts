@@ -41,3 +41,8 @@ export function useSyncFacts(): SyncFacts | undefined {
   const state = useRead(readSyncState);
   return state && { ...state, activity, target: isDemo ? null : activeTarget(state.link, iCloud !== null) };
 }
+
+export function useIsSyncOn(): boolean | undefined {
+  const facts = useSyncFacts();
+  return facts && facts.target !== null;
+}

@@ -1,3 +1,4 @@
+export { useIsSyncOn } from './facts';
 export { RivalValue } from './RivalValue';
 export { syncRoutes } from './routes';
 export { startSync } from './start';
