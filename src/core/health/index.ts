@@ -1,3 +1,4 @@
 export * from './average';
 export * from './day';
 export * from './sleep';
+export * from './store';

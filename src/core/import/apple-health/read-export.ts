@@ -10,6 +10,8 @@ export const EXPORT_TOO_LARGE =
 const CUT_OFF = 'This Health export is cut off before its end. Export or copy it again.';
 const ROOT = /<HealthData[\s>/]/;
 const LONGEST_PREAMBLE = 1024 ** 2;
+/** Short strings are collected at once; long ones pile up. */
+const SLICE_BYTES = 16_384;
 const MOST_PROBLEMS_LISTED = 100;
 
 export interface HealthExport {
@@ -87,7 +89,9 @@ export async function readHealthExport(
   for await (const bytes of xml) {
     bytesRead += bytes.length;
     if (bytesRead > limitBytes) throw new Refusal(EXPORT_TOO_LARGE);
-    parser.write(decoder.decode(bytes, { stream: true }));
+    for (let at = 0; at < bytes.length && !parser.isFinished; at += SLICE_BYTES) {
+      parser.write(decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true }));
+    }
     if (parser.isFinished) return parser.result();
   }
   throw new Refusal(CUT_OFF);

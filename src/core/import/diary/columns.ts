@@ -27,12 +27,13 @@ function candidatesFor(table: DiaryTable, field: DiaryField): number[] {
   const all = table.headings.map((heading, column) => ({ column, match: matchHeading(heading) }));
   const named = all.filter(({ match }) => match?.field === field);
   const exact = named.filter(({ match }) => match?.isExact);
-  const tiers = [exact, named];
+  const literal = exact.filter(
+    ({ column }) => table.headings[column]?.toLowerCase().replace(/s$/, '') === field,
+  );
+  const tiers = [literal, exact, named];
   if (field === 'date') {
     // "Day" may hold dates, weekdays or a count, so what the cells hold comes before the heading.
-    tiers.unshift(
-      ...[exact, named, all].map((tier) => tier.filter(({ column }) => holdsDates(table, column))),
-    );
+    tiers.unshift(...[...tiers, all].map((tier) => tier.filter(({ column }) => holdsDates(table, column))));
   }
   return tiers.find((tier) => tier.length > 0)?.map(({ column }) => column) ?? [];
 }

@@ -21,6 +21,7 @@ describe('the same diary is read from', () => {
     ['old Mac line ends', clean.replaceAll('\n', '\r')],
     ['capitals', clean.replace(/^.*/, (heading) => heading.toUpperCase())],
     ['title rows', `Pain diary,,,\nStart date,2026-03-01\n"Sam; left knee"\n\n${clean}`],
+    ['a further column of remarks', clean.replace('Notes', 'Notes,Remarks')],
     ['a separator hint', `sep=,\n${clean}`],
     [
       'blank rows and repeated headings',
@@ -29,7 +30,7 @@ describe('the same diary is read from', () => {
     ['spaces after commas', 'Date, Pain, Mood, Notes\n2026-03-02, 6, , "sore, stiff"\n2026-03-13, 0, 10,\n'],
     [
       'semicolons and decimal commas',
-      'Date;Pain;Mood;Notes\n2.3.2026;6,0;-;sore, stiff\n13.3.2026;0,0;10,0;',
+      'Date;Pain;Mood;Notes\n2.3.2026;6,0;-;sore, stiff\n13.3.2026;0,0;1,00E+01;',
     ],
     ['tabs, newest first', 'Date\tPain\tMood\tNotes\n3/13/26\t0\t10\n3/2/26\t6\tN/A\tsore, stiff'],
     [
