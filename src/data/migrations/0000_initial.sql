@@ -52,6 +52,17 @@ CREATE TABLE `sessionEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `session_entries_by_date` ON `sessionEntries` (`exerciseId`,`date`,`round`,`movedTo`,`result`,`painDuring`,`reason`);--> statement-breakpoint
+CREATE TABLE `health_days` (
+	`date` text NOT NULL,
+	`origin` text NOT NULL,
+	`steps` real,
+	`activeMin` real,
+	`restingHr` real,
+	`sleepHours` real,
+	`walkingSpeed` real,
+	PRIMARY KEY(`date`, `origin`)
+);
+--> statement-breakpoint
 CREATE TABLE `changes` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -1,9 +1,5 @@
-import type { Services } from '@/state/services';
-
+export { HealthPermissionCard } from './HealthPermissionCard';
+export { HealthSettingsRow } from './HealthSettingsRow';
+export { HealthTiles } from './HealthTiles';
+export { startHealth } from './refresh';
 export { healthRoutes } from './routes';
-export const HealthTiles = (_props: { date: string }): null => null;
-export const HealthPermissionCard = (): null => null;
-export const HealthSettingsRow = (): null => null;
-export const startHealth =
-  (_services: Services): (() => void) =>
-  () => {};

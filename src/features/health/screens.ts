@@ -1,1 +1,1 @@
-export const HealthSettingsScreen = (): null => null;
+export { HealthSettingsScreen } from './HealthSettingsScreen';
