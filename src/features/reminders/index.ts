@@ -1,12 +1,5 @@
-import type { Services } from '@/state/services';
-
+export { AlertPresses } from './AlertPresses';
+export { ReminderPermissionCard, RemindersOffBanner } from './Permission';
+export { NextReminderLine, RemindersSettingsRow } from './ReminderSummary';
 export { remindersRoutes } from './routes';
-export const ReminderPermissionCard = (): null => null;
-export const RemindersOffBanner = (): null => null;
-export const NextReminderLine = (): null => null;
-export const RemindersSettingsRow = (): null => null;
-export const startReminders =
-  (_services: Services): (() => void) =>
-  () => {};
-export const registerReminderTask = (): void => {};
-export const clearAllAlerts = async (): Promise<void> => {};
+export { clearAllAlerts, registerReminderTask, startReminders } from './service';

@@ -1,1 +1,1 @@
-export const ReminderSettingsScreen = (): null => null;
+export { ReminderSettingsScreen } from './ReminderSettingsScreen';

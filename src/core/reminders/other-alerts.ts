@@ -1,0 +1,80 @@
+import { isOpen, roundsOn } from '../exercises';
+import { addDays, eachDate, instantAt, MINUTE_MS, placeOfZone, wallClockAt } from '../time';
+import { countOf, joinDetails, listInWords } from '../wording';
+import { oneOff, type OneOffAlert } from './alert';
+import { reminderDates, type PlanningInput } from './facts';
+
+const SUPPLY_TIME = '10:00';
+
+export function exerciseAlerts(input: PlanningInput): OneOffAlert[] {
+  const { exercises, sessionEntries, moment, preferences } = input;
+  if (!exercises.some(({ program }) => program.remindersOn)) return [];
+  return eachDate(reminderDates(moment.today).routine).flatMap((date) => {
+    // Every program shapes the day's rounds, so the ones without reminders are dropped only afterwards.
+    const namesByTime = new Map<string, string[]>();
+    for (const { time, slots } of roundsOn(exercises, sessionEntries, date)) {
+      const names = slots
+        .filter((slot) => slot.plan.program.remindersOn && isOpen(slot))
+        .map((slot) => slot.plan.exercise.name);
+      if (names.length > 0) namesByTime.set(time, [...(namesByTime.get(time) ?? []), ...names]);
+    }
+    return [...namesByTime].map(([time, names]) => {
+      const title = `Exercises at ${input.formats.time(time)}`;
+      const body = preferences.hideNames ? countOf(names.length, 'exercise') : listInWords(names);
+      return oneOff(
+        'exercise',
+        `${date}:${time}`,
+        instantAt(date, time, moment.zone),
+        { title, body },
+        { subject: date },
+      );
+    });
+  });
+}
+
+export function checkInAlerts({ preferences, checkInDates, moment }: PlanningInput): OneOffAlert[] {
+  const time = preferences.checkInTime;
+  if (time === null) return [];
+  const text = { title: 'Daily check-in', body: 'How was today?' };
+  return eachDate(reminderDates(moment.today).routine)
+    .filter((date) => !checkInDates.includes(date))
+    .map((date) => oneOff('checkIn', date, instantAt(date, time, moment.zone), text, { subject: date }));
+}
+
+/** One on the day the person chose, and one the day before it runs out in case the first was already past. */
+export function supplyAlerts({ supplies, preferences, moment, formats }: PlanningInput): OneOffAlert[] {
+  if (!preferences.supplyOn) return [];
+  return supplies.flatMap(({ plan: { medication }, warnOn, runsOutOn }) => {
+    if (warnOn === null || runsOutOn === null || medication.hidden) return [];
+    const name = preferences.hideNames ? 'a medicine' : medication.name;
+    const text = {
+      title: 'Supply running low',
+      body: `By your count, ${name} runs out on ${formats.weekdayAndDay(runsOutOn)}.`,
+    };
+    const eve = addDays(runsOutOn, -1);
+    return (warnOn < eve ? [warnOn, eve] : [eve]).map((date) =>
+      oneOff('supply', `${medication.id}:${date}`, instantAt(date, SUPPLY_TIME, moment.zone), text, {
+        subject: medication.id,
+      }),
+    );
+  });
+}
+
+export function appointmentAlerts({
+  appointments,
+  preferences,
+  moment,
+  formats,
+}: PlanningInput): OneOffAlert[] {
+  return appointments.map(({ id, title, place, at, zone, reminderMin }) => {
+    const ringAt = at - reminderMin * MINUTE_MS;
+    const { date, time } = wallClockAt(at, zone);
+    const isElsewhere = time !== wallClockAt(at, moment.zone).time;
+    const day = formats.relativeDay(date, wallClockAt(ringAt, zone).date);
+    const when = `${day} at ${formats.time(time)}${isElsewhere ? ` ${placeOfZone(zone)} time` : ''}`;
+    const text = preferences.hideNames
+      ? { title: 'Appointment', body: when }
+      : { title, body: joinDetails(when, place) };
+    return oneOff('appointment', id, ringAt, text, { subject: id });
+  });
+}

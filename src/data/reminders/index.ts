@@ -1,0 +1,3 @@
+export * from './facts';
+export * from './presses';
+export { reminderPreferences } from './settings';
