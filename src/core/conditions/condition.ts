@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { RegionSchema } from '../body';
 import { IdSchema, requiredText } from '../fields';
 import { LocalDateSchema, type DateRange } from '../time';
 
@@ -15,8 +16,8 @@ const conditionFields = {
   startKind: v.nullable(v.picklist(START_KINDS)),
   endDate: v.nullable(LocalDateSchema),
   side: v.nullable(v.picklist(CONDITION_SIDES)),
-  /** Ids of body-map regions. With none, the condition claims no part of the map. */
-  regions: v.array(IdSchema),
+  /** With none, the condition claims no part of the map. */
+  regions: v.array(RegionSchema),
 };
 
 export const ConditionSchema = v.object({ id: IdSchema, ...conditionFields });

@@ -155,6 +155,42 @@ CREATE TABLE `profile` (
 	`disclaimerAcceptedAt` integer
 );
 --> statement-breakpoint
+CREATE TABLE `conditions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`startDate` text,
+	`startKind` text,
+	`endDate` text,
+	`side` text,
+	`regions` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `measures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`unit` text,
+	`side` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `milestones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `milestones_by_date` ON `milestones` (`date`);--> statement-breakpoint
+CREATE TABLE `readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`measureId` text NOT NULL,
+	`date` text NOT NULL,
+	`value` real NOT NULL,
+	`recordedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `readings_by_measure` ON `readings` (`measureId`,`date`,`recordedAt`);--> statement-breakpoint
+CREATE INDEX `readings_by_date` ON `readings` (`date`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
