@@ -25,6 +25,9 @@ export const QUESTIONS = {
   'other-account': 'iCloud holds different data than before. The account may have changed.',
 } as const;
 
+export const CLOUD_COPY_REMAINS =
+  'The cloud copy is not yet erased. Keep the app installed: it erases the copy as soon as it can reach it.';
+
 function unreadInWords(unread: readonly Unread[]): string {
   const sentences: Record<Unread, (files: string) => string> = {
     newer: (files) => `Update the app to read ${files} from a newer version.`,

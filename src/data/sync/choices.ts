@@ -21,7 +21,7 @@ export type CodeNeed = { need: 'new' | 'existing' } | { need: 'none'; recoveryCo
 export async function checkServer(engine: SyncEngine, account: WebDavAccount): Promise<CodeNeed> {
   const { vaults } = surveyFolder(await engine.webDav(account).list());
   const held = (await readCredentials(engine.secrets))?.recoveryCode;
-  if (held && vaults[0] === encryptingSeal(engine.cipher, held).keyCheck)
+  if (held && (vaults.length === 0 || vaults[0] === encryptingSeal(engine.cipher, held).keyCheck))
     return { need: 'none', recoveryCode: held };
   return { need: vaults.length > 0 ? 'existing' : 'new' };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
 import type { WebDavAccount } from '@/core/sync/webdav-account';
+import { bound } from '@/ui/bound';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/Field';
@@ -40,18 +41,19 @@ export function AccountStep({ form: { control }, onSubmit, onBack }: AccountStep
       footer={<Button label="Continue" busy={isSubmitting} onPress={() => onSubmit()} />}
     >
       <Card>
+        <Text variant="secondary">
+          The entries on this device are merged with any that the server already holds.
+        </Text>
         {FIELDS.map(({ name, ...props }) => (
           <Controller
             key={name}
             name={name}
             control={control}
-            render={({ field: { value, onChange, ref } }) => (
+            render={(state) => (
               <TextField
                 {...props}
-                ref={ref}
-                value={value}
-                onChange={onChange}
-                error={errors[name]?.message}
+                {...bound(state)}
+                ref={state.field.ref}
                 autoCapitalize="none"
                 autoCorrect={false}
                 onSubmitEditing={() => onSubmit()}
@@ -61,9 +63,6 @@ export function AccountStep({ form: { control }, onSubmit, onBack }: AccountStep
         ))}
         {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
       </Card>
-      <Text variant="secondary">
-        The entries on this device are merged with any that the server already holds.
-      </Text>
     </Screen>
   );
 }

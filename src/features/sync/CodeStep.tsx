@@ -55,13 +55,13 @@ export function CodeStep({ expected, onSubmit, onBack }: CodeStepProps): ReactEl
           autoCorrect={false}
           onSubmitEditing={submit}
         />
+        {!expected && (
+          <Text variant="secondary">
+            If the code is lost, that copy can’t be read. To start afresh, remove the folder “{WEBDAV_FOLDER}”
+            from the server.
+          </Text>
+        )}
       </Card>
-      {!expected && (
-        <Text variant="secondary">
-          If the code is lost, that copy can’t be read. To start afresh, remove the folder “{WEBDAV_FOLDER}”
-          from the server.
-        </Text>
-      )}
     </Screen>
   );
 }

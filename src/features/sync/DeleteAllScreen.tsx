@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { SyncFacts } from '@/core/sync/status';
+import { CLOUD_COPY_REMAINS, type SyncFacts } from '@/core/sync/status';
 import { clearDemo, deleteAll } from '@/data/erase';
+import { syncLink } from '@/data/sync/link';
 import type { ScreenProps } from '@/state/routes';
 import { useAttempt } from '@/state/save';
 import { useServices } from '@/state/services';
@@ -10,7 +11,7 @@ import { useFeedback } from '@/ui/feedback';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-import { applyChoice } from './device';
+import { applyChoice, deviceOf } from './device';
 import { useSyncFacts } from './facts';
 
 const CONFIRMATION = 'DELETE';
@@ -32,17 +33,24 @@ export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>): React
   const [error, setError] = useState<string>();
   const [isBusy, setBusy] = useState(false);
 
+  const clearSampleData = async (): Promise<void> => {
+    await clearDemo(services);
+    feedback.toast({ message: 'Sample data deleted' });
+  };
+
+  /** This screen is gone by the time the cloud answers, and someone about to remove the app must still hear. */
+  const deleteOwnData = async (): Promise<void> => {
+    await applyChoice(services, deleteAll);
+    feedback.toast({ message: 'All data deleted from this device' });
+    await deviceOf(services).engine.sync();
+    if ((await services.store.read(syncLink.read)).member?.erasing) feedback.problem(CLOUD_COPY_REMAINS);
+  };
+
   const erase = async (): Promise<void> => {
     if (typed.trim().toUpperCase() !== CONFIRMATION) return setError(`Type ${CONFIRMATION} to go ahead.`);
     setBusy(true);
-    const isDone = await attempt('Deleting did not finish.', () =>
-      services.isDemo ? clearDemo(services) : applyChoice(services, deleteAll),
-    );
+    await attempt('Deleting did not finish.', services.isDemo ? clearSampleData : deleteOwnData);
     setBusy(false);
-    if (isDone)
-      feedback.toast({
-        message: services.isDemo ? 'Sample data deleted' : 'All data deleted from this device',
-      });
   };
 
   return (

@@ -6,7 +6,7 @@ import { WebDavAccountSchema, type WebDavAccount } from '@/core/sync/webdav-acco
 import { causeOf } from '@/core/wording';
 import { checkServer, connectWebDav } from '@/data/sync/choices';
 import { cipher } from '@/platform/cipher';
-import { useLeaveGuard } from '@/state/leave-guard';
+import { useCloseGuard } from '@/state/leave-guard';
 import { useServices } from '@/state/services';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -37,8 +37,7 @@ export function ServerSetUp({
   const [step, setStep] = useState<Step>({ is: 'account' });
   // Made once, so that going back and forth never changes a code that is already written down.
   const [newCode] = useState(() => newRecoveryCode(cipher.randomBytes));
-  const { isDirty } = form.formState;
-  useLeaveGuard(isDirty);
+  const cancel = useCloseGuard(form.formState.isDirty, onDone);
 
   const connect = async (checked: WebDavAccount, recoveryCode: string): Promise<void> => {
     await applyChoice(services, ({ engine }) => connectWebDav(engine, { account: checked, recoveryCode }));
@@ -55,15 +54,6 @@ export function ServerSetUp({
       form.setError('root', { message: causeOf(error) });
     }
   });
-
-  const cancel = async (): Promise<void> => {
-    const question = {
-      title: 'Discard what you typed?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    };
-    if (!isDirty || (await feedback.confirm(question))) onDone();
-  };
 
   if (step.is === 'account') return <AccountStep form={form} onSubmit={signIn} onBack={cancel} />;
   if (step.is === 'show-code') {

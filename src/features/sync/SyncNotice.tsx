@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { syncStatus, type SyncFacts } from '@/core/sync/status';
+import { CLOUD_COPY_REMAINS, syncStatus, type SyncFacts } from '@/core/sync/status';
 import { useNavigator } from '@/state/routes';
 import { useServices } from '@/state/services';
 import { Button } from '@/ui/Button';
@@ -8,9 +8,7 @@ import { Text } from '@/ui/Text';
 import { useSyncFacts } from './facts';
 
 function noticeFor(facts: SyncFacts): string {
-  if (facts.link.member?.erasing) {
-    return 'Your earlier data is deleted here. The cloud copy is not yet erased, and will be as soon as it can be reached.';
-  }
+  if (facts.link.member?.erasing) return CLOUD_COPY_REMAINS;
   if (facts.target === 'icloud') {
     return 'Your entries and attachments are also saved to your own iCloud, with no sign-in. You can turn this off.';
   }
