@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { onboarded } from '@/data/profile';
+import { AlertPresses } from '@/features/reminders';
 import { hideSplash } from '@/platform/splash';
 import { useLiveReading } from '@/state/read';
 import { navigationRef } from '@/state/routes';
@@ -89,6 +90,7 @@ export function Navigation(): ReactElement | null {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      {isSetUp && <AlertPresses />}
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '@/core/records';
 import { attach, type StoredFile } from '@/data/attachments';
 import { readRecord, saveRecord } from '@/data/records';
+import { reminderPreferences } from '@/data/reminders';
 import type { Db } from '@/data/store';
 import { useLeaveGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
@@ -48,7 +49,7 @@ async function readStartingValues(
   const record = id ? await readRecord(db, id) : null;
   if (record) return { id, values: v.parse(FormSchema, record) };
   const { today, zone } = db.moment;
-  const appointmentLeadMin = 1440;
+  const { appointmentLeadMin } = await reminderPreferences.read(db);
   const blank = { title: '', time: null, place: null, notes: null };
   return {
     values: {

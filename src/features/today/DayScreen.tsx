@@ -7,6 +7,7 @@ import { HealthTiles } from '@/features/health';
 import { DosesCard } from '@/features/meds';
 import { ExercisesCard } from '@/features/programs';
 import { DayProgress } from '@/features/progress';
+import { DayRecords } from '@/features/records';
 import { useToday } from '@/state/moment';
 import { dateParam, type ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
@@ -55,6 +56,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         <CheckInSummary date={date} />
         <ExercisesCard date={date} />
         <DayProgress date={date} />
+        <DayRecords date={date} />
         <HealthTiles date={date} />
       </Fragment>
     </Screen>

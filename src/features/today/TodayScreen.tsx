@@ -8,6 +8,7 @@ import { HealthTiles } from '@/features/health';
 import { DosesCard } from '@/features/meds';
 import { ExercisesCard } from '@/features/programs';
 import { NextAppointmentCard } from '@/features/records';
+import { SyncQuestionBanner } from '@/features/sync';
 import { useToday } from '@/state/moment';
 import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
@@ -33,6 +34,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
         </>
       }
     >
+      <SyncQuestionBanner />
       <DosesCard date={today} />
       <PainCard date={today} />
       <ExercisesCard date={today} />
