@@ -9,7 +9,7 @@ import {
   type Repeat,
 } from '@/core/medications';
 import { dayNumber } from '@/core/time';
-import { at } from './time';
+import { at, LONDON } from './time';
 
 /** A scheduled regimen whose slots are numbered from 1 in the order given. */
 export const regimenAt = (times: string[], dose = '250 mg', repeat: Repeat = { kind: 'daily' }): Regimen => ({
@@ -66,6 +66,7 @@ export function entryOf(written: string, fields: Partial<DoseEntry> = {}): DoseE
     status: 'taken',
     takenAt: at(written),
     recordedAt: at(written),
+    zone: LONDON,
     amount: '250 mg',
     units: 1,
     reason: null,

@@ -4,6 +4,7 @@ import { instantAt, LocalDateSchema, wallClockAt, WallTimeSchema, type Instant, 
 import { isEditable, type ScheduledDose } from './doses';
 import { DoseEntrySchema, type DoseEntry, type MedicationPlan } from './model';
 import { currentVersion } from './plan';
+import { isOpen } from './today';
 import { singleDose } from './wording';
 
 /** An as-needed or extra dose. It has no entry until it is first saved. */
@@ -42,7 +43,8 @@ export function usualAmount(plan: MedicationPlan, moment: Moment): Pick<DoseEntr
 
 export function doseDraftOf(dose: Dose, note: string | null, moment: Moment): DoseDraft {
   const { entry } = dose;
-  const likelyTime = isScheduled(dose) ? Math.min(dose.dueAt, moment.now) : moment.now;
+  const likelyTime =
+    isScheduled(dose) && !isOpen(dose, moment) ? Math.min(dose.dueAt, moment.now) : moment.now;
   const { date, time } = wallClockAt(entry?.takenAt ?? likelyTime, moment.zone);
   const planned = entry ?? (isScheduled(dose) ? dose : usualAmount(dose.plan, moment));
   return {

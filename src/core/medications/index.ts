@@ -1,5 +1,6 @@
 export * from './changes';
 export * from './dose-draft';
+export * from './dose-log';
 export * from './doses';
 export * from './history';
 export * from './medication-draft';

@@ -104,6 +104,8 @@ export const DoseEntrySchema = v.object({
   status: v.picklist(['taken', 'skipped']),
   takenAt: v.nullable(InstantSchema),
   recordedAt: InstantSchema,
+  /** Where the person was, so that the time reads the same after they travel. */
+  zone: ZoneSchema,
   amount: DoseTextSchema,
   units: UnitsSchema,
   reason: v.nullable(v.picklist(DOSE_SKIP_REASONS)),

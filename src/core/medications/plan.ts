@@ -1,6 +1,13 @@
-import { wallClockAt, type Moment, type Zone } from '../time';
+import { instantAt, momentAt, wallClockAt, type LocalDate, type Moment, type Zone } from '../time';
 import type { Interruption, Medication, MedicationPlan, MedicationVersion } from './model';
-import { dateOfPlanTime, isMidnight, planTime, type PlanTime } from './plan-time';
+import {
+  dateOfPlanTime,
+  DAY_MINUTES,
+  isMidnight,
+  minuteOfPlanTime,
+  planTime,
+  type PlanTime,
+} from './plan-time';
 
 export type PlanStatus = 'upcoming' | 'active' | 'paused' | 'stopped' | 'ended';
 
@@ -41,8 +48,10 @@ export function unfinishedInterruptions(plan: MedicationPlan, moment: Moment): I
 /** One with a time of day was made on the spot, so it holds even after a flight west has turned the clock back. */
 export function currentInterruptions(plan: MedicationPlan, moment: Moment): Interruption[] {
   const now = planTimeAt(plan.medication, moment);
+  const wasMadeOnTheSpot = (at: PlanTime): boolean =>
+    !isMidnight(at) && minuteOfPlanTime(at) - minuteOfPlanTime(now) < DAY_MINUTES;
   return unfinishedInterruptions(plan, moment).filter(
-    ({ startsAt }) => startsAt <= now || !isMidnight(startsAt),
+    ({ startsAt }) => startsAt <= now || wasMadeOnTheSpot(startsAt),
   );
 }
 
@@ -64,6 +73,12 @@ export function planStatus(plan: MedicationPlan, moment: Moment): PlanStatus {
 
 export function isFinished(plan: MedicationPlan, moment: Moment): boolean {
   return ['stopped', 'ended'].includes(planStatus(plan, moment));
+}
+
+/** Whether as-needed doses are offered today or, on an earlier day, were offered at its end. */
+export function isAsNeededOn(plan: MedicationPlan, date: LocalDate, moment: Moment): boolean {
+  const then = date === moment.today ? moment : momentAt(instantAt(date, '23:59', moment.zone), moment.zone);
+  return planStatus(plan, then) === 'active' && currentVersion(plan, then).regimen.asNeeded;
 }
 
 /** Whether the same doses fall at the same local times every day from now on, so that a reminder may repeat. */

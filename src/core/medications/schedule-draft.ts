@@ -4,9 +4,11 @@ import {
   daysBetween,
   LocalDateSchema,
   WallTimeSchema,
+  wallTimeOfMinutes,
   WeekdaySchema,
   WEEKDAYS,
   type LocalDate,
+  type WallTime,
 } from '../time';
 import { withSlotIds } from './changes';
 import { DoseTextSchema, LONGEST_INTERVAL_DAYS, UnitsSchema, type Regimen, type Repeat } from './model';
@@ -45,6 +47,12 @@ export const NEW_SCHEDULE: ScheduleDraft = {
   every: 2,
   anchor: null,
 };
+
+/** What a new row starts with: the usual hours first, then any that is free. */
+export function nextFreeTime(used: readonly WallTime[]): WallTime {
+  const hours = [8, 20, 14, ...Array.from({ length: 24 }, (_, hour) => (hour + 12) % 24)];
+  return hours.map((hour) => wallTimeOfMinutes(hour * 60)).find((time) => !used.includes(time)) ?? '12:30';
+}
 
 function repeatDraft(repeat: Repeat, today: LocalDate): Partial<ScheduleDraft> {
   if (repeat.kind === 'daily') return {};

@@ -97,9 +97,9 @@ function eachMissedDay(
   for (let day = first; day <= last; day++) {
     for (const slot of timetable.slotsOn(day)) {
       if (hasAnswer.get(slot.id)?.[day - first] || !timetable.isTracked(day, slot)) continue;
-      const isOpen =
+      const isPending =
         day >= firstNear && moment.now < instantAt(dateOfDayNumber(day), slot.time, zone) + MISSED_AFTER_MS;
-      if (!isOpen) onMissed(day);
+      if (!isPending) onMissed(day);
     }
   }
 }

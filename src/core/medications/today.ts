@@ -1,4 +1,12 @@
-import { addDays, wallClockAt, type DateRange, type LocalDate, type Moment, type WallTime } from '../time';
+import {
+  addDays,
+  MINUTE_MS,
+  wallClockAt,
+  type DateRange,
+  type LocalDate,
+  type Moment,
+  type WallTime,
+} from '../time';
 import {
   isEarly,
   isEditable,
@@ -10,6 +18,8 @@ import {
 import type { DoseEntry, MedicationPlan } from './model';
 import { currentInterruption, planTimeAt, versionAt } from './plan';
 import { dateOfPlanTime, planTime } from './plan-time';
+
+const JUST_ANSWERED_MS = 10 * MINUTE_MS;
 
 /** The doses that fall at one time. */
 export interface DoseGroup {
@@ -33,9 +43,15 @@ function outlastsBeingMissed({ plan, date, time, dueAt }: ScheduledDose, moment:
   return next === null || next > dateOfPlanTime(planTimeAt(plan.medication, moment));
 }
 
+/** Whether Today still offers its buttons. A missed daily dose has none, so it can't be mistaken for the next. */
+export function isOpen(dose: ScheduledDose, moment: Moment): boolean {
+  const { state } = dose;
+  return state === 'due' || state === 'later' || (state === 'missed' && outlastsBeingMissed(dose, moment));
+}
+
 function isCarriedOver(dose: ScheduledDose, moment: Moment): boolean {
-  const { entry, state, dueAt } = dose;
-  if (entry === null) return state === 'due' || (state === 'missed' && outlastsBeingMissed(dose, moment));
+  const { entry, dueAt } = dose;
+  if (entry === null) return isOpen(dose, moment);
   // Once answered it stays for the day, so that the next dose doesn't slide under the thumb.
   if (wallClockAt(entry.takenAt ?? entry.recordedAt, moment.zone).date !== moment.today) return false;
   return entry.recordedAt < dueAt + MISSED_AFTER_MS || outlastsBeingMissed(dose, moment);
@@ -68,4 +84,23 @@ export function groupByTime(doses: readonly ScheduledDose[]): DoseGroup[] {
     groups.set(key, group);
   }
   return [...groups.values()];
+}
+
+export function wasJustAnswered({ doses }: DoseGroup, moment: Moment): boolean {
+  return doses.some(({ entry }) => entry !== null && moment.now - entry.recordedAt < JUST_ANSWERED_MS);
+}
+
+/**
+ * The groups that Today shows in full: the one whose time it is, and any that wait for an answer or have just had
+ * one. Answering never folds a group away, so nothing moves under the thumb.
+ */
+export function groupsInFocus(groups: readonly DoseGroup[], moment: Moment): DoseGroup[] {
+  const isNear = ({ doses }: DoseGroup): boolean => doses.some((dose) => !isEarly(dose, moment.now));
+  const current = groups.findLast((group) => isNear(group) && group.date >= moment.today) ?? groups[0];
+  return groups.filter(
+    (group) =>
+      group === current ||
+      wasJustAnswered(group, moment) ||
+      (isNear(group) && group.doses.some((dose) => isOpen(dose, moment))),
+  );
 }

@@ -1,4 +1,4 @@
-import { wallClockAt, type Moment, type Zone } from '../time';
+import { wallClockAt, type Moment, type WallTime, type Zone } from '../time';
 import type { MedicationPlan } from './model';
 import { isFinished, remainingVersions } from './plan';
 
@@ -6,16 +6,20 @@ import { isFinished, remainingVersions } from './plan';
 export interface ZoneChoice {
   plans: MedicationPlan[];
   homeZone: Zone;
-}
-
-/** "New York" */
-export function placeOfZone(zone: Zone): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  /** One of their dose times, with which to show the difference. */
+  exampleTime: WallTime;
 }
 
 export function clockDiffers(zone: Zone, moment: Moment): boolean {
   const { date, time } = wallClockAt(moment.now, zone);
   return date !== moment.today || time !== moment.time;
+}
+
+function timesOf(plan: MedicationPlan, moment: Moment): WallTime[] {
+  if (isFinished(plan, moment)) return [];
+  return remainingVersions(plan, moment).flatMap(({ regimen }) =>
+    regimen.asNeeded ? [] : regimen.slots.map(({ time }) => time),
+  );
 }
 
 /** What to ask after the zone has changed. A medication that was pinned on purpose isn't swept up with others. */
@@ -25,15 +29,14 @@ export function zoneChoice(
   moment: Moment,
 ): ZoneChoice | null {
   if (lastZone === null || !clockDiffers(lastZone, moment)) return null;
-  const timed = plans.filter(
-    (plan) =>
-      !isFinished(plan, moment) && remainingVersions(plan, moment).some(({ regimen }) => !regimen.asNeeded),
-  );
-  const pinnedTo = (zone: Zone | null): MedicationPlan[] =>
-    timed.filter(({ medication }) => medication.homeZone === zone);
-  if (pinnedTo(null).length > 0) return { plans: pinnedTo(null), homeZone: lastZone };
-  const homeZone = timed
-    .map(({ medication }) => medication.homeZone)
-    .find((zone) => zone && clockDiffers(zone, moment));
-  return homeZone ? { plans: pinnedTo(homeZone), homeZone } : null;
+  for (const pin of [null, ...plans.flatMap(({ medication }) => medication.homeZone ?? [])]) {
+    const homeZone = pin ?? lastZone;
+    const alike = plans.filter(
+      (plan) => plan.medication.homeZone === pin && timesOf(plan, moment).length > 0,
+    );
+    const times = alike.flatMap((plan) => timesOf(plan, moment)).sort();
+    const exampleTime = times.find((time) => time > moment.time) ?? times[0];
+    if (exampleTime && clockDiffers(homeZone, moment)) return { plans: alike, homeZone, exampleTime };
+  }
+  return null;
 }

@@ -25,7 +25,7 @@ import { readPlansSince, requirePlan } from './plans';
 /** What one tap says. `takenOnTime` fills in an earlier day, where "now" would be the wrong time. */
 export type QuickAnswer = 'taken' | 'takenOnTime' | 'skipped';
 
-type Answer = Pick<DoseEntry, 'status' | 'takenAt' | 'recordedAt' | 'amount' | 'units' | 'reason'>;
+type Answer = Pick<DoseEntry, 'status' | 'takenAt' | 'recordedAt' | 'zone' | 'amount' | 'units' | 'reason'>;
 
 function scheduledEntry({ id, medicationId, date, time, slotId }: ScheduledDose, answer: Answer): DoseEntry {
   return { id, medicationId, kind: 'scheduled', date, time, slotId, ...answer };
@@ -39,7 +39,8 @@ function unscheduledEntry(
 ): DoseEntry {
   const kind = old?.kind ?? (currentVersion(plan, tx.moment).regimen.asNeeded ? 'asNeeded' : 'extra');
   // The date stays the one that was lived, unless the time itself is corrected.
-  const { date, time } = old?.takenAt === taken.takenAt ? old : wallClockAt(taken.takenAt, tx.moment.zone);
+  const here = { ...wallClockAt(taken.takenAt, tx.moment.zone), zone: tx.moment.zone };
+  const { date, time, zone } = old?.takenAt === taken.takenAt ? old : here;
   const dose = {
     id: old?.id ?? tx.newId(),
     medicationId: plan.medication.id,
@@ -48,7 +49,14 @@ function unscheduledEntry(
     time,
     slotId: null,
   };
-  return { ...dose, ...taken, status: 'taken', recordedAt: old?.recordedAt ?? tx.moment.now, reason: null };
+  return {
+    ...dose,
+    ...taken,
+    zone,
+    status: 'taken',
+    recordedAt: old?.recordedAt ?? tx.moment.now,
+    reason: null,
+  };
 }
 
 async function readDosesNamed(db: Db, keys: readonly DoseKey[]): Promise<ScheduledDose[]> {
@@ -74,7 +82,7 @@ export async function confirmDoses(
   keys: readonly DoseKey[],
   answer: QuickAnswer = 'taken',
 ): Promise<ScheduledDose[]> {
-  const { now } = tx.moment;
+  const { now, zone } = tx.moment;
   const open = (await readDosesNamed(tx, keys)).filter(
     ({ entry, dueAt }) => !entry && isEditable(dueAt, now),
   );
@@ -83,6 +91,7 @@ export async function confirmDoses(
       status: answer === 'skipped' ? 'skipped' : 'taken',
       takenAt: { taken: now, takenOnTime: Math.min(dose.dueAt, now), skipped: null }[answer],
       recordedAt: now,
+      zone,
       amount: dose.amount,
       units: dose.units,
       reason: null,
@@ -92,11 +101,13 @@ export async function confirmDoses(
   return open;
 }
 
-/** Logs the usual amount, now. */
-export async function logAsNeededDose(tx: Tx, medicationId: string): Promise<void> {
+/** Logs the usual amount, now, and gives the entry's id. */
+export async function logAsNeededDose(tx: Tx, medicationId: string): Promise<string> {
   const plan = await requirePlan(tx, medicationId);
   const taken = { ...usualAmount(plan, tx.moment), takenAt: tx.moment.now };
-  await tx.put(doseEntries, unscheduledEntry(tx, plan, null, taken));
+  const entry = unscheduledEntry(tx, plan, null, taken);
+  await tx.put(doseEntries, entry);
+  return entry.id;
 }
 
 function entryOfDraft(tx: Tx, dose: Dose, draft: DoseDraft): DoseEntry | null {
@@ -106,7 +117,8 @@ function entryOfDraft(tx: Tx, dose: Dose, draft: DoseDraft): DoseEntry | null {
   if (!isScheduled(dose)) return unscheduledEntry(tx, dose.plan, dose.entry, { takenAt, amount, units });
   const recordedAt = dose.entry?.status === status ? dose.entry.recordedAt : tx.moment.now;
   const outcome = status === 'taken' ? { takenAt, reason: null } : { takenAt: null, reason: draft.reason };
-  return scheduledEntry(dose, { status, amount, units, recordedAt, ...outcome });
+  const zone = dose.entry?.takenAt === outcome.takenAt ? dose.entry.zone : tx.moment.zone;
+  return scheduledEntry(dose, { status, amount, units, recordedAt, zone, ...outcome });
 }
 
 /** Saves the dose editor. A draft with no status takes the answer away. */

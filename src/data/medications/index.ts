@@ -3,4 +3,5 @@ export * from './entries';
 export * from './plan-changes';
 export * from './plans';
 export * from './supply';
+export * from './views';
 export * from './zone';

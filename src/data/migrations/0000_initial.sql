@@ -98,6 +98,7 @@ CREATE TABLE `dose_entries` (
 	`status` text NOT NULL,
 	`takenAt` integer,
 	`recordedAt` integer NOT NULL,
+	`zone` text NOT NULL,
 	`amount` text,
 	`units` real NOT NULL,
 	`reason` text

@@ -69,6 +69,7 @@ export const doseEntries = synced(
       status: text().$type<DoseEntry['status']>().notNull(),
       takenAt: integer(),
       recordedAt: integer().notNull(),
+      zone: text().notNull(),
       amount: text(),
       units: real().notNull(),
       reason: text().$type<DoseSkipReason>(),
@@ -79,7 +80,7 @@ export const doseEntries = synced(
     ],
   ),
   DoseEntrySchema,
-  { together: [['date', 'time', 'status', 'takenAt', 'recordedAt', 'amount', 'units', 'reason']] },
+  { together: [['date', 'time', 'status', 'takenAt', 'recordedAt', 'zone', 'amount', 'units', 'reason']] },
 );
 
 export const doseNotes = synced(

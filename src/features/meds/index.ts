@@ -1,2 +1,2 @@
 export { medsRoutes } from './routes';
-export const DosesCard = (_props: { date: string }): null => null;
+export { DosesCard } from './today/DosesCard';

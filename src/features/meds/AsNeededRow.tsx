@@ -1,0 +1,72 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { nameWithDose, usualAmount } from '@/core/medications';
+import type { Moment } from '@/core/time';
+import { joinDetails } from '@/core/wording';
+import { logAsNeededDose, type AsNeededUse } from '@/data/medications';
+import type { Saved } from '@/data/store';
+import { useSave } from '@/state/save';
+import { Button } from '@/ui/Button';
+import { useFormats } from '@/ui/formats';
+import { LogRow } from '@/ui/LogRow';
+import { UndoButton } from '@/ui/UndoButton';
+import { lastLoggedInWords } from './dose-wording';
+
+const UNDO_MS = 15_000;
+
+interface AsNeededRowProps {
+  use: AsNeededUse;
+  moment: Moment;
+  /** Is given the entry that the button has just logged, while it can still be undone. */
+  onPress?(justLoggedId: string | undefined): void;
+}
+
+export function AsNeededRow({ use, moment, onPress }: AsNeededRowProps): ReactElement {
+  const formats = useFormats();
+  const save = useSave();
+  const [logged, setLogged] = useState<Saved<string> | 'saving' | null>(null);
+  const { id, name, instructions } = use.plan.medication;
+  const title = nameWithDose(name, usualAmount(use.plan, moment).amount);
+  const saved = logged === 'saving' ? null : logged;
+
+  useEffect(() => {
+    if (!saved) return;
+    const timer = setTimeout(() => setLogged(null), UNDO_MS);
+    return () => clearTimeout(timer);
+  }, [saved]);
+
+  // Each press makes a new entry, so the button leaves at once: a double tap must not log two doses.
+  async function log(): Promise<void> {
+    setLogged('saving');
+    setLogged(await save((tx) => logAsNeededDose(tx, id), { announce: `${title} logged` }));
+  }
+
+  async function undo(): Promise<void> {
+    await saved?.undo();
+    setLogged(null);
+  }
+
+  const detail = [
+    joinDetails('As needed', `${use.timesIn24Hours} in 24 h`),
+    lastLoggedInWords(use.lastTakenAt, moment, formats),
+    instructions,
+  ];
+  return (
+    <LogRow
+      title={title}
+      detail={detail.filter(Boolean).join('\n')}
+      onPress={onPress && (() => onPress(saved?.value))}
+    >
+      <View style={styles.slot}>
+        {logged ? (
+          <UndoButton spokenLabel={`Undo ${title}`} onPress={undo} />
+        ) : (
+          <Button label="Log dose" spokenLabel={`Log dose of ${title}`} onPress={log} />
+        )}
+      </View>
+    </LogRow>
+  );
+}
+
+// Undo is the narrower button; the words beside it must not reflow.
+const styles = StyleSheet.create({ slot: { minWidth: 102 } });

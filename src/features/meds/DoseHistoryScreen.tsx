@@ -1,0 +1,141 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { doseAdherence, type PastDose } from '@/core/medications';
+import { addDays, earlierOf, lengthInDays, type LocalDate } from '@/core/time';
+import { countOf, joinDetails } from '@/core/wording';
+import { readDoseHistory, type DoseHistory } from '@/data/medications';
+import { useSteadyRead } from '@/state/read';
+import type { ScreenProps } from '@/state/routes';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/DateField';
+import { useFormats } from '@/ui/formats';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { radius, space, useTheme } from '@/ui/theme';
+import { PastDoseRow } from './PastDoseRow';
+import { adherenceInWords, notTakenInWords } from './plan-wording';
+
+/** It shows 30 days at a time, so that the tenth year costs no more than the first. */
+export function DoseHistoryScreen({ navigation, route }: ScreenProps<'DoseHistory'>): ReactElement {
+  const id = route.params?.id ?? null;
+  const [lastDay, setLastDay] = useState<LocalDate | null>(null);
+  const history = useSteadyRead(readDoseHistory, id, lastDay);
+  return (
+    <Screen
+      title="Dose history"
+      subtitle={id ? history?.plans[0]?.medication.name : undefined}
+      onBack={navigation.goBack}
+      scroll={false}
+      toolbar={history && <Pager history={history} onChange={setLastDay} />}
+    >
+      {history && <DoseList key={history.tally.range.to} history={history} />}
+    </Screen>
+  );
+}
+
+function Pager({
+  history,
+  onChange,
+}: {
+  history: DoseHistory;
+  onChange(lastDay: LocalDate): void;
+}): ReactElement {
+  const { today } = history.moment;
+  const { range } = history.tally;
+  const days = lengthInDays(range);
+  const show = (lastDay: LocalDate): void => onChange(earlierOf(lastDay, today));
+  const hasEarlier = history.plans.some(({ medication }) => medication.startDate < range.from);
+  return (
+    <Row wrap={false} style={{ alignItems: 'flex-start' }}>
+      <Button
+        label={`Previous ${days} days`}
+        icon={ChevronLeft}
+        iconOnly
+        variant="card"
+        disabled={!hasEarlier}
+        onPress={() => show(addDays(range.to, -days))}
+      />
+      <Stack grow>
+        <DateField label="Last day shown" hideLabel max={today} value={range.to} onChange={show} />
+      </Stack>
+      <Button
+        label={`Next ${days} days`}
+        icon={ChevronRight}
+        iconOnly
+        variant="card"
+        disabled={range.to >= today}
+        onPress={() => show(addDays(range.to, days))}
+      />
+    </Row>
+  );
+}
+
+function Summary({ tally: { range, total } }: DoseHistory): ReactElement {
+  const formats = useFormats();
+  const unscheduled = joinDetails(
+    total.asNeeded > 0 && `${countOf(total.asNeeded, 'dose')} as needed`,
+    total.extra > 0 && `${total.extra} extra`,
+  );
+  const scheduled =
+    doseAdherence(total).scheduled > 0 && joinDetails(adherenceInWords(total), notTakenInWords(total));
+  return (
+    <Card title={formats.range(range)} aside={range.to.slice(0, 4)}>
+      <Text variant="secondary">
+        {[scheduled, unscheduled].filter(Boolean).join('\n') || 'No doses counted in these days.'}
+      </Text>
+    </Card>
+  );
+}
+
+function DoseList({ history }: { history: DoseHistory }): ReactElement {
+  const formats = useFormats();
+  const { colors } = useTheme();
+  const { doses, moment, notes } = history;
+  const startsDay = (dose: PastDose, index: number): boolean => doses[index - 1]?.date !== dose.date;
+  return (
+    <FlashList
+      data={doses}
+      keyExtractor={({ id }) => id}
+      getItemType={(dose, index) => (startsDay(dose, index) ? 'first' : 'other')}
+      ListHeaderComponent={<Summary {...history} />}
+      contentContainerStyle={styles.list}
+      renderItem={({ item: dose, index }) => (
+        <>
+          {startsDay(dose, index) && (
+            <Text variant="row" heading={2} style={styles.day}>
+              {formats.relativeDay(dose.date, moment.today)}
+            </Text>
+          )}
+          <View
+            style={[
+              styles.row,
+              { backgroundColor: colors.card },
+              startsDay(dose, index) && styles.first,
+              doses[index + 1]?.date !== dose.date && styles.last,
+            ]}
+          >
+            <PastDoseRow dose={dose} moment={moment} dateInView={dose.date} note={notes.get(dose.id)} />
+          </View>
+        </>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 4 * space.section },
+  day: { padding: space.page, paddingBottom: space.keys },
+  row: { paddingHorizontal: space.page, paddingVertical: space.tight },
+  first: { paddingTop: space.buttons, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    paddingBottom: space.buttons,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

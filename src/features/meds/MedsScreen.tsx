@@ -1,0 +1,96 @@
+import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, type ReactElement } from 'react';
+import { isFinished } from '@/core/medications';
+import { readMedicineCabinet, type MedicineCabinet } from '@/data/medications';
+import { NextReminderLine, RemindersOffBanner } from '@/features/reminders';
+import { useRead } from '@/state/read';
+import { useNavigator, type ScreenProps } from '@/state/routes';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { useFormats } from '@/ui/formats';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { AsNeededRow } from './AsNeededRow';
+import { supplyInWords } from './dose-wording';
+import { MedicationCard } from './MedicationCard';
+import { standingOf } from './plan-wording';
+import { RecentDoses } from './RecentDoses';
+
+export function MedsScreen({ navigation }: ScreenProps<'Meds'>): ReactElement {
+  const cabinet = useRead(readMedicineCabinet);
+  const add = (): void => navigation.navigate('MedicationForm');
+  return (
+    <Screen
+      title="Meds"
+      actions={<Button label="Add" spokenLabel="Add a medicine" icon={Plus} onPress={add} />}
+    >
+      <NextReminderLine />
+      <RemindersOffBanner />
+      {cabinet?.week.medications.length === 0 ? (
+        <EmptyState
+          icon={Pill}
+          title="No medicines yet"
+          message="Add any you take, to be reminded and to log each dose"
+        />
+      ) : (
+        cabinet && <Medications cabinet={cabinet} />
+      )}
+    </Screen>
+  );
+}
+
+function Medications({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
+  const formats = useFormats();
+  const navigator = useNavigator();
+  const { moment, asNeeded, supplies, history } = cabinet;
+  const others = cabinet.week.medications.filter(({ plan }) => !asNeeded.some((use) => use.plan === plan));
+  const finished = others.filter(({ plan }) => isFinished(plan, moment));
+  const open = (id: string): void => navigator.navigate('Medication', { id });
+
+  return (
+    <>
+      {others
+        .filter((tally) => !finished.includes(tally))
+        .map((tally) => (
+          <MedicationCard key={tally.plan.medication.id} tally={tally} cabinet={cabinet} />
+        ))}
+      {asNeeded.length > 0 && (
+        <>
+          <SectionHeader title="As needed" />
+          <Card>
+            {asNeeded.map((use) => {
+              const { id } = use.plan.medication;
+              const supply = supplies.find(({ count }) => count.id === id);
+              return (
+                <Fragment key={id}>
+                  <AsNeededRow use={use} moment={moment} onPress={() => open(id)} />
+                  {supply && <Text variant="secondary">{supplyInWords(supply, formats)}</Text>}
+                </Fragment>
+              );
+            })}
+          </Card>
+        </>
+      )}
+      <RecentDoses doses={history} moment={moment} />
+      {finished.length > 0 && (
+        <>
+          <SectionHeader title="No longer taken" />
+          <Card list>
+            {finished.map(({ plan }) => (
+              <ListRow
+                key={plan.medication.id}
+                title={plan.medication.name}
+                detail={standingOf(plan, moment, formats)}
+                onPress={() => open(plan.medication.id)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

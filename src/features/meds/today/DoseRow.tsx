@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ScheduledDose } from '@/core/medications';
+import type { Moment } from '@/core/time';
+import { capitalised, joinDetails } from '@/core/wording';
+import { useNavigator } from '@/state/routes';
+import { Button } from '@/ui/Button';
+import { useFormats } from '@/ui/formats';
+import { LogRow } from '@/ui/LogRow';
+import { Row } from '@/ui/Row';
+import { StatusMark } from '@/ui/StatusMark';
+import { Text } from '@/ui/Text';
+import { addressOf, outcomeOf, remarkOn, spokenDose } from '../dose-wording';
+
+interface DoseRowProps {
+  dose: ScheduledDose;
+  moment: Moment;
+  /** Given while the dose can be answered with one tap. */
+  onAnswer?(status: 'taken' | 'skipped'): void;
+  /** A dose alone at its time has no group button, so Undo takes the place of its own. */
+  undo: ReactNode;
+}
+
+export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactElement {
+  const formats = useFormats();
+  const navigation = useNavigator();
+  const { name, instructions } = dose.plan.medication;
+  const spoken = spokenDose(dose, moment, formats);
+  const outcome = outcomeOf(dose, formats);
+  const remark = onAnswer && dose.state === 'missed' ? 'missed so far' : remarkOn(dose, moment, formats);
+  const detail = [joinDetails(dose.amount, instructions), remark && capitalised(remark)];
+
+  return (
+    <LogRow
+      title={name}
+      detail={detail.filter(Boolean).join('\n')}
+      logged={onAnswer || undo ? null : outcome}
+      spokenLabel={[spoken, instructions, outcome.text, remark].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Dose', addressOf(dose))}
+    >
+      {onAnswer ? (
+        <>
+          <Button
+            label="Skipped"
+            spokenLabel={`Mark ${spoken}, as skipped`}
+            variant="neutral"
+            onPress={() => onAnswer('skipped')}
+          />
+          <Button label="Taken" spokenLabel={`Mark ${spoken}, as taken`} onPress={() => onAnswer('taken')} />
+        </>
+      ) : (
+        <>
+          <Row gap="keys" wrap={false} aria-hidden>
+            <StatusMark status={outcome.status} />
+            <Text variant="secondary" color="ink">
+              {outcome.text.replace(' ', '\n')}
+            </Text>
+          </Row>
+          {undo}
+        </>
+      )}
+    </LogRow>
+  );
+}
