@@ -38,6 +38,7 @@ export async function openTab(page: Page, name: string) {
 
 export async function onboard(page: Page) {
   await button(page, 'I understand').click();
+  await button(page, 'Skip').click();
   await button(page, 'Go to Today').click();
   await expect(heading(page, 'Today')).toBeVisible();
 }

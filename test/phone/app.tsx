@@ -43,6 +43,7 @@ export async function installApp(time = '2026-03-02 09:00') {
 
 export async function onboard() {
   await press('I understand');
+  await press('Skip');
   await press('Go to Today');
   await screen.findByRole('tab', { name: 'Today' }, PATIENCE);
 }

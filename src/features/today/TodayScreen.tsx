@@ -2,7 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
+import { timeSinceStart } from '@/core/conditions';
 import { addDays } from '@/core/time';
+import { joinDetails } from '@/core/wording';
+import { readConditions } from '@/data/conditions';
 import { PainCard } from '@/features/check-in';
 import { HealthTiles } from '@/features/health';
 import { DosesCard } from '@/features/meds';
@@ -10,6 +13,7 @@ import { ExercisesCard } from '@/features/programs';
 import { NextAppointmentCard } from '@/features/records';
 import { SyncQuestionBanner } from '@/features/sync';
 import { useToday } from '@/state/moment';
+import { useRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
@@ -18,10 +22,15 @@ import { Screen } from '@/ui/Screen';
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
   const today = useToday();
   const formats = useFormats();
+  const condition = useRead(readConditions)?.find(({ endDate }) => !endDate || today <= endDate);
   return (
     <Screen
       title="Today"
-      subtitle={formats.weekdayAndDay(today)}
+      subtitle={joinDetails(
+        formats.weekdayAndDay(today),
+        condition?.title,
+        condition && timeSinceStart(condition, today),
+      )}
       actions={
         <>
           <Button label="Report" icon={FileText} onPress={() => navigation.navigate('Report')} />
