@@ -2,7 +2,7 @@ import { countsText, percentText } from '@/core/adherence';
 import { AS_PRESCRIBED, isOpen, type Prescription, type Program, type SessionAnswer } from '@/core/exercises';
 import { eachDate, momentOf } from '@/core/time';
 import {
-  addExercise,
+  addExerciseFrom,
   logExtra,
   logSlot,
   readExerciseAdherence,
@@ -47,14 +47,7 @@ export async function programScenario(now: string, fields: Partial<Program> = {}
       return `${percentText(total)} (${countsText(total)})`;
     },
     add: (prescription: Prescription, name = 'Heel slides', from = 2) =>
-      write((tx) =>
-        addExercise(tx, programId, {
-          name,
-          videoLink: null,
-          until: null,
-          versions: [{ effectiveFrom: march(from), prescription }],
-        }),
-      ),
+      write((tx) => addExerciseFrom(tx, programId, { name, videoLink: null, prescription }, march(from))),
     /** Answers the next open round of each day, or logs an extra where there is none, as the session log does. */
     async log(id: string, dates: string[], answer: Partial<SessionAnswer> = {}) {
       for (const date of dates) {

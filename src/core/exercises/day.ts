@@ -100,6 +100,10 @@ function roundsOf(slot: ExerciseSlot): number {
   return Math.max(slot.round, roundsPerDay(slot.version.prescription.schedule));
 }
 
+function hasOwnTime(slot: ExerciseSlot): boolean {
+  return namedRound(slot.version.prescription.schedule, slot.round).time !== null;
+}
+
 function kindOf(slot: ExerciseSlot): ExerciseRound['kind'] {
   if (slot.version.prescription.schedule.reminderOnly) return 'reminderOnly';
   return slot.weeklyTarget ? 'weeklyTarget' : 'due';
@@ -112,7 +116,7 @@ export function roundsOn(
   date: LocalDate,
 ): ExerciseRound[] {
   const slots = plans.flatMap((plan) => slotsOf(plan, entries, date));
-  const untimed = slots.filter((slot) => !namedRound(slot.version.prescription.schedule, slot.round).time);
+  const untimed = slots.filter((slot) => !hasOwnTime(slot));
   const busiest = Math.max(1, ...untimed.map(roundsOf));
 
   const rounds = new Map<string, ExerciseRound>();
@@ -158,4 +162,19 @@ export function exerciseDay(plans: ExercisePlan[], entries: SessionEntry[], date
 
 export function isOpen(slot: ExerciseSlot): boolean {
   return !slot.entry?.result;
+}
+
+/**
+ * The round to offer first: the first open one since the last that was finished. An hourly round is passed over once
+ * the next one's time has come. `time` is null for an earlier day.
+ */
+export function currentRound(
+  rounds: readonly ExerciseRound[],
+  time: WallTime | null,
+): ExerciseRound | undefined {
+  const hasPassed = (round: ExerciseRound, next: ExerciseRound | undefined): boolean =>
+    time !== null && next !== undefined && next.time <= time && round.slots.filter(isOpen).every(hasOwnTime);
+  const lastFinished = rounds.findLastIndex((round) => !round.slots.some(isOpen));
+  const current = rounds.find((round, index) => index > lastFinished && !hasPassed(round, rounds[index + 1]));
+  return current ?? rounds.at(-1);
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { WEEKDAYS, type WallTime, type Weekday } from '@/core/time';
 import { amountText, type Amount } from './amount';
-import { PrescriptionSchema, type Prescription, type Side } from './prescription';
+import type { ExerciseValue } from './plan';
+import { PrescriptionSchema, type Side } from './prescription';
 import { ExerciseSchema } from './rows';
 import { ONCE_DAILY, type NamedRound, type ScheduleDays, type ScheduleRounds } from './schedule';
 import {
@@ -13,12 +14,6 @@ import {
   writeSeconds,
 } from './typed-values';
 import { intervalsText, loadText } from './wording';
-
-export interface ExerciseValue {
-  name: string;
-  videoLink: string | null;
-  prescription: Prescription;
-}
 
 /** An exercise as it is typed. Fields that the chosen kind of schedule hides are kept but not read. */
 export interface ExerciseFields {
@@ -84,7 +79,9 @@ export function exerciseFieldsOf({ name, videoLink, prescription }: ExerciseValu
 }
 
 type FieldName = keyof ExerciseFields;
-type TypedField = { [Name in FieldName]: string extends ExerciseFields[Name] ? Name : never }[FieldName];
+export type TypedFieldName = {
+  [Name in FieldName]: string extends ExerciseFields[Name] ? Name : never;
+}[FieldName];
 export type ExerciseProblems = Partial<Record<FieldName, string>>;
 
 const ExerciseValueSchema = v.object({
@@ -116,7 +113,7 @@ export function readExerciseFields(
 ): { value: ExerciseValue } | { problems: ExerciseProblems } {
   const problems: ExerciseProblems = {};
   function read<Value>(
-    name: TypedField,
+    name: TypedFieldName,
     reader: (text: string) => Value | undefined,
     example: string,
   ): Value | null {
@@ -125,7 +122,7 @@ export function readExerciseFields(
     if (value === undefined) problems[name] = `Write it like ${example}.`;
     return value ?? null;
   }
-  function required<Value>(name: TypedField, value: Value | null): Value | null {
+  function required<Value>(name: TypedFieldName, value: Value | null): Value | null {
     if (value === null) problems[name] ??= 'Enter a number.';
     return value;
   }

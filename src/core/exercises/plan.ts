@@ -1,4 +1,4 @@
-import { earlierOf, laterOf, type LocalDate } from '@/core/time';
+import { eachDate, earlierOf, laterOf, type DateRange, type LocalDate } from '@/core/time';
 import type { Prescription } from './prescription';
 import {
   exerciseVersionId,
@@ -21,6 +21,13 @@ export interface ExercisePlan {
 
 export interface DatedPrescription {
   effectiveFrom: LocalDate;
+  prescription: Prescription;
+}
+
+/** What the exercise form edits. */
+export interface ExerciseValue {
+  name: string;
+  videoLink: string | null;
   prescription: Prescription;
 }
 
@@ -51,6 +58,10 @@ export function lastDateOf({ program, exercise }: ExercisePlan): LocalDate | nul
 
 export function coversDate({ from, until }: Pick<ProgramPause, 'from' | 'until'>, date: LocalDate): boolean {
   return from <= date && (until === null || date <= until);
+}
+
+export function daysPaused(pauses: ProgramPause[], range: DateRange): number {
+  return eachDate(range).filter((date) => pauses.some((pause) => coversDate(pause, date))).length;
 }
 
 export function programStatusOn(program: Program, pauses: ProgramPause[], date: LocalDate): ProgramStatus {

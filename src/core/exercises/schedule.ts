@@ -64,6 +64,11 @@ export const ONCE_DAILY: Schedule = {
   reminderOnly: false,
 };
 
+/** As-needed and reminder-only exercises are never owed, and so are in no percentage. */
+export function isOwed({ days, reminderOnly }: Schedule): boolean {
+  return !reminderOnly && days.kind !== 'asNeeded';
+}
+
 export function roundsPerDay({ days, rounds }: Schedule): number {
   if (days.kind === 'asNeeded') return 0;
   if (rounds.kind === 'count') return rounds.times.min;

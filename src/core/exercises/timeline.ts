@@ -1,7 +1,7 @@
 import { dayNumber } from '@/core/time';
 import { firstDateOf, lastDateOf, type ExercisePlan } from './plan';
 import type { ExerciseVersion } from './rows';
-import { roundsPerDay, type ScheduleDays } from './schedule';
+import { isOwed, roundsPerDay, type ScheduleDays } from './schedule';
 
 /** A version's schedule in day numbers, ready for a loop over years. */
 export interface Rule {
@@ -10,7 +10,7 @@ export interface Rule {
   anchor: number;
   days: ScheduleDays;
   rounds: number;
-  /** False for as-needed and reminder-only exercises, which are never owed. */
+
   counted: boolean;
 }
 
@@ -30,7 +30,7 @@ function ruleOf(version: ExerciseVersion): Rule {
     anchor: dayNumber(version.anchor),
     days: schedule.days,
     rounds: roundsPerDay(schedule),
-    counted: !schedule.reminderOnly && schedule.days.kind !== 'asNeeded',
+    counted: isOwed(schedule),
   };
 }
 

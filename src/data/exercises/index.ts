@@ -1,7 +1,9 @@
-export * from './adherence';
+export { readExerciseAdherence } from './adherence';
+export * from './guided';
 export { readEarlierExerciseNames, readExercisePlan, readExercisePlans } from './plans';
 export {
   addExercise,
+  addExerciseFrom,
   cancelExerciseEnd,
   countLoggedSessions,
   deleteExercise,
@@ -11,5 +13,6 @@ export {
   swapExercises,
   updateExerciseFrom,
 } from './prescribing';
+export * from './overview';
 export * from './programs';
 export * from './sessions';

@@ -5,6 +5,7 @@ import {
   type Exercise,
   type ExerciseDraft,
   type ExercisePlan,
+  type ExerciseValue,
   type Prescription,
 } from '@/core/exercises';
 import { addDays, laterOf, type LocalDate } from '@/core/time';
@@ -57,6 +58,19 @@ export async function addExercise(
   await tx.put(exercises, { id, programId, name, videoLink, position, from, until });
   await tx.putAll(exerciseVersions, versions);
   return id;
+}
+
+export function addExerciseFrom(
+  tx: Tx,
+  programId: string,
+  { prescription, ...described }: ExerciseValue,
+  effectiveFrom: LocalDate,
+): Promise<string> {
+  return addExercise(tx, programId, {
+    ...described,
+    until: null,
+    versions: [{ effectiveFrom, prescription }],
+  });
 }
 
 /** The name and the video link belong to the exercise, not to a version. */

@@ -24,7 +24,7 @@ export async function readFirstProgramDate(db: Db): Promise<LocalDate | null> {
   return (await db.select({ date: min(programs.startDate) }).from(programs))[0]?.date ?? null;
 }
 
-export function readProgramPauses(db: Db, programId: string): Promise<ProgramPause[]> {
+function readProgramPauses(db: Db, programId: string): Promise<ProgramPause[]> {
   return db
     .select()
     .from(programPauses)

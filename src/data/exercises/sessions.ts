@@ -15,6 +15,7 @@ import { Refusal } from '@/core/wording';
 import { sessionEntries } from '../schema';
 import { isAmong, type Db, type Tx } from '../store';
 import { readExercisePlans, withWeekAround } from './plans';
+import { readFirstProgramDate } from './programs';
 
 /** All that `roundsOn` needs for any day of the range. */
 export async function readExerciseLog(
@@ -32,9 +33,13 @@ export async function readExerciseLog(
   return { plans, entries };
 }
 
-export async function readExerciseDay(db: Db, date: LocalDate): Promise<ExerciseDay> {
+export async function readExerciseDay(
+  db: Db,
+  date: LocalDate,
+): Promise<ExerciseDay & { hasPrograms: boolean }> {
   const { plans, entries } = await readExerciseLog(db, { from: date, to: date });
-  return exerciseDay(plans, entries, date);
+  const hasPrograms = plans.length > 0 || (await readFirstProgramDate(db)) !== null;
+  return { ...exerciseDay(plans, entries, date), hasPrograms };
 }
 
 function refuseFuture(tx: Tx, date: LocalDate): void {
@@ -117,7 +122,12 @@ export function changeAnswer(tx: Tx, entry: SessionEntry, answer: SessionAnswer)
   return tx.put(sessionEntries, { ...entry, ...tidied(answer) });
 }
 
-/** A moved session goes back to its own day. */
+/** A moved session stays on the day it was moved to. */
+export function clearAnswer(tx: Tx, { id, entry }: ExerciseSlot): Promise<void> {
+  if (!entry?.movedTo) return clearEntry(tx, id);
+  return tx.put(sessionEntries, { id, result: null, painDuring: null, reason: null, versionFrom: null });
+}
+
 export function clearEntry(tx: Tx, id: string): Promise<void> {
   return tx.remove(sessionEntries, id);
 }

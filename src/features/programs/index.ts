@@ -1,2 +1,7 @@
+import { lazy } from 'react';
+
+export { ExercisesCard } from './log/ExercisesCard';
 export { programsRoutes } from './routes';
-export const ExercisesCard = (_props: { date: string }): null => null;
+
+/** Render it inside a Suspense. */
+export const ExerciseEditor = lazy(async () => ({ default: (await import('./screens')).ExerciseEditor }));

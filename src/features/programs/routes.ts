@@ -4,8 +4,23 @@ declare module '@/state/routes' {
   interface RouteParams {
     Program: { id: string };
     ProgramForm: { id?: string } | undefined;
+    Exercise: { id: string };
+    /** With `version`, the date of the version to correct. */
+    ExerciseUpdate: { id: string; version?: string };
     SessionLog: { date: string };
+    GuidedSession: { date: string; round: string };
   }
 }
 
-export const programsRoutes = defineRoutes({ Programs: 'programs' }, () => import('./screens'));
+export const programsRoutes = defineRoutes(
+  {
+    Programs: 'programs',
+    Program: 'program/:id',
+    ProgramForm: 'program-form',
+    Exercise: 'exercise/:id',
+    ExerciseUpdate: 'exercise/:id/update',
+    SessionLog: 'sessions/:date',
+    GuidedSession: 'sessions/:date/guided',
+  },
+  () => import('./screens'),
+);

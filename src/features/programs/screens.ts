@@ -1,1 +1,8 @@
-export const ProgramsScreen = (): null => null;
+export { ExerciseEditor } from './editor/ExerciseEditor';
+export { ExerciseScreen } from './exercise/ExerciseScreen';
+export { ExerciseUpdateScreen } from './exercise/ExerciseUpdateScreen';
+export { GuidedSessionScreen } from './guided/GuidedSessionScreen';
+export { SessionLogScreen } from './log/SessionLogScreen';
+export { ProgramFormScreen } from './program/ProgramFormScreen';
+export { ProgramScreen } from './program/ProgramScreen';
+export { ProgramsScreen } from './program/ProgramsScreen';

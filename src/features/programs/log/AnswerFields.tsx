@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import {
+  REASON_WORDS,
+  RESULT_WORDS,
+  SESSION_REASONS,
+  SESSION_RESULTS,
+  type SessionAnswer,
+  type SessionEntry,
+} from '@/core/exercises';
+import { Chips } from '@/ui/Chips';
+import { Field } from '@/ui/Field';
+import { ScorePad } from '@/ui/ScorePad';
+import { Segmented } from '@/ui/Segmented';
+
+const RESULT_OPTIONS = SESSION_RESULTS.map((value) => ({ value, label: RESULT_WORDS[value] }));
+const REASON_OPTIONS = SESSION_REASONS.map((value) => ({ value, label: REASON_WORDS[value] }));
+
+interface AnswerFieldsProps {
+  entry: SessionEntry | null;
+  /** `isComplete` when the last question for that result has been answered. */
+  onAnswer(answer: SessionAnswer, isComplete: boolean): void;
+}
+
+export function AnswerFields({ entry, onAnswer }: AnswerFieldsProps): ReactElement {
+  const result = entry?.result ?? null;
+  const answer: SessionAnswer = {
+    result: result ?? 'done',
+    painDuring: entry?.painDuring ?? null,
+    reason: entry?.reason ?? null,
+  };
+  return (
+    <>
+      <Segmented
+        label="Result"
+        options={RESULT_OPTIONS}
+        value={result}
+        onChange={(chosen) => onAnswer({ ...answer, result: chosen }, false)}
+      />
+      {answer.result !== 'done' && (
+        <Chips
+          label="Reason"
+          optional
+          options={REASON_OPTIONS}
+          value={answer.reason}
+          onChange={(reason: SessionAnswer['reason']) =>
+            onAnswer({ ...answer, reason }, result === 'skipped' && reason !== null)
+          }
+        />
+      )}
+      {result !== 'skipped' && (
+        <Field label="Pain during" optional>
+          <ScorePad
+            label="Pain during"
+            value={answer.painDuring}
+            onChange={(painDuring) => onAnswer({ ...answer, painDuring }, painDuring !== null)}
+          />
+        </Field>
+      )}
+    </>
+  );
+}
