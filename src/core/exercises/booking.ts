@@ -25,20 +25,8 @@ interface TargetWeek {
   skipped: number[];
 }
 
-const NO_MARKS: Mark[] = [];
-
 function raise(counts: number[], round: number, by = 1): void {
   counts[round] = (counts[round] ?? 0) + by;
-}
-
-function marksByDay(marks: Mark[]): Map<number, Mark[]> {
-  const byDay = new Map<number, Mark[]>();
-  for (const mark of marks) {
-    const sameDay = byDay.get(mark.day);
-    if (sameDay) sameDay.push(mark);
-    else byDay.set(mark.day, [mark]);
-  }
-  return byDay;
 }
 
 /**
@@ -51,7 +39,19 @@ export function bookExercise(
   { from, to, today }: { from: number; to: number; today: number },
   book: Book,
 ): void {
+  const inOrder = [...marks].sort((a, b) => a.day - b.day);
   const weeks = new Map<number, TargetWeek>();
+  let nextMark = 0;
+
+  /** Asked for each day in order, so it reads through the marks once. */
+  function answeredRounds(day: number, rounds: number): number {
+    let answered = 0;
+    for (let mark = inOrder[nextMark]; mark && mark.day <= day; mark = inOrder[++nextMark]) {
+      const isOfSlot = mark.day === day && mark.round !== null && mark.round <= rounds;
+      if (isOfSlot && (mark.result || mark.movedTo !== null)) answered++;
+    }
+    return answered;
+  }
 
   function weekOf(rule: Rule, day: number): TargetWeek {
     const lastDay = lastDayOfTargetWeek(rule.anchor, day);
@@ -88,27 +88,22 @@ export function bookExercise(
     }
   }
 
-  function bookOwed(rule: Rule, day: number, dayMarks: Mark[]): void {
+  function bookOwed(rule: Rule, day: number): void {
     if (rule.days.kind === 'weeklyTarget') {
       const { targetDays } = weekOf(rule, day);
       for (let round = 1; round <= rule.rounds; round++) raise(targetDays, round, rule.days.times.min);
     } else if (day < today && fallsOn(rule.days, rule.anchor, day)) {
-      let unanswered = rule.rounds;
-      for (const { round, result, movedTo } of dayMarks) {
-        if (round !== null && round <= rule.rounds && (result || movedTo !== null)) unanswered--;
-      }
-      book(day, 'noEntry', unanswered);
+      const unanswered = rule.rounds - answeredRounds(day, rule.rounds);
+      if (unanswered > 0) book(day, 'noEntry', unanswered);
     }
   }
 
-  const byDay = marksByDay(marks);
-  const inOrder = [...byDay.keys()].sort((a, b) => a - b);
-  for (const day of inOrder) byDay.get(day)?.forEach(bookMark);
+  inOrder.forEach(bookMark);
 
   const lastDay = Math.min(to, today, timeline.last);
   for (let day = Math.max(from - WEEK_REACH, timeline.first); day <= lastDay; day++) {
     const rule = timeline.ruleOn(day);
-    if (rule?.counted) bookOwed(rule, day, byDay.get(day) ?? NO_MARKS);
+    if (rule?.counted) bookOwed(rule, day);
   }
 
   for (const [day, { targetDays, logged, skipped }] of weeks) {

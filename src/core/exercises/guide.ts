@@ -43,7 +43,7 @@ function effortsOfSet({ holdSec, durationSec, intervals }: Prescription, reps: n
   }
   if (durationSec && reps === null) return [{ kind: 'work', label: 'Go', seconds: durationSec.min }];
   const timed = holdSec ?? durationSec;
-  if (!timed) return [{ kind: 'count', label: 'At your own pace', seconds: null }];
+  if (!timed) return [{ kind: 'count', label: 'Your pace', seconds: null }];
   return Array.from({ length: reps ?? 1 }, (_, index) => index + 1).flatMap((rep): Effort[] => [
     ...(rep > 1 ? [{ kind: 'relax', label: 'Relax', seconds: RELAX_SECONDS, rep } as const] : []),
     { kind: 'work', label: holdSec ? 'Hold' : 'Go', seconds: timed.min, rep },
@@ -68,7 +68,10 @@ export function guideSteps(prescription: Prescription): GuideStep[] {
       if (startsSet && restSec) add({ kind: 'rest', label: 'Rest', seconds: restSec.min });
       const flowsOn = startsSet && intervals !== null && side === null && !perDirection;
       if (isTimed && !flowsOn)
-        add({ kind: 'ready', label: 'Get ready', seconds: READY_SECONDS }, !(startsSet && restSec));
+        add(
+          { kind: 'ready', label: 'Get ready', seconds: READY_SECONDS, rep: efforts[0]?.rep ?? null },
+          !(startsSet && restSec),
+        );
       for (const effort of efforts) add(effort);
       if (isTimed && perDirection) add({ kind: 'direction', label: 'Direction finished', seconds: null });
     }

@@ -53,6 +53,7 @@ function createTimeline(plan: ExercisePlan): Timeline {
     to: until === null ? Infinity : dayNumber(until),
   }));
   const isStopped = (day: number, kind?: 'archive'): boolean =>
+    pauses.length > 0 &&
     pauses.some((pause) => pause.from <= day && day <= pause.to && (!kind || pause.kind === kind));
 
   // Callers walk the days in order, so the search starts from the last answer.

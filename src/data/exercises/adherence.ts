@@ -39,18 +39,22 @@ function packedEntry(): SQL {
     + ${sql.raw(`${NOT_MOVED}`)} + iif(${movedTo} is null, 0, (unixepoch(${movedTo}) - unixepoch(${date})) / 86400)`;
 }
 
+function digits(number: number, place: number, limit: number): number {
+  return Math.floor(number / place) % limit;
+}
+
 function unpacked(packed: number): Mark {
   const day = Math.floor(packed / PLACE.day);
   const rest = packed - day * PLACE.day;
-  const digits = (place: number, limit: number): number => Math.floor(rest / place) % limit;
-  const pain = digits(PLACE.pain, 100);
-  const moved = digits(1, 100) - NOT_MOVED;
+
+  const pain = digits(rest, PLACE.pain, 100);
+  const moved = digits(rest, 1, 100) - NOT_MOVED;
   return {
     day,
-    round: digits(PLACE.round, 100) || null,
-    result: RESULT_BY_DIGIT[digits(PLACE.result, 10)] ?? null,
+    round: digits(rest, PLACE.round, 100) || null,
+    result: RESULT_BY_DIGIT[digits(rest, PLACE.result, 10)] ?? null,
     painDuring: pain === 0 ? null : pain - 1,
-    reason: REASON_BY_DIGIT[digits(PLACE.reason, 10)] ?? null,
+    reason: REASON_BY_DIGIT[digits(rest, PLACE.reason, 10)] ?? null,
     movedTo: moved === 0 ? null : day + moved,
   };
 }

@@ -5,7 +5,10 @@ import { addExerciseFrom } from '@/data/exercises';
 import { useToday } from '@/state/moment';
 import { useSave } from '@/state/save';
 import { DateField } from '@/ui/DateField';
+import { useFeedback } from '@/ui/feedback';
 import { ExerciseEditor } from './ExerciseEditor';
+
+const TOO_LATE = 'The program has ended by that day. Choose an earlier one, or change its end date.';
 
 interface AddExerciseSheetProps {
   program: Program;
@@ -16,11 +19,18 @@ interface AddExerciseSheetProps {
 /** Adds an exercise to a saved program, from today unless another day is chosen. */
 export function AddExerciseSheet({ program, value, onClose }: AddExerciseSheetProps): ReactElement {
   const save = useSave();
+  const feedback = useFeedback();
   const today = useToday();
   const [from, setFrom] = useState(laterOf(today, program.startDate));
 
-  const add = async (exercise: ExerciseValue, toast?: string): Promise<boolean> =>
-    Boolean(await save((tx) => addExerciseFrom(tx, program.id, exercise, from), { toast }));
+  const isTooLate = program.endDate !== null && program.endDate < from;
+
+  const add = async (exercise: ExerciseValue, toast?: string): Promise<boolean> => {
+    if (isTooLate) feedback.problem(`Not saved. ${TOO_LATE}`);
+    return (
+      !isTooLate && Boolean(await save((tx) => addExerciseFrom(tx, program.id, exercise, from), { toast }))
+    );
+  };
 
   return (
     <ExerciseEditor
@@ -36,11 +46,7 @@ export function AddExerciseSheet({ program, value, onClose }: AddExerciseSheetPr
         value={from}
         onChange={(date: string) => setFrom(laterOf(date, program.startDate))}
         hint={from < today ? 'The days since then are counted too.' : undefined}
-        error={
-          program.endDate && program.endDate < from
-            ? 'The program has ended by then. Change its end date to go on.'
-            : undefined
-        }
+        error={isTooLate ? TOO_LATE : undefined}
       />
     </ExerciseEditor>
   );

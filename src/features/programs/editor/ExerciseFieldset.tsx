@@ -24,12 +24,11 @@ const SIDE_OPTIONS = SIDES.map((value) => ({
 
 /** Details start unfolded when any of them is set, so nothing prescribed is out of sight. */
 function hasDetails(fields: ExerciseFields): boolean {
-  const { load, durationSec, restSec, tempo, intervals, videoLink, perDirection, reminderOnly, roundsKind } =
+  const { durationSec, restSec, tempo, intervals, videoLink, perDirection, reminderOnly, roundsKind } =
     fields;
   return (
-    Boolean(
-      load || durationSec || restSec || tempo || intervals || videoLink || perDirection || reminderOnly,
-    ) || roundsKind !== 'count'
+    Boolean(durationSec || restSec || tempo || intervals || videoLink || perDirection || reminderOnly) ||
+    roundsKind !== 'count'
   );
 }
 
@@ -44,6 +43,14 @@ export function ExerciseFieldset({ form }: { form: ExerciseForm }): ReactElement
         <TypedField form={form} name="reps" label="Reps" numeric />
         <TypedField form={form} name="holdSec" label="Hold (s)" aria-label="Hold in seconds" numeric />
       </Row>
+      <TypedField
+        form={form}
+        name="load"
+        label="Load"
+        optional
+        placeholder="Such as 5 kg or yellow band"
+        autoCapitalize="none"
+      />
       <Controller
         control={control}
         name="side"
@@ -54,14 +61,6 @@ export function ExerciseFieldset({ form }: { form: ExerciseForm }): ReactElement
       <TypedField form={form} name="note" label="Note" optional multiline lines={1} />
       {isUnfolded ? (
         <>
-          <TypedField
-            form={form}
-            name="load"
-            label="Load"
-            optional
-            hint="A weight such as 5 kg, or words such as yellow band."
-            autoCapitalize="none"
-          />
           <Row equal>
             <TypedField
               form={form}
@@ -103,7 +102,7 @@ export function ExerciseFieldset({ form }: { form: ExerciseForm }): ReactElement
         </>
       ) : (
         <Button
-          label="Load, duration, times and more"
+          label="Duration, rest, times and more"
           icon={ChevronDown}
           variant="plain"
           onPress={() => setUnfolded(true)}

@@ -64,6 +64,9 @@ export function GuidedExercise({
   );
   const { step: index, elapsedMs } = timer.position;
   const step = steps[index];
+  const isUnstarted = !timer.isRunning && elapsedMs === 0;
+  // Until it is started, the ring shows the effort to come rather than the count-in.
+  const shown = isUnstarted && step?.kind === 'ready' ? steps[index + 1] : step;
 
   const lastIndex = useRef(index);
   const signal = useEffectEvent((before: number) => {
@@ -102,8 +105,8 @@ export function GuidedExercise({
       }
     >
       <ExerciseTitle slot={slot} />
-      {step ? (
-        <StepView step={step} elapsedMs={elapsedMs} />
+      {shown ? (
+        <StepView step={shown} elapsedMs={isUnstarted ? null : elapsedMs} />
       ) : (
         <TimerRing label="Finished" figure="0" unit="left to do" share={1} isResting={false} />
       )}

@@ -20,7 +20,7 @@ export function counterText({ set, sets, side, rep, reps }: GuideStep): string {
 
 function faceOf(
   { kind, seconds, reps, set, sets }: GuideStep,
-  elapsedMs: number,
+  elapsedMs: number | null,
 ): { figure: string; unit: string; share: number } {
   if (seconds === null) {
     const share = kind === 'direction' ? 1 : (set - 1) / sets;
@@ -28,10 +28,16 @@ function faceOf(
       ? { figure: `${reps}`, unit: reps === 1 ? 'rep' : 'reps', share }
       : { figure: '–', unit: '', share };
   }
-  const left = Math.ceil(seconds - elapsedMs / 1000);
-  const share = 1 - elapsedMs / 1000 / seconds;
-  if (left < 100) return { figure: `${left}`, unit: left === 1 ? 'second left' : 'seconds left', share };
-  return { figure: `${Math.floor(left / 60)}:${`${left % 60}`.padStart(2, '0')}`, unit: 'left', share };
+  const exactlyLeft = seconds - (elapsedMs ?? 0) / 1000;
+  const left = Math.ceil(exactlyLeft);
+  const share = exactlyLeft / seconds;
+  const toGo = elapsedMs === null ? '' : ' left';
+  if (left < 100) return { figure: `${left}`, unit: `${left === 1 ? 'second' : 'seconds'}${toGo}`, share };
+  return {
+    figure: `${Math.floor(left / 60)}:${`${left % 60}`.padStart(2, '0')}`,
+    unit: `minutes${toGo}`,
+    share,
+  };
 }
 
 function Pips({ at, count }: { at: number; count: number }): ReactElement | null {
@@ -52,7 +58,13 @@ function Pips({ at, count }: { at: number; count: number }): ReactElement | null
   );
 }
 
-export function StepView({ step, elapsedMs }: { step: GuideStep; elapsedMs: number }): ReactElement {
+interface StepViewProps {
+  step: GuideStep;
+  /** Null before the timer has been started. */
+  elapsedMs: number | null;
+}
+
+export function StepView({ step, elapsedMs }: StepViewProps): ReactElement {
   const countsReps = step.reps !== null && step.seconds !== null && step.kind !== 'rest';
   return (
     <Stack gap="cards">
@@ -62,7 +74,7 @@ export function StepView({ step, elapsedMs }: { step: GuideStep; elapsedMs: numb
         {...faceOf(step, elapsedMs)}
       />
       <Text variant="row" centered>
-        {counterText(step)}
+        {counterText(step) || ' '}
       </Text>
       {countsReps ? (
         <Pips at={step.rep ?? 1} count={step.reps ?? 0} />

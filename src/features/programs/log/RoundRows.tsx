@@ -103,7 +103,7 @@ export function RoundRows({ round, day, isPrimary, onTouch, whenFinished }: Roun
           )}
         </Row>
       ) : (
-        <Row style={{ minHeight: size.control }}>
+        <Row wrap={false} style={{ minHeight: size.control }}>
           <Stack grow>
             {whenFinished ?? (
               <Text variant="secondary">{`${round.slots.length} of ${round.slots.length} logged`}</Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countsText } from '@/core/adherence';
+
 import type { ExerciseAdherence, SessionTally } from '@/core/exercises';
 import { eachDate, weekdayOf } from '@/core/time';
 import { useNavigator } from '@/state/routes';
@@ -33,20 +33,21 @@ export function WeekCard({ week }: { week: ExerciseAdherence }): ReactElement {
         {eachDate(week.range).map((date, index) => {
           const tally = week.days[index];
           if (!tally) return null;
-          const counts = tally.scheduled > 0 ? `${countsText(tally)} done` : 'nothing counted';
+          const weekday = formats.weekday(weekdayOf(date));
+          const counts = tally.scheduled > 0 ? `${tally.credit}/${tally.scheduled}` : null;
           return (
             <Tappable
               key={date}
-              aria-label={`${formats.weekdayAndDay(date)}: ${counts}. Open its session log`}
+              aria-label={`${weekday} ${counts ? `${counts} done` : 'nothing counted'}, ${formats.day(date)}. Session log`}
               onPress={() => openLog(date)}
               style={[styles.day, { width: isLarge ? '33.33%' : '14.28%' }]}
             >
               <Text variant="caption" strong={date === today} color={date === today ? 'ink' : 'ink2'}>
-                {formats.weekday(weekdayOf(date))}
+                {weekday}
               </Text>
               <StatusMark status={statusOf(tally)} />
               <Text variant="tab" color="ink2" centered>
-                {tally.scheduled > 0 ? `${tally.credit}/${tally.scheduled}` : ' '}
+                {counts ?? ' '}
               </Text>
             </Tappable>
           );
