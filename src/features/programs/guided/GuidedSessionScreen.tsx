@@ -50,14 +50,16 @@ function GuidedRound({ round: { slots }, title, progress, withSound }: GuidedRou
 
   const { name } = slot.plan.exercise;
   const next = slots.find((other) => other !== slot && isOpen(other));
-  const answer = (given: SessionAnswer): Promise<unknown> =>
-    save(
+  const answer = async (given: SessionAnswer): Promise<boolean> => {
+    const saved = await save(
       async (tx) => {
         await logSlot(tx, slot, given);
         await guidedProgress.write(tx, null);
       },
       { announce: answerNotice(name, given) },
     );
+    return saved !== null;
+  };
   const header = {
     title,
     subtitle: `Exercise ${slots.indexOf(slot) + 1} of ${slots.length}`,

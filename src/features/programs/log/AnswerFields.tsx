@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   REASON_WORDS,
   RESULT_WORDS,
@@ -17,24 +17,27 @@ const REASON_OPTIONS = SESSION_REASONS.map((value) => ({ value, label: REASON_WO
 
 interface AnswerFieldsProps {
   entry: SessionEntry | null;
-  /** `isComplete` when the last question for that result has been answered. */
-  onAnswer(answer: SessionAnswer, isComplete: boolean): void;
+  /** `isComplete` when the last question for that result has been answered. Gives whether it was saved. */
+  onAnswer(answer: SessionAnswer, isComplete: boolean): Promise<boolean>;
 }
 
 export function AnswerFields({ entry, onAnswer }: AnswerFieldsProps): ReactElement {
-  const result = entry?.result ?? null;
-  const answer: SessionAnswer = {
-    result: result ?? 'done',
-    painDuring: entry?.painDuring ?? null,
-    reason: entry?.reason ?? null,
+  // A quick second tap must build on the first, which may not have been read back yet.
+  const [tapped, setTapped] = useState<SessionAnswer | null>(null);
+  const { result = null, painDuring = null, reason = null } = tapped ?? entry ?? {};
+  const answer: SessionAnswer = { result: result ?? 'done', painDuring, reason };
+  const give = async (given: SessionAnswer, isComplete: boolean): Promise<void> => {
+    setTapped(given);
+    if (!(await onAnswer(given, isComplete))) setTapped(null);
   };
+
   return (
     <>
       <Segmented
         label="Result"
         options={RESULT_OPTIONS}
         value={result}
-        onChange={(chosen) => onAnswer({ ...answer, result: chosen }, false)}
+        onChange={(chosen) => give({ ...answer, result: chosen }, false)}
       />
       {answer.result !== 'done' && (
         <Chips
@@ -43,7 +46,7 @@ export function AnswerFields({ entry, onAnswer }: AnswerFieldsProps): ReactEleme
           options={REASON_OPTIONS}
           value={answer.reason}
           onChange={(reason: SessionAnswer['reason']) =>
-            onAnswer({ ...answer, reason }, result === 'skipped' && reason !== null)
+            give({ ...answer, reason }, result === 'skipped' && reason !== null)
           }
         />
       )}
@@ -52,7 +55,7 @@ export function AnswerFields({ entry, onAnswer }: AnswerFieldsProps): ReactEleme
           <ScorePad
             label="Pain during"
             value={answer.painDuring}
-            onChange={(painDuring) => onAnswer({ ...answer, painDuring }, painDuring !== null)}
+            onChange={(painDuring) => give({ ...answer, painDuring }, painDuring !== null)}
           />
         </Field>
       )}

@@ -12,9 +12,10 @@ export function ExtraEntryRow({ name, entry }: { name: string; entry: SessionEnt
   const save = useSave();
   const [isEditing, setEditing] = useState(false);
 
-  const answer = async (given: SessionAnswer, isComplete: boolean): Promise<void> => {
+  const answer = async (given: SessionAnswer, isComplete: boolean): Promise<boolean> => {
     const saved = await save((tx) => changeAnswer(tx, entry, given), { announce: answerNotice(name, given) });
     if (saved && isComplete) setEditing(false);
+    return saved !== null;
   };
   const remove = (): Promise<unknown> =>
     save((tx) => clearEntry(tx, entry.id), { toast: `${name}: entry removed` });

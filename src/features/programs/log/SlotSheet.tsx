@@ -30,13 +30,14 @@ export function SlotSheet({ slot, day, onClose }: SlotSheetProps): ReactElement 
   const { name } = slot.plan.exercise;
   const freeDays = isOpen(slot) ? emptyDaysFor(slot, day.entries, formats.firstWeekday) : [];
 
-  const answer = async (given: SessionAnswer, isComplete: boolean): Promise<void> => {
+  const answer = async (given: SessionAnswer, isComplete: boolean): Promise<boolean> => {
     const notice = answerNotice(name, given);
     const saved = await save(
       (tx) => logSlot(tx, slot, given),
       isComplete ? { toast: notice } : { announce: notice },
     );
     if (saved && isComplete) onClose();
+    return saved !== null;
   };
   const clear = async (): Promise<void> => {
     if (await save((tx) => clearAnswer(tx, slot), { toast: `${name}: entry cleared` })) onClose();
