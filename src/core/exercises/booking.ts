@@ -78,12 +78,12 @@ export function bookExercise(
       if (result) book(movedTo, result, 1);
       if (result) book(movedTo, 'moved', 1);
       else if (movedTo < today && timeline.ruleOn(movedTo)?.counted) book(movedTo, 'noEntry', 1);
-    } else if (result) {
-      // Yesterday's rule keeps the slots that were logged before a change took effect today.
+    } else if (result && !(result === 'skipped' && timeline.isPausedOn(day))) {
+      // Slots that were logged before a change took effect that day stay on the rule they had.
       const filled =
         round !== null &&
         (fillSlot(timeline.ruleOn(day), day, round, result) ||
-          fillSlot(timeline.ruleOn(day - 1), day, round, result));
+          fillSlot(timeline.ruleAtDawn(day), day, round, result));
       if (!filled && result !== 'skipped') book(day, 'extra', 1);
     }
   }

@@ -19,6 +19,8 @@ export interface Timeline {
   last: number;
   /** Null outside the exercise's dates and while it is paused or archived. */
   ruleOn(day: number): Rule | null;
+  /** The rule as the day began, before any change that took effect on it. */
+  ruleAtDawn(day: number): Rule | null;
   isPausedOn(day: number): boolean;
 }
 
@@ -58,15 +60,19 @@ function createTimeline(plan: ExercisePlan): Timeline {
 
   // Callers walk the days in order, so the search starts from the last answer.
   let index = 0;
+  function inForceOn(day: number): Rule | null {
+    while (index > 0 && (rules[index]?.from ?? day) > day) index--;
+    while ((rules[index + 1]?.from ?? Infinity) <= day) index++;
+    return rules[index] ?? null;
+  }
+  const ruleOn = (day: number): Rule | null =>
+    day < first || day > last || isStopped(day) ? null : inForceOn(day);
+
   return {
     first,
     last,
-    ruleOn(day) {
-      if (day < first || day > last || isStopped(day)) return null;
-      while (index > 0 && (rules[index]?.from ?? day) > day) index--;
-      while ((rules[index + 1]?.from ?? Infinity) <= day) index++;
-      return rules[index] ?? null;
-    },
+    ruleOn,
+    ruleAtDawn: (day) => (day === first ? inForceOn(day) : ruleOn(day - 1)),
     isPausedOn: (day) => first <= day && day <= last && isStopped(day) && !isStopped(day, 'archive'),
   };
 }

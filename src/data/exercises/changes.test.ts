@@ -94,13 +94,25 @@ test('archiving closes the schedule, and restoring opens a new period', async ()
   expect((await s.adherence(2, 31)).exercises[0]?.pausedDays).toBe(0);
 });
 
-test('archiving keeps the rounds logged that day and drops the rest', async () => {
-  const s = await programScenario('2026-03-03 12:00');
-  await s.log(await s.add(scheduled(timesADay(3))), [march(3)]);
-  await s.write((tx) => archiveProgram(tx, s.programId));
-  s.clock.set('2026-03-05 09:00');
-  expect(await s.figure(3, 5)).toBe('100% (1 of 1)');
+test('a pause from a day already skipped removes that slot too', async () => {
+  const s = await programScenario('2026-03-04 12:00');
+  await s.log(await s.add(DAILY), [march(3)], { result: 'skipped' });
+  await s.write((tx) =>
+    savePause(tx, { programId: s.programId, exerciseId: null, from: march(3), until: null, reason: null }),
+  );
+  expect(await s.figure(3, 4)).toBe('— (0 of 0)');
 });
+
+test.each([2, 3])(
+  'archiving on %i March keeps the rounds logged that day and drops the rest',
+  async (day) => {
+    const s = await programScenario(`${march(day)} 12:00`);
+    await s.log(await s.add(scheduled(timesADay(3))), [march(day)]);
+    await s.write((tx) => archiveProgram(tx, s.programId));
+    s.clock.set('2026-03-05 09:00');
+    expect(await s.figure(day, 5)).toBe('100% (1 of 1)');
+  },
+);
 
 test('deleting a program takes its sessions, and Undo returns them', async () => {
   const s = await programScenario('2026-03-16 09:00');
