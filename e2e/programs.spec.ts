@@ -28,7 +28,7 @@ test('a round of six takes one tap, and four with one partial and its pain', asy
   await expect(exercises).toContainText('Round 1 of 2');
   await undo(page, exercises);
   await allDone.click();
-  await button(exercises, 'Show round 2 of 2').click();
+  await button(exercises, 'Next round').click();
 
   await button(exercises, /^Squats/).click();
   await choice(page, 'Partial').click();
@@ -59,7 +59,7 @@ test('a guided session survives a reload and ends with a result, a reason and pa
   await button(page, 'Finish as done').click();
   await button(page, 'Next: Squats').click();
 
-  await button(page, 'Set finished').click();
+  await button(page, 'Set done').click();
   await expect(page.getByText('Set 2 of 2', { exact: true })).toBeVisible();
   await button(page, 'Mark Squats as partial').click();
   await choice(page, 'Tired').click();

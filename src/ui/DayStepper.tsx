@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { DateField } from './DateField';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useLargeText } from './text-size';
 
 interface DayStepperProps {
   date: LocalDate;
@@ -15,26 +16,30 @@ interface DayStepperProps {
 
 export function DayStepper({ date, latest, onChange }: DayStepperProps): ReactElement {
   const show = (day: LocalDate): void => onChange(earlierOf(day, latest));
+  const field = <DateField label="Day" hideLabel value={date} max={latest} onChange={show} />;
+  // At large text sizes a date needs the whole line.
+  const isLarge = useLargeText();
   return (
-    <Row wrap={false}>
-      <Button
-        label="Previous day"
-        icon={ChevronLeft}
-        iconOnly
-        variant="card"
-        onPress={() => show(addDays(date, -1))}
-      />
-      <Stack grow>
-        <DateField label="Day" hideLabel value={date} max={latest} onChange={show} />
-      </Stack>
-      <Button
-        label="Next day"
-        icon={ChevronRight}
-        iconOnly
-        variant="card"
-        disabled={date >= latest}
-        onPress={() => show(addDays(date, 1))}
-      />
-    </Row>
+    <Stack gap="keys">
+      {isLarge && field}
+      <Row wrap={false}>
+        <Button
+          label="Previous day"
+          icon={ChevronLeft}
+          iconOnly
+          variant="card"
+          onPress={() => show(addDays(date, -1))}
+        />
+        <Stack grow>{!isLarge && field}</Stack>
+        <Button
+          label="Next day"
+          icon={ChevronRight}
+          iconOnly
+          variant="card"
+          disabled={date >= latest}
+          onPress={() => show(addDays(date, 1))}
+        />
+      </Row>
+    </Stack>
   );
 }

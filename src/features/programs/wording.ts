@@ -1,5 +1,6 @@
 import { countsText, percentText } from '@/core/adherence';
 import {
+  amountText,
   prescriptionText,
   REASON_WORDS,
   RESULT_WORDS,
@@ -38,7 +39,10 @@ export function lines(...texts: (string | null | undefined)[]): string {
 /** The prescription, its count for the week or where it moved from, and under them the note. */
 export function slotDetail({ version, weeklyTarget, entry, date }: ExerciseSlot, formats: Formats): string {
   const moved = entry?.movedTo && `moved from ${formats.weekdayAndDay(date)}`;
-  const week = weeklyTarget && `${weeklyTarget.logged} of ${weeklyTarget.target} this week`;
+  const { days } = version.prescription.schedule;
+  const week =
+    weeklyTarget &&
+    `${weeklyTarget.logged} of ${days.kind === 'weeklyTarget' ? amountText(days.times) : weeklyTarget.target} this week`;
   return lines(joinDetails(prescriptionText(version.prescription), moved), week, version.prescription.note);
 }
 

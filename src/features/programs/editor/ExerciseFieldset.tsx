@@ -102,7 +102,7 @@ export function ExerciseFieldset({ form }: { form: ExerciseForm }): ReactElement
         </>
       ) : (
         <Button
-          label="Duration, rest, times and more"
+          label="Duration, times and more"
           icon={ChevronDown}
           variant="plain"
           onPress={() => setUnfolded(true)}

@@ -48,7 +48,7 @@ function UpdateForm({ plan, corrected }: { plan: ExercisePlan; corrected: LocalD
     <Screen
       title={corrected ? 'Fix a typo' : 'Update exercise'}
       subtitle={
-        corrected ? `In the version from ${formats.fullDate(corrected)}` : 'Earlier days keep what they had'
+        corrected ? `In the version from ${formats.fullDate(corrected)}` : 'Earlier days stay as they are'
       }
       onBack={navigator.goBack}
       footer={<Button label="Continue" busy={form.formState.isSubmitting} onPress={review} />}

@@ -28,7 +28,7 @@ import { ExerciseTitle } from './ExerciseTitle';
 import { useGuideTimer } from './guide-timer';
 import { StepControls } from './StepControls';
 import { counterText, StepView } from './StepView';
-import { TimerRing } from './TimerRing';
+import { TimerRing, useIsShortScreen } from './TimerRing';
 
 interface GuidedExerciseProps {
   header: ScreenHeaderProps;
@@ -92,7 +92,17 @@ export function GuidedExercise({
       ))}
     </Row>
   );
+  const note = prescription.note && (
+    <Card style={{ gap: space.tight }}>
+      <Text variant="caption" strong>
+        Note
+      </Text>
+      <Text>{prescription.note}</Text>
+    </Card>
+  );
   const isLarge = useLargeText();
+  // A note can be a caution, so where both cannot be seen at once it comes before the timer.
+  const isCramped = useIsShortScreen() || isLarge;
 
   return (
     <Screen
@@ -105,19 +115,13 @@ export function GuidedExercise({
       }
     >
       <ExerciseTitle slot={slot} />
+      {isCramped && note}
       {shown ? (
         <StepView step={shown} elapsedMs={isUnstarted ? null : elapsedMs} />
       ) : (
         <TimerRing label="Finished" figure="0" unit="left to do" share={1} isResting={false} />
       )}
-      {prescription.note && (
-        <Card style={{ gap: space.tight }}>
-          <Text variant="caption" strong>
-            Note
-          </Text>
-          <Text>{prescription.note}</Text>
-        </Card>
-      )}
+      {!isCramped && note}
       {isLarge && results}
       {exercise.videoLink && <VideoButton link={exercise.videoLink} />}
       {photos.length > 0 && <Attachments ownerId={exercise.id} title="Photos" />}

@@ -18,7 +18,7 @@ function mainAction(steps: GuideStep[], timer: GuideTimer, onDone: () => void): 
     return { label: 'Finish as done', icon: Check, onPress: onDone };
   if (step.kind === 'count')
     return {
-      label: step.side === 'left' ? 'Left side finished' : 'Set finished',
+      label: step.side === 'left' ? 'Left done' : 'Set done',
       icon: Check,
       onPress: () => timer.goTo(index + 1),
     };

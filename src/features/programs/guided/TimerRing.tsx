@@ -18,9 +18,13 @@ interface TimerRingProps {
   isResting: boolean;
 }
 
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < 760;
+}
+
 export function TimerRing({ label, figure, unit, share, isResting }: TimerRingProps): ReactElement {
   const { colors } = useTheme();
-  const width = useWindowDimensions().height < 760 ? SMALLEST : LARGEST;
+  const width = useIsShortScreen() ? SMALLEST : LARGEST;
   const centre = width / 2;
   const ring = { cx: centre, cy: centre, r: centre - STROKE / 2, strokeWidth: STROKE };
   const length = 2 * Math.PI * ring.r;

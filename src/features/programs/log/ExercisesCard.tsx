@@ -66,7 +66,7 @@ function DayCard({ day }: { day: ExerciseDay }): ReactElement {
         whenFinished={
           next && (
             <Button
-              label={`Show ${roundName(next, day.rounds, formats)?.toLowerCase()}`}
+              label={next.key > round.key ? 'Next round' : 'Earlier round'}
               onPress={() => keep(next)}
             />
           )

@@ -43,6 +43,9 @@ export function RoundRows({ round, day, isPrimary, onTouch, whenFinished }: Roun
   const name = roundName(round, day.rounds, formats);
   const inRound = name ? `, ${name.toLowerCase().replace(' ·', ',')},` : '';
   const isUnderway = open.length < round.slots.length || open.some(({ id }) => id === guided?.slotId);
+  // Thirteen hourly rounds need only one timer between them.
+  const offersTimer =
+    isToday && (isPrimary || isUnderway || !round.hasPrescribedTime || round.kind !== 'due');
 
   const markDone = async (slots: ExerciseSlot[], what: string): Promise<void> => {
     onTouch?.();
@@ -84,7 +87,7 @@ export function RoundRows({ round, day, isPrimary, onTouch, whenFinished }: Roun
       ))}
       {open.length > 0 ? (
         <Row>
-          {isToday && (
+          {offersTimer && (
             <Button
               label={isUnderway ? 'Continue' : 'Start with timer'}
               icon={Play}
@@ -97,7 +100,7 @@ export function RoundRows({ round, day, isPrimary, onTouch, whenFinished }: Roun
             <Button
               label="All done"
               spokenLabel={`All done: mark ${countOf(open.length, 'exercise')}${inRound} as done`}
-              grow={!isToday}
+              grow
               onPress={() => markDone(open, countOf(open.length, 'exercise'))}
             />
           )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { isOpen, type ExerciseDay } from '@/core/exercises';
+import { currentRound, isOpen, type ExerciseDay } from '@/core/exercises';
 import { earlierOf } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { readExerciseDay } from '@/data/exercises';
-import { useToday } from '@/state/moment';
+import { useMoment, useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { dateParam, type ScreenProps } from '@/state/routes';
 import { Card } from '@/ui/Card';
@@ -19,13 +19,15 @@ import { nothingDueText, roundName } from '../wording';
 
 function DayLog({ day }: { day: ExerciseDay }): ReactElement {
   const formats = useFormats();
+  const { today, time } = useMoment();
   const rounds = day.rounds.filter(({ kind }) => kind !== 'reminderOnly');
   const stillOwed = new Set(rounds.flatMap(({ slots }) => slots.filter(isOpen).map(({ plan }) => plan)));
   const unscheduled = day.prescribed.filter(({ plan }) => !stillOwed.has(plan));
   const extras = day.prescribed.flatMap(({ plan, extras }) =>
     extras.map((entry) => ({ name: plan.exercise.name, entry })),
   );
-  const firstOpen = rounds.find(({ slots }) => slots.some(isOpen));
+  const unfinished = rounds.filter(({ slots }) => slots.some(isOpen));
+  const current = currentRound(unfinished, day.date === today ? time : null);
 
   return (
     <>
@@ -39,7 +41,7 @@ function DayLog({ day }: { day: ExerciseDay }): ReactElement {
         const title = round.kind === 'due' ? (name ?? 'Scheduled') : joinDetails('Any day this week', name);
         return (
           <Card key={round.key} title={title}>
-            <RoundRows round={round} day={day} isPrimary={round === firstOpen} />
+            <RoundRows round={round} day={day} isPrimary={round === current} />
           </Card>
         );
       })}

@@ -3,6 +3,7 @@ import { Controller, useWatch, type Control } from 'react-hook-form';
 import type { Program } from '@/core/exercises';
 import type { ProgramFields } from '@/core/exercises/program-form';
 import { readConditions } from '@/data/conditions';
+import { RemindersOffBanner } from '@/features/reminders';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { bound } from '@/ui/bound';
@@ -22,7 +23,7 @@ export function ProgramDetailsFields({ control, saved }: ProgramDetailsFieldsPro
   const today = useToday();
   const formats = useFormats();
   const conditions = useRead(readConditions) ?? [];
-  const startDate = useWatch({ control, name: 'startDate' });
+  const [startDate, remindersOn] = useWatch({ control, name: ['startDate', 'remindersOn'] });
   const laterStart = saved?.trackFrom ?? today;
   const countOptions = [
     { value: null, label: `From ${formats.day(startDate)}` },
@@ -94,6 +95,7 @@ export function ProgramDetailsFields({ control, saved }: ProgramDetailsFieldsPro
           />
         )}
       />
+      {remindersOn && <RemindersOffBanner />}
     </Card>
   );
 }

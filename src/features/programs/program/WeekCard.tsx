@@ -46,7 +46,7 @@ export function WeekCard({ week }: { week: ExerciseAdherence }): ReactElement {
                 {weekday}
               </Text>
               <StatusMark status={statusOf(tally)} />
-              <Text variant="tab" color="ink2" centered>
+              <Text variant="caption" centered>
                 {counts ?? ' '}
               </Text>
             </Tappable>
