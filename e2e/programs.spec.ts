@@ -128,3 +128,21 @@ test('a program is paused, archived, restored, deleted and brought back', async 
   await undo(page);
   await expect(button(page, /^Knee rehab/)).toContainText('Active');
 });
+
+test('exercises are duplicated, reordered and ended', async ({ page }) => {
+  await startDemo(page, '/programs');
+  await button(page, /^Knee rehab/).click();
+  await button(page, /^Step-downs/).click();
+  await button(page, 'Duplicate').click();
+  await page.getByRole('textbox', { name: 'Exercise', exact: true }).fill('step up');
+  await button(page, 'Use the name Step-ups').click();
+  await button(page, 'Save exercise').click();
+  await button(page, 'End').click();
+  await button(page, 'End from today').click();
+  await expect(card(page, 'Ended')).toContainText(/Step-downs.*Last day 26 Apr/s);
+
+  await button(page, 'Reorder').click();
+  await button(page, 'Move Step-ups up').click();
+  await button(page, 'Finish reordering').click();
+  await expect(card(page, 'Exercises')).toContainText(/Heel slides.*Step-ups3 × 8 · left.*Leg press/s);
+});

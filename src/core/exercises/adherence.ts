@@ -18,7 +18,7 @@ import { timelineOf } from './timeline';
 /** Scheduled is done + partial + skipped + no entry. Extra sessions stand apart; moved ones are among the rest. */
 export type SessionTally = Adherence & Record<Outcome, number>;
 
-export interface PainDuring {
+interface PainDuring {
   ratings: number;
   mean: number;
   peak: number;
@@ -63,7 +63,7 @@ function add(tally: SessionTally, outcome: Outcome, count: number): void {
 }
 
 /** Counts are pooled, never percentages averaged: 1 of 1 and 1 of 7 make 25%. */
-export function pooledTally(tallies: readonly SessionTally[]): SessionTally {
+function pooledTally(tallies: readonly SessionTally[]): SessionTally {
   const total = emptyTally();
   for (const tally of tallies) for (const outcome of OUTCOMES) add(total, outcome, tally[outcome]);
   return total;

@@ -11,7 +11,7 @@ export const SIDES = ['left', 'right', 'each', 'affected'] as const;
 export type Side = (typeof SIDES)[number];
 
 const WEIGHT_RULE = 'Use a weight above 0 and up to 2000.';
-export const LoadSchema = v.variant('kind', [
+const LoadSchema = v.variant('kind', [
   v.object({
     kind: v.literal('weight'),
     amount: v.pipe(v.number(WEIGHT_RULE), v.gtValue(0, WEIGHT_RULE), v.maxValue(2000, WEIGHT_RULE)),

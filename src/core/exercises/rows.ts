@@ -22,7 +22,7 @@ export const ProgramSchema = v.object({
 });
 export type Program = v.InferOutput<typeof ProgramSchema>;
 
-export const VideoLinkSchema = v.pipe(
+const VideoLinkSchema = v.pipe(
   optionalText(2000),
   v.check(
     (link) => link === null || /^https?:\/\/[^\s/]+\S*$/i.test(link),
