@@ -21,7 +21,7 @@ const MOST_QUEUED = { ios: 64, android: 500 };
 
 /** A phone's notification service, with the limits and quirks that the library's native source shows. */
 class FakePhone {
-  system: 'ios' | 'android' = 'ios';
+  system: 'ios' | 'android' = process.env.EXPO_OS === 'android' ? 'android' : 'ios';
   clock: MovableClock | null = null;
   permission: 'undetermined' | 'granted' | 'denied' = 'undetermined';
   answerWhenAsked: 'granted' | 'denied' = 'granted';
@@ -180,4 +180,5 @@ class FakePhone {
   }
 }
 
-export const phone = new FakePhone();
+/** One for all module registries, as the phone outlives each of the app's processes. */
+export const phone: FakePhone = (globalThis.fakePhone ??= new FakePhone());

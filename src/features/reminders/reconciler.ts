@@ -52,7 +52,6 @@ export function createReconciler({ store, clock, center, formats }: ReconcilerPa
   let waiting: Promise<void> | null = null;
   let lastReading: { zone: Zone; isStale(): boolean } | null = null;
   let alarmsMayBeDead = false;
-  let isPrepared = false;
 
   async function reconcile(access: AlertAccess): Promise<Pick<AlertPlan, 'alerts' | 'runsOutAt'>> {
     const isAllowed = access.permission === 'granted';
@@ -71,9 +70,8 @@ export function createReconciler({ store, clock, center, formats }: ReconcilerPa
     const wanted = isAllowed ? plan : { alerts: [], runsOutAt: null };
     const { cancel, schedule } = queueChanges(queued, wanted.alerts, alarmsMayBeDead);
 
-    if (!isPrepared) await center.prepare();
-    isPrepared = true;
     await attemptAll([...cancel.map(center.cancel), ...plan.outdated.map(center.dismiss)]);
+    if (schedule.length > 0) await center.prepare();
     await attemptAll(schedule.map((alert) => center.schedule(alert, clock.now())));
     alarmsMayBeDead = false;
     return wanted;

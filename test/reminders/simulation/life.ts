@@ -38,7 +38,7 @@ const keyOf = ({ medicine, date, slotId }: ListedDose) => ({ medicationId: medic
 function openDosesNear({ app, oracle }: Life, from: number, to: number) {
   const [now, zone] = [app.clock.now(), app.clock.zone()];
   const isNear = (dose: ListedDose) => dueAt(dose, zone) > now + from && dueAt(dose, zone) < now + to;
-  return oracle.doses().filter((dose) => !dose.isAnswered && isNear(dose) && isWanted(dose));
+  return oracle.dosesAround(now, now).filter((dose) => !dose.isAnswered && isNear(dose) && isWanted(dose));
 }
 
 /** Often the person acts right around a dose's time, where races are. Now and then, not for weeks. */

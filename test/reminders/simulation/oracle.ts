@@ -42,11 +42,18 @@ export class Oracle {
   doses = () => this.medicines.flatMap(({ doses }) => doses);
   knowsItsZone = () => this.untold !== 'flight';
 
+  /** Those whose date could, in any zone, put them within a day of this time. */
+  dosesAround(from: number, to: number) {
+    const [first, last] = [from - 2 * DAY_MS, to + 2 * DAY_MS].map(
+      (at) => wallClockAt(at, this.clock.zone()).date,
+    );
+    return this.doses().filter(({ date }) => date >= first! && date <= last!);
+  }
+
   /** Takes in what rang between `from` and now, a time in which the app did not run. */
   watch(from: number, rings: Ring[]) {
     const [now, zone] = [this.clock.now(), this.clock.zone()];
-    const dates = [wallClockAt(from - 2 * DAY_MS, zone).date, wallClockAt(now + 2 * DAY_MS, zone).date];
-    const near = this.doses().filter(({ date }) => date >= dates[0]! && date <= dates[1]!);
+    const near = this.dosesAround(from, now);
     for (const dose of near) {
       const at = dueAt(dose, zone);
       if (at <= from || at > now || !isDue(dose, at, zone)) continue;
