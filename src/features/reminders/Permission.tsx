@@ -1,11 +1,9 @@
-import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { alertCenter, type AlertAccess } from '@/platform/notifications';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import type { ReminderStatus } from './reconciler';
 import { useFix, useReminderStatus } from './status';
@@ -53,7 +51,7 @@ function accessObstacle({ permission, dosesMuted, exactTiming }: AlertAccess): O
 }
 
 /** The most serious thing that keeps reminders from ringing as planned. */
-export function obstacleOf({ access, problem }: ReminderStatus): Obstacle | null {
+function obstacleOf({ access, problem }: ReminderStatus): Obstacle | null {
   if (problem === null) return access && accessObstacle(access);
   const fix = { label: 'Try again', run: () => Promise.resolve() };
   return { title: 'Reminders could not be set', message: `${problem} ${STILL_ON_TODAY}`, fix };
@@ -76,18 +74,13 @@ export function ReminderPermissionCard(): ReactElement | null {
   const obstacle = obstacleOf(status);
   const fix = obstacle?.fix;
   const isUnasked = status.access?.permission === 'askable';
-  const state = obstacle
-    ? { title: obstacle.title, detail: obstacle.message }
-    : { title: 'Reminders are on' };
   return (
-    <Card>
-      <ListRow
-        icon={obstacle && !isUnasked ? BellOff : Bell}
-        {...(isUnasked ? { title: 'Reminders', detail: 'For doses, exercises and appointments' } : state)}
-      />
-      {!alertCenter.ringsWhileClosed && (isUnasked || !obstacle) && (
-        <Text variant="secondary">{BROWSER_LIMIT}</Text>
-      )}
+    <Card title="Reminders">
+      {!obstacle && <Text>Reminders are on</Text>}
+      <Text variant="secondary">
+        {obstacle && !isUnasked ? obstacle.message : 'For doses, exercise rounds and appointments.'}
+        {!alertCenter.ringsWhileClosed && (isUnasked || !obstacle) && ` ${BROWSER_LIMIT}`}
+      </Text>
       {fix && <Button label={fix.label} onPress={() => runFix(fix.run)} />}
     </Card>
   );

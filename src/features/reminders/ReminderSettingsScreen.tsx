@@ -55,7 +55,7 @@ function Preferences({ chosen }: { chosen: ReminderPreferences }): ReactElement 
         />
         <SwitchRow
           label="Supply running low"
-          detail="For medicines whose supply you count"
+          detail="Where you keep a count"
           value={chosen.supplyOn}
           onChange={(supplyOn) => change({ supplyOn })}
         />
@@ -63,7 +63,7 @@ function Preferences({ chosen }: { chosen: ReminderPreferences }): ReactElement 
       <Card title="Check-in">
         <SwitchRow
           label="Daily check-in reminder"
-          detail="Not on days when you have checked in"
+          detail="Unless you have checked in"
           value={chosen.checkInTime !== null}
           onChange={(on) => change({ checkInTime: on ? USUAL_CHECK_IN_TIME : null })}
         />

@@ -30,7 +30,7 @@ function useSummary(): string | null {
   if (!status) return null;
   if (status.problem !== null || status.access?.permission !== 'granted') return 'Off';
   const next = nextReminder(status.alerts, moment.now);
-  return next ? `Next ${whenInWords(next.at, moment, formats)}` : 'None planned';
+  return next ? `Next: ${whenInWords(next.at, moment, formats)}` : 'None planned';
 }
 
 export function RemindersSettingsRow(): ReactElement {

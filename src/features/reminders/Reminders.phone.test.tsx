@@ -95,3 +95,19 @@ onAndroid('missing exact alarms and a muted channel are each shown with a fix', 
   await changeAppState('active');
   expect(await see('Dose reminders are muted')).toHaveLength(1);
 });
+
+onAndroid('a background Taken says so if the database will not open', async () => {
+  resetNotifications({ permission: 'granted' });
+  await prescribe(await startFresh('2026-03-02 07:00'));
+  await untilQueued(1);
+  await killApp();
+  const [ring] = await ringsUntil('2026-03-02 08:02');
+  const failures = [...globalThis.storedDatabases.values()].map((database) =>
+    jest.spyOn(database, 'execute').mockRejectedValue(new Error('disk I/O error')),
+  );
+  await pressWhileKilled(ring!, 'taken');
+  failures.forEach((failure) => failure.mockRestore());
+  expect((await ringsUntil('2026-03-02 08:03')).map(({ request }) => request.content)).toMatchObject([
+    { title: 'Open the app to check your doses', body: 'Not saved. disk I/O error' },
+  ]);
+});

@@ -11,6 +11,7 @@ export interface PressOutcome {
   problem?: string;
 }
 
+export const FAILURE_TITLE = 'Open the app to check your doses';
 const NOT_TAKEN = 'Nothing was changed: this reminder is out of date. Today shows what has been logged.';
 const NOT_SNOOZED = `Not snoozed: this dose will not be due in ${SNOOZE_MINUTES} minutes. Today shows what has been logged.`;
 
@@ -61,6 +62,6 @@ export async function handlePress(
   // Android leaves a notification showing after one of its buttons is pressed.
   await parts.center.dismiss(press.id);
   if (press.action === 'open' || parts.center.buttonsOpenApp) return outcome;
-  if (outcome.problem) await reconciler.sendMessage('Open the app to check your doses', outcome.problem);
+  if (outcome.problem) await reconciler.sendMessage(FAILURE_TITLE, outcome.problem);
   return null;
 }

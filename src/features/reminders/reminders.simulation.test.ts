@@ -32,7 +32,6 @@ test.each(seedsFrom(0, BATCHES))(
     expect(total.checked).toBeGreaterThan(100 * LIVES_IN_A_BATCH);
     expect(total.excused).toBeLessThan(total.checked / 5);
     expect(Math.min(total.notices, total.snoozes)).toBeGreaterThan(0);
-    if (process.env.SIM_LOG) require('fs').appendFileSync(process.env.SIM_LOG, JSON.stringify(total) + '\n');
   },
   600_000,
 );

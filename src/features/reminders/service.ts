@@ -6,7 +6,7 @@ import { createDeviceClock, onForeground } from '@/platform/clock';
 import { deviceLocale } from '@/platform/locale';
 import { alertCenter, registerPressTask } from '@/platform/notifications';
 import { openRealServices, type Services } from '@/state/services';
-import { handlePress, type PressOutcome } from './presses';
+import { FAILURE_TITLE, handlePress, type PressOutcome } from './presses';
 import { createReconciler, type Reconciler } from './reconciler';
 
 interface ReminderService {
@@ -83,7 +83,7 @@ async function handleBackgroundPress(press: AlertPress): Promise<void> {
   try {
     await reminderServiceOf(await openRealServices()).onPress(press);
   } catch (error) {
-    const text = { title: 'Open the app to check your doses', body: `Not saved. ${causeOf(error)}` };
+    const text = { title: FAILURE_TITLE, body: `Not saved. ${causeOf(error)}` };
     await alertCenter.schedule(
       oneOff('message', 'latest', press.deliveredAt, text),
       createDeviceClock().now(),

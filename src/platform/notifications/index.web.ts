@@ -28,6 +28,13 @@ const rings = createListeners();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Browsers on Android show notifications only through a service worker. */
+const needsWorker = (): boolean => /Android/.test(navigator.userAgent);
+
+async function isSupported(): Promise<boolean> {
+  if (typeof Notification === 'undefined') return false;
+  return !needsWorker() || Boolean(await navigator.serviceWorker?.getRegistration());
+}
+
 async function showThroughWorker(
   title: string,
   options: NotificationOptions,
@@ -39,7 +46,7 @@ async function showThroughWorker(
 
 async function show({ id, payload, alert }: StoredAlert & { alert: OneOffAlert }): Promise<void> {
   const options = { body: alert.body, tag: id, requireInteraction: alert.doses.length > 0 };
-  const notification = /Android/.test(navigator.userAgent)
+  const notification = needsWorker()
     ? await showThroughWorker(alert.title, options)
     : new Notification(alert.title, options);
   if (!notification) return;
@@ -83,7 +90,7 @@ export const alertCenter: AlertCenter = {
   buttonsOpenApp: true,
   prepare: () => Promise.resolve(),
   access: async () => ({
-    permission: typeof Notification === 'undefined' ? 'unsupported' : PERMISSIONS[Notification.permission],
+    permission: (await isSupported()) ? PERMISSIONS[Notification.permission] : 'unsupported',
     dosesMuted: false,
     exactTiming: true,
   }),

@@ -92,11 +92,16 @@ export class Oracle {
 
   private doseDueFor({ date: rangAt }: Ring, label: string, time: string, near: ListedDose[]) {
     const zone = this.clock.zone();
-    const dose = near.findLast((each) => each.label === label && dueAt(each, zone) <= rangAt);
+    const dose = near.findLast(
+      (each) =>
+        each.label === label &&
+        dueAt(each, zone) <= rangAt &&
+        wallClockAt(dueAt(each, zone), zone).time === time,
+    );
     const wasDue =
       dose &&
       [rangAt, Math.max(dueAt(dose, zone), rangAt - this.lateness)].some((at) => isDue(dose, at, zone));
-    if (!dose || !wasDue || wallClockAt(dueAt(dose, zone), zone).time !== time) {
+    if (!dose || !wasDue) {
       throw new Fault('not due', `${label} at ${JSON.stringify(wallClockAt(rangAt, zone))}`);
     }
     return dose;
@@ -153,9 +158,9 @@ export class Oracle {
   /** A dose that a new zone puts in the future is due afresh. */
   timesMoved(medicines: Medicine[]) {
     this.expected = this.expected.filter(({ dose }) => !medicines.includes(dose.medicine));
-    for (const dose of medicines.flatMap(({ doses }) => doses.filter(({ hasRung }) => hasRung))) {
+    for (const dose of medicines.flatMap(({ doses }) => doses)) {
       dose.timesRepeated = 0;
-      dose.hasRung = dueAt(dose, this.clock.zone()) <= this.clock.now();
+      dose.hasRung &&= dueAt(dose, this.clock.zone()) <= this.clock.now();
     }
   }
 
