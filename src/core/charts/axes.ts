@@ -39,14 +39,15 @@ export function dateAxis(range: DateRange, { left, right }: Pick<Plot, 'left' | 
   };
 }
 
-function valueAxis(values: number[], { top, bottom }: Pick<Plot, 'top' | 'bottom'>): ValueAxis {
+/** An axis from the lowest of these ticks to the highest, such as 0 and 100 for percentages. */
+export function fixedAxis(values: number[], { top, bottom }: Pick<Plot, 'top' | 'bottom'>): ValueAxis {
   const y = scaleLinear([Math.min(...values), Math.max(...values)], [bottom, top]);
   return { y, ticks: values.map((value) => ({ value, y: y(value) })) };
 }
 
 /** Always 0 to 10, so a small change never looks like a large one. */
 export function scoreAxis(plot: Pick<Plot, 'top' | 'bottom'>): ValueAxis {
-  return valueAxis([0, 5, 10], plot);
+  return fixedAxis([0, 5, 10], plot);
 }
 
 /** Round ends that hold every value. Bars must start at zero, so pass a 0 among their values. */
@@ -59,7 +60,7 @@ export function freeAxis(values: readonly number[], plot: Pick<Plot, 'top' | 'bo
     .domain([from, to])
     .ticks(2)
     .filter((tick) => from < tick && tick < to);
-  return valueAxis([from, ...between, to], plot);
+  return fixedAxis([from, ...between, to], plot);
 }
 
 const TICK_STEPS: { unit: PeriodUnit; every: number }[] = [

@@ -1,0 +1,78 @@
+import { regionName } from '../../body';
+import { periodUnitFor } from '../../charts';
+import { changeText, SCALES, SCORE_KEYS } from '../../check-ins';
+import { coverageText, healthSeries, TOO_FEW_TO_COMPARE } from '../../figures';
+import { HEALTH_METRICS, HEALTH_WORDING, healthAverage } from '../../health';
+import { firstToLast, measureTitle } from '../../progress';
+import { countOf } from '../../wording';
+import type { Draft } from '../content';
+import { PIN_LETTERS } from '../drawings/body-map';
+import { scoreTickLabel } from '../drawings/plot';
+import { chartGrid, type SmallChart } from '../drawings/small-charts';
+import type { Section } from '../layout/blocks';
+
+const GOAL_TICKS: Record<number, string> = { 0: 'Unable 0', 10: 'Able 10' };
+
+function howToRead({ figures }: Draft): string {
+  return periodUnitFor(figures.range) === 'day' ? 'A gap is a day with no entry.' : 'Weekly means. Grey: lowest to highest.';
+}
+
+export function otherScoresSection(draft: Draft): Section | null {
+  const { figures, formats } = draft;
+  const write = (score: number): string => formats.number(score, 1);
+  const charts = SCORE_KEYS.flatMap((key): SmallChart | [] => {
+    const { values, mean, comparison } = figures.scores[key];
+    if (key === 'pain' || mean === null) return [];
+    const { first, last } = comparison ?? {};
+    const change = first && last ? `${write(first.mean)} to ${write(last.mean)}, ${changeText(key, first.mean, last.mean, write)}` : TOO_FEW_TO_COMPARE;
+    return {
+      name: SCALES[key].name,
+      caption: [`mean ${write(mean)}, ${coverageText(values.length, figures.range)}`, figures.weeks && `\nWeeks: ${change}`],
+      values,
+      scoreTicks: scoreTickLabel(key),
+    };
+  });
+  return chartGrid('Other scores', howToRead(draft), charts, draft);
+}
+
+export function regionLinesSection(draft: Draft): Section | null {
+  const charts = draft.figures.heat
+    .slice(0, PIN_LETTERS.length)
+    .filter(({ line }) => line.length > 1)
+    .map(({ region, line }) => ({
+      name: regionName(region),
+      caption: `rated on ${countOf(line.length, 'day')}`,
+      values: line,
+      scoreTicks: scoreTickLabel('pain'),
+    }));
+  return chartGrid('Pain by region', 'A day with no mark is not a day without pain.', charts, draft);
+}
+
+export function measuresSection(draft: Draft): Section | null {
+  const charts = draft.figures.progress.series.map((series) => ({
+    name: measureTitle(series.measure),
+    caption: `\n${firstToLast(series, draft.formats)}`,
+    values: series.readings,
+    isOccasional: true,
+    scoreTicks: series.measure.kind === 'goal' ? (value: number) => GOAL_TICKS[value] ?? String(value) : undefined,
+  }));
+  return chartGrid('Measurements and goals', null, charts, draft);
+}
+
+/** Null when there is no health data. */
+export function activitySection(draft: Draft): Section | null {
+  const { figures, formats } = draft;
+  const charts = HEALTH_METRICS.flatMap((metric): SmallChart | [] => {
+    const { mean, daysWithData, finishedDays } = healthAverage(figures.health, metric, figures.range, figures.today);
+    if (mean === null) return [];
+    const { label, unit, decimals } = HEALTH_WORDING[metric];
+    const amount = `${formats.number(mean, decimals)} ${unit}`.trim();
+    return {
+      name: label,
+      caption: `\nMean ${amount} (${daysWithData} of ${countOf(finishedDays, 'day')})`,
+      values: healthSeries(figures, metric),
+      startsAtZero: metric !== 'restingHr',
+    };
+  });
+  return chartGrid('Activity', 'From a phone, a watch or their export.', charts, draft);
+}

@@ -1,0 +1,75 @@
+import { countsText, percentText } from '../../adherence';
+import {
+  lastDateOf,
+  prescriptionText,
+  REASON_WORDS,
+  scheduleText,
+  SESSION_REASONS,
+  type ExerciseFigures,
+} from '../../exercises';
+import type { DateRange, Formats } from '../../time';
+import { countOf, joinDetails } from '../../wording';
+import type { Draft } from '../content';
+import { paragraph, table, titled, type Column, type Section } from '../layout/blocks';
+import type { Text } from '../layout/text';
+
+const COLUMNS: Column[] = [
+  {},
+  { head: 'Done', width: 34, isNumeric: true },
+  { head: 'Partial', width: 42, isNumeric: true },
+  { head: 'Skipped', width: 49, isNumeric: true },
+  { head: 'No entry', width: 51, isNumeric: true },
+  { head: '%', width: 41, isNumeric: true },
+  { head: 'Pain during', width: 96 },
+];
+
+/** Lowest first, since that is the one to talk about. Exercises with nothing scheduled come last. */
+function byCompletion(a: ExerciseFigures, b: ExerciseFigures): number {
+  const share = ({ tally }: ExerciseFigures): number => (tally.scheduled === 0 ? 2 : tally.credit / tally.scheduled);
+  return share(a) - share(b);
+}
+
+function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Formats): Text[] {
+  const { plan, prescription, tally, painDuring, pausedDays } = figures;
+  const { trackFrom, startDate } = plan.program;
+  const lastDate = lastDateOf(plan);
+  const details = joinDetails(
+    prescriptionText(prescription),
+    scheduleText(prescription.schedule, formats),
+    trackFrom && trackFrom > startDate && trackFrom > range.from && `tracked from ${formats.day(trackFrom)}`,
+    lastDate && lastDate < range.to && `until ${formats.day(lastDate)}`,
+    pausedDays > 0 && `${countOf(pausedDays, 'day')} paused`,
+    tally.moved > 0 && `${tally.moved} moved`,
+    tally.extra > 0 && `${tally.extra} ${tally.scheduled === 0 ? 'logged' : 'extra'}`,
+  );
+  const pain = painDuring
+    ? `${formats.number(painDuring.mean, 1)} (${countOf(painDuring.ratings, 'rating')})${painDuring.ratings > 1 ? `\npeak ${painDuring.peak}` : ''}`
+    : 'not rated';
+  return [
+    [{ bold: plan.exercise.name }, ' ', details],
+    ...[tally.done, tally.partial, tally.skipped, tally.noEntry].map(String),
+    { bold: percentText(tally) },
+    pain,
+  ];
+}
+
+function reasonsRow(exercises: ExerciseFigures[]): Text[][] {
+  const reasons = SESSION_REASONS.map((reason) => ({
+    words: REASON_WORDS[reason].toLowerCase(),
+    times: exercises.reduce((times, { reasons: given }) => times + (given[reason] ?? 0), 0),
+  }))
+    .filter(({ times }) => times > 0)
+    .sort((a, b) => b.times - a.times)
+    .map(({ words, times }) => `${words} (${times})`);
+  return reasons.length > 0 ? [[`Reasons for skipping or stopping short: ${reasons.join(', ')}`]] : [];
+}
+
+export function exercisesSection({ figures, formats, width }: Draft): Section {
+  const { exercises, total } = figures.exercises;
+  if (exercises.length === 0) {
+    return titled('Exercises', null, [paragraph('No exercises were entered for this period.', width)], width);
+  }
+  const title = total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
+  const rows = [...exercises].sort(byCompletion).map((exercise) => exerciseRow(exercise, figures.range, formats));
+  return table({ title, columns: COLUMNS, rows: [...rows, ...reasonsRow(exercises)] }, width);
+}

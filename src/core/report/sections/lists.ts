@@ -1,0 +1,46 @@
+import { RECORD_KIND_NAMES } from '../../records';
+import type { Draft } from '../content';
+import { table, type Section } from '../layout/blocks';
+import type { Text } from '../layout/text';
+import { hasPainChart } from './pain';
+
+const DATE_WIDTH = 80;
+
+function datedList(title: string, rows: Text[][], { width }: Draft): Section | null {
+  return rows.length > 0 ? table({ title, columns: [{ width: DATE_WIDTH }, {}], rows }, width) : null;
+}
+
+/** Plan and dose changes, pauses, milestones and flares, under the numbers that they have on the pain chart. */
+export function eventsSection(draft: Draft): Section | null {
+  const rows = draft.flags.flatMap(({ number, markers }) =>
+    markers.map(({ date, text }): Text[] => [
+      draft.formats.fullDate(date),
+      [hasPainChart(draft) && { bold: `${number}\u00a0 ` }, text],
+    ]),
+  );
+  return datedList('Changes and events', rows, draft);
+}
+
+export function recordsSection(draft: Draft): Section | null {
+  const rows = draft.records.map(({ date, kind, title, place, notes }): Text[] => [
+    draft.formats.fullDate(date),
+    [
+      { bold: title },
+      ` · ${RECORD_KIND_NAMES[kind].one}`,
+      place && ' · ',
+      place,
+      ...(draft.includes('notes') && notes ? ['\n', notes] : []),
+    ],
+  ]);
+  return datedList('Records', rows.length > 0 ? rows : [['No records were entered for this period.']], draft);
+}
+
+export function notesSection(draft: Draft): Section | null {
+  const rows = draft.notes
+    .filter(({ medicine }) => draft.includes(medicine ? 'medications' : 'symptoms'))
+    .map(({ date, medicine, text }): Text[] => [
+      draft.formats.fullDate(date),
+      [...(medicine ? [{ bold: medicine }, ' '] : []), text],
+    ]);
+  return datedList('Notes, as written', rows, draft);
+}
