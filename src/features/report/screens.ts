@@ -1,1 +1,4 @@
-export const ReportScreen = (): null => null;
+export { EarlierReportsScreen } from './EarlierReportsScreen';
+export { ReportChoicesScreen } from './ReportChoicesScreen';
+export { ReportPreviewScreen } from './ReportPreviewScreen';
+export { ReportScreen } from './ReportScreen';

@@ -1,7 +1,7 @@
 import { HEADING_SIZE, paragraph, sideBySide, SPACE, stack, underRule, type Block } from './blocks';
 import { markup, Markup } from './markup';
 import { paginate, type Outline } from './paginate';
-import type { Paper } from './paper';
+import { inPixels, type Paper } from './paper';
 import { FONT_SIZE, LINE_HEIGHT } from './text';
 
 const DISCLAIMER = 'Self-reported. Not medical advice.';
@@ -11,7 +11,6 @@ const SHORT_OF_EDGE = 20;
 /** Left unfilled on every page, against an engine that rounds heights up. */
 const SPARE_HEIGHT = 10;
 const DISCLAIMER_WIDTH = 215;
-export const PIXELS_PER_POINT = 4 / 3;
 
 export interface DocumentParts {
   title: string;
@@ -88,7 +87,7 @@ export function documentOf({ title, outline, owner, footnote }: DocumentParts, p
   );
   const html = markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<meta name="viewport" content="width=${Math.ceil(paper.width * PIXELS_PER_POINT)}">
+<meta name="viewport" content="width=${inPixels(paper.width)}">
 <title>${title}</title><style>${styleSheet(paper)}</style></head><body><main>${body}</main></body></html>`;
   return { html: html.source, pages: pages.length };
 }

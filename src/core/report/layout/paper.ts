@@ -13,3 +13,8 @@ const LETTER_REGIONS = /-(US|CA|MX|PR|PH|CL|CO|VE|CR|GT|NI|PA|SV|BZ)(-|$)/;
 export function paperFor(localeTag: string): Paper {
   return LETTER_REGIONS.test(localeTag) ? LETTER : A4;
 }
+
+/** CSS has 96 pixels to an inch, and paper 72 points. */
+export function inPixels(points: number): number {
+  return Math.ceil((points * 96) / 72);
+}
