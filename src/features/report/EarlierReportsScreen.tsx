@@ -67,9 +67,7 @@ export function EarlierReportsScreen({ navigation }: ScreenProps<'EarlierReports
   return (
     <Screen title="Earlier reports" subtitle="Kept on this device, as they were made" onBack={navigation.goBack} scroll={false}>
       {reports?.length === 0 ? (
-        <Card>
-          <EmptyState icon={FileText} title="No earlier reports" message="Each report that you share is kept here." action={{ label: 'Make one', onPress: () => navigation.popTo('Report') }} />
-        </Card>
+        <EmptyState icon={FileText} title="No earlier reports" message="Each report that you share is kept here." action={{ label: 'Make one', onPress: () => navigation.popTo('Report') }} />
       ) : (
         <FlashList data={reports} keyExtractor={({ id }) => id} renderItem={({ item }) => <SavedReportCard report={item} />} />
       )}

@@ -4,18 +4,18 @@ import { Controller, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { ProfileSchema, type Profile } from '@/core/profile';
 import { saveProfile } from '@/data/profile';
+import { useCloseGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
 import { useSave } from '@/state/save';
+import { bound } from '@/ui/bound';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/DateField';
-import { useFeedback } from '@/ui/feedback';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
 export function IdentitySheet({ profile, onClose }: { profile: Profile; onClose(): void }): ReactElement {
   const today = useToday();
   const save = useSave();
-  const feedback = useFeedback();
   const schema = v.object({
     name: ProfileSchema.entries.name,
     birthDate: v.pipe(
@@ -31,25 +31,22 @@ export function IdentitySheet({ profile, onClose }: { profile: Profile; onClose(
   const submit = handleSubmit(async (fields) => {
     if (await save((tx) => saveProfile(tx, fields), { announce: 'Saved' })) onClose();
   });
-  const close = async (): Promise<void> => {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (!isDirty || (await feedback.confirm(question))) onClose();
-  };
+  const close = useCloseGuard(isDirty, onClose);
 
   return (
     <Sheet title="Name and birth date" onClose={close} footer={<Button label="Save" busy={isSubmitting} onPress={submit} />}>
       <Controller
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField label="Name" optional autoComplete="name" autoCapitalize="words" value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        render={(state) => (
+          <TextField label="Name" optional autoComplete="name" autoCapitalize="words" {...bound(state)} />
         )}
       />
       <Controller
         control={control}
         name="birthDate"
-        render={({ field, fieldState }) => (
-          <DateField label="Birth date" optional max={today} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        render={(state) => (
+          <DateField label="Birth date" optional max={today} {...bound(state)} />
         )}
       />
     </Sheet>

@@ -13,7 +13,6 @@ export function DocumentPreview({ report, width, height, view }: DocumentPreview
         source={{ html }}
         accessibilityLabel={report.title}
         javaScriptEnabled={false}
-        incognito
         scrollEnabled={!isStill}
         textZoom={100}
         dataDetectorTypes={['none']}
