@@ -6,6 +6,7 @@ import { createFormats, instantAt } from '@/core/time';
 import { seedDemo } from '@/data/demo';
 import { readReportContent } from '@/data/reports';
 import { openStore } from '@/data/store';
+import config from '../playwright.config.mjs';
 import { nodeDatabase } from './node-database';
 
 const ZONE = 'Europe/London';
@@ -18,7 +19,7 @@ async function main(): Promise<void> {
   const formats = createFormats({ tag: 'en-GB', hour12: false, firstWeekday: 1 });
   const report = writeReport(await store.read((db) => readReportContent(db, null)), formats);
 
-  const browser = await chromium.launch(LAUNCH);
+  const browser = await chromium.launch(config.use?.launchOptions);
   try {
     const page = await browser.newPage();
     await page.setContent(report.html);

@@ -1,0 +1,58 @@
+import * as fc from 'fast-check';
+import { heightOf, stack, type Block, type Section } from './blocks';
+import { markup } from './markup';
+import { paginate } from './paginate';
+import { linesOf, passagesOf, textMarkup } from './text';
+
+const ROOM = { width: 500, firstPage: 680, laterPages: 700 };
+const block = (height: number, name = ''): Block => ({ height, markup: markup`${name}` });
+const section = (name: string, heights: number[]): Section => ({
+  rows: heights.map((height, index) => block(height, `[${name}.${index}]`)),
+  frame: (rows) => stack(block(25), ...rows),
+});
+const rowsOn = (page: Block[]) => stack(...page).markup.source.match(/\[.*?\]/g) ?? [];
+
+test('every row is printed once, on a page that is neither empty nor overfull', () => {
+  const heights = fc.array(fc.integer({ min: 14, max: 320 }), { minLength: 1, maxLength: 25 });
+  fc.assert(
+    fc.property(fc.array(heights, { minLength: 1, maxLength: 6 }), fc.array(heights, { maxLength: 6 }), (first, later) => {
+      const summary = first.map((rows, index) => section(`s${index}`, rows));
+      const detail = later.map((rows, index) => section(`d${index}`, rows));
+      const extra = section('extra', [60]);
+      const pages = paginate({ summary, detail, ifRoom: { section: extra, before: 1 } }, ROOM);
+
+      const everyRow = [...summary, extra, ...detail].flatMap(({ rows }) => rowsOn(rows));
+      expect(pages.flatMap(rowsOn).sort()).toEqual(everyRow.sort());
+      pages.forEach((page, index) => {
+        expect(rowsOn(page).length).toBeGreaterThan(0);
+        expect(heightOf(page)).toBeLessThanOrEqual(index === 0 ? ROOM.firstPage : ROOM.laterPages);
+      });
+    }),
+    { seed: 47 },
+  );
+});
+
+test('a long list cannot push a short one off page 1', () => {
+  const summary = [section('long', Array(60).fill(30)), section('short', [16, 16])];
+  const [first] = paginate({ summary, detail: [], ifRoom: null }, ROOM);
+  expect(rowsOn(first!)).toEqual(expect.arrayContaining(['[long.0]', '[short.0]', '[short.1]']));
+  expect(stack(...first!).markup.source).toMatch(/\d+ more on the following pages/);
+});
+
+test('a wide script needs more lines than as many Latin letters, and a newline starts one', () => {
+  expect(linesOf('knee '.repeat(8), 260)).toBe(1);
+  expect(linesOf('膝'.repeat(40), 260)).toBe(2);
+  expect(linesOf('a\n\n\nb', 260)).toBe(2);
+});
+
+test('cutting text into passages loses nothing and splits no emoji', () => {
+  const text = fc.string({ unit: fc.constantFrom('a', 'W', '膝', '🦵', 'b ', 'c\n'), minLength: 1, maxLength: 200 });
+  fc.assert(
+    fc.property(text, (words) => {
+      const parts = passagesOf(words, 60, 3).map((passage) => textMarkup(passage.text).source);
+      expect(parts.join('')).toBe(words);
+      expect(parts.filter((part) => /^[\udc00-\udfff]/.test(part))).toEqual([]);
+    }),
+    { seed: 47 },
+  );
+});
