@@ -63,7 +63,7 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
   expectFooterOnEveryPage(pdf);
   for (const text of [
     'Sam Example born 4 May 1994',
-    'LEFT knee, ACL reconstruction · 4 weeks 1 day since surgery',
+    'LEFT knee, ACL reconstruction · 4 weeks 1 day since surgery (2 Mar 2026)',
     'check-ins on 28 of 30 days · 1 flare day',
     'Can I cycle outdoors?',
     'Pain, mean (10 = worst) 4.3 (6 days) 2.5 (6 days)',
@@ -73,7 +73,7 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
     'Left knee, front · ache · 20 of 28 check-in days · mean 2.0, peak 2',
     'Right hip · 1 of 28 check-in days · mean 9.0, peak 9',
     'Exercises: 81% (28.5 of 35)',
-    '75% of 24: 18 taken, 4 skipped (not needed), 2 missed (no answer)',
+    '75% of 24 doses: 18 taken, 4 skipped (not needed), 2 missed (no answer)',
     '3 doses on 2 days, at most 2 in a day',
   ]) {
     expect(first).toContain(text);
@@ -83,7 +83,7 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
     'Squats 30 to 40 kg',
     'Naproxen 2 Mar – 11 Mar 500 mg daily',
     'Naproxen 12 Mar – 25 Mar 250 mg daily',
-    'Mean 6,000 (5 of 30 days)',
+    'Steps mean 6,000 (5 of 30 days)',
     'pain <3 & easing',
     'Bring the brace',
   ]) {

@@ -10,7 +10,7 @@ import { addDays, eachDate, lastDays, type DateRange } from '@/core/time';
 import { addExercise, saveProgram } from '@/data/exercises';
 import { importHealthDays } from '@/data/health';
 import { saveProfile } from '@/data/profile';
-import { addQuestion, saveRecord } from '@/data/records';
+import { saveQuestion, saveRecord } from '@/data/records';
 import { changeReportChoices, readReportContent } from '@/data/reports';
 import * as tables from '@/data/schema';
 import type { Store, Tx } from '@/data/store';
@@ -84,7 +84,7 @@ export const THIRTY_DAYS = { from: march(2), to: march(31) };
 export async function seedThirtyDays(tx: Tx) {
   await saveProfile(tx, { name: 'Sam Example', birthDate: '1994-05-04' });
   await putCondition(tx, { id: 'knee', title: 'ACL reconstruction', startDate: march(2), startKind: 'surgery', side: 'left', regions: ['left-knee'] });
-  await addQuestion(tx, 'Can I cycle outdoors?');
+  await saveQuestion(tx, { text: 'Can I cycle outdoors?', askedOn: null, answer: null });
   await putAppointment(tx, march(2), 'Wound check', 'Bring the brace');
 
   const pain = [4, 4, null, 3, 6, 5, 4, ...Array<number>(16).fill(4), 3, 3, 2, null, 2, 3, 2];
@@ -131,7 +131,7 @@ export async function seedWorstCase(tx: Tx) {
   const times = (count: number) => Array.from({ length: count }, (_, index) => index);
   await saveProfile(tx, { name: longText('Name', 0, 120), birthDate: '1950-12-28' });
   for (const index of times(3)) await putCondition(tx, { id: `c${index}`, title: longText('Condition', index, 120), startDate: start });
-  for (const index of times(8)) await addQuestion(tx, longText('Question', index, 300));
+  for (const index of times(8)) await saveQuestion(tx, { text: longText('Question', index, 300), askedOn: null, answer: null });
   for (const index of times(3)) await putAppointment(tx, dates[index * 100]!, longText('Record', index, 120), longText('Letter', index, 5000));
 
   await putCheckIns(tx, dates.map((date, day) => ({

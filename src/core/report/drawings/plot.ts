@@ -35,16 +35,19 @@ function valueLabel(dot: Dot, before: Dot | undefined, after: Dot | undefined, t
   const isDip = isHigher(before) + isHigher(after) === 2 && dot.y < plot.bottom - 14;
   const half = widthOf(text) / 2;
   const x = Math.min(plot.right - half, dot.x + (isHigher(before) - isHigher(after)) * 2);
-  return label(text, Math.max(plot.left + half, x), isDip ? dot.y + 12.5 : dot.y - 5, { isBold: true });
+  const [centre, baseline] = [Math.max(plot.left + half, x), isDip ? dot.y + 12.5 : dot.y - 5];
+  // The patch keeps grid lines from striking the number through.
+  const patch = markup`<rect x="${centre - half}" y="${baseline - 8.5}" width="${2 * half}" height="10" fill="#fff"/>`;
+  return markup`${patch}${label(text, centre, baseline, { isBold: true })}`;
 }
 
 /** With `write`, each dot carries its value, provided that they all have room. */
 export function lineMarkup({ path, spread, dots }: Line, plot: Plot, write?: (value: number) => string): Markup {
   const tightest = Math.min(...dots.slice(1).map((dot, index) => dot.x - (dots[index]?.x ?? 0)));
   const texts = write ? dots.map(({ mean }) => write(mean)) : [];
-  const hasRoom = texts.every((text) => Math.max(9, widthOf(text) - 3) <= tightest);
+  const hasRoom = texts.every((text) => Math.max(9, widthOf(text)) <= tightest);
   return markup`<path d="${spread}" stroke="#8c8c8c" stroke-width="2" stroke-linecap="round"/>
+${write && hasRoom && dots.map((dot, index) => valueLabel(dot, dots[index - 1], dots[index + 1], write(dot.mean), plot))}
 <path d="${path}" fill="none" stroke="#000" stroke-width="1.2" stroke-linejoin="round"/>
-${dots.map(({ x, y }) => markup`<circle cx="${x}" cy="${y}" r="${tightest < 8 ? 1.6 : 2.5}"/>`)}
-${write && hasRoom && dots.map((dot, index) => valueLabel(dot, dots[index - 1], dots[index + 1], write(dot.mean), plot))}`;
+${dots.map(({ x, y }) => markup`<circle cx="${x}" cy="${y}" r="${tightest < 8 ? 1.6 : 2.5}"/>`)}`;
 }

@@ -1,13 +1,13 @@
 import { binsOf, dateAxis, freeAxis, joinedLineOf, lineOf, periodsOf, scoreAxis, type DatedValue } from '../../charts';
 import type { Draft } from '../content';
-import { paragraph, sideBySide, stack, titled, type Block, type Section } from '../layout/blocks';
+import { gap, paragraph, sideBySide, stack, type Block } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import { widthOf, type Text } from '../layout/text';
 import { DATE_LABELS_HEIGHT, dateLabels, grid, lineMarkup } from './plot';
 import { drawing } from './svg';
 
 const GAP = 20;
-const PLOT = { top: 13, bottom: 60 };
+const PLOT = { top: 15, bottom: 62 };
 const NARROWEST_GUTTER = 52;
 
 export interface SmallChart {
@@ -34,15 +34,15 @@ function smallChart(chart: SmallChart, { figures: { range }, formats }: Draft, w
   const hasValueLabels = chart.scoreTicks ?? chart.isOccasional;
   const content = markup`${grid(plot, values, write)}${dateLabels(plot, dates, formats)}${lineMarkup(line, plot, hasValueLabels ? formats.number : undefined)}`;
   return stack(
+    gap(3),
     paragraph([{ bold: chart.name }, ' ', ...[chart.caption].flat()], width),
-    drawing(width, PLOT.bottom + DATE_LABELS_HEIGHT + 7, `Chart of ${chart.name}`, content),
+    drawing(width, PLOT.bottom + DATE_LABELS_HEIGHT + 3, `Chart of ${chart.name}`, content),
   );
 }
 
-/** Two charts to a row, or null with none. */
-export function chartGrid(title: string, remark: string | null, charts: SmallChart[], draft: Draft): Section | null {
+/** Two charts to a row. */
+export function chartRows(charts: SmallChart[], draft: Draft): Block[] {
   const width = (draft.width - GAP) / 2;
   const cells = charts.map((chart): [Block, number] => [smallChart(chart, draft, width), width]);
-  const rows = cells.flatMap((_, index) => (index % 2 === 0 ? sideBySide(...cells.slice(index, index + 2)) : []));
-  return rows.length > 0 ? titled(title, remark, rows, draft.width) : null;
+  return cells.flatMap((_, index) => (index % 2 === 0 ? sideBySide(...cells.slice(index, index + 2)) : []));
 }

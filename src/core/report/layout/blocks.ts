@@ -35,6 +35,10 @@ export function stack(...blocks: Block[]): Block {
   return { markup: markup`${blocks.map((block) => block.markup)}`, height: heightOf(blocks) };
 }
 
+export function gap(height: number): Block {
+  return { height, markup: markup`<div style="height:${height}pt"></div>` };
+}
+
 export function paragraph(text: Text, width: number): Block {
   return {
     markup: markup`<p>${textMarkup(text)}</p>`,

@@ -35,6 +35,7 @@ function styleSheet(paper: Paper): Markup {
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-text-size-adjust: 100%; text-size-adjust: 100%; color-scheme: only light }
 body { width: ${paper.width}pt; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-ligatures: none;
+  text-rendering: geometricPrecision;
   font: ${FONT_SIZE}pt/${LINE_HEIGHT}pt Inter, "Helvetica Neue", Roboto, Arial, sans-serif }
 .page { display: flex; flex-direction: column; min-height: ${paper.height - SHORT_OF_EDGE}pt; background: #fff;
   padding: ${MARGIN.top}pt ${MARGIN.side}pt ${MARGIN.bottom}pt }
@@ -52,6 +53,7 @@ table { width: 100%; table-layout: fixed; border-spacing: 0 }
 th, td { padding: ${SPACE.cell}pt ${SPACE.gutter}pt ${SPACE.cell}pt 0; text-align: left; vertical-align: top }
 th { font-weight: 400; vertical-align: bottom }
 th h2 { padding: 0 }
+.numeric + :not(.numeric) { padding-left: ${SPACE.gutter}pt; padding-right: 0 }
 td { border-top: ${SPACE.rule}pt solid #b4b4b4 }
 .columns { display: flex; justify-content: space-between }
 .box { border: 1pt solid #000; border-radius: 5pt }

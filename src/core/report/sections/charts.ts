@@ -2,16 +2,20 @@ import { regionName } from '../../body';
 import { periodUnitFor } from '../../charts';
 import { changeText, SCALES, SCORE_KEYS } from '../../check-ins';
 import { coverageText, healthSeries, TOO_FEW_TO_COMPARE } from '../../figures';
-import { HEALTH_METRICS, HEALTH_WORDING, healthAverage } from '../../health';
+import { HEALTH_METRICS, HEALTH_WORDING, healthAverage, type HealthMetric } from '../../health';
 import { firstToLast, measureTitle } from '../../progress';
-import { countOf } from '../../wording';
+import { capitalised, countOf } from '../../wording';
 import type { Draft } from '../content';
 import { PIN_LETTERS } from '../drawings/body-map';
 import { scoreTickLabel } from '../drawings/plot';
-import { chartGrid, type SmallChart } from '../drawings/small-charts';
-import type { Section } from '../layout/blocks';
+import { chartRows, type SmallChart } from '../drawings/small-charts';
+import { paragraph, titled, type Block, type Section } from '../layout/blocks';
 
 const GOAL_TICKS: Record<number, string> = { 0: 'Unable 0', 10: 'Able 10' };
+
+function chartGrid(title: string, remark: string | null, charts: SmallChart[], draft: Draft): Section | null {
+  return charts.length > 0 ? titled(title, remark, chartRows(charts, draft), draft.width) : null;
+}
 
 function howToRead({ figures }: Draft): string {
   return periodUnitFor(figures.range) === 'day' ? 'A gap is a day with no entry.' : 'Weekly means. Grey: lowest to highest.';
@@ -24,10 +28,10 @@ export function otherScoresSection(draft: Draft): Section | null {
     const { values, mean, comparison } = figures.scores[key];
     if (key === 'pain' || mean === null) return [];
     const { first, last } = comparison ?? {};
-    const change = first && last ? `${write(first.mean)} to ${write(last.mean)}, ${changeText(key, first.mean, last.mean, write)}` : TOO_FEW_TO_COMPARE;
+    const change = first && last ? `First week ${write(first.mean)}, last ${write(last.mean)}: ${changeText(key, first.mean, last.mean, write)}` : TOO_FEW_TO_COMPARE;
     return {
       name: SCALES[key].name,
-      caption: [`mean ${write(mean)}, ${coverageText(values.length, figures.range)}`, figures.weeks && `\nWeeks: ${change}`],
+      caption: [`mean ${write(mean)}, ${coverageText(values.length, figures.range)}`, figures.weeks && `\n${capitalised(change)}`],
       values,
       scoreTicks: scoreTickLabel(key),
     };
@@ -59,20 +63,22 @@ export function measuresSection(draft: Draft): Section | null {
   return chartGrid('Measurements and goals', null, charts, draft);
 }
 
+const CHARTED_METRICS: HealthMetric[] = ['steps', 'sleepHours'];
+
 /** Null when there is no health data. */
 export function activitySection(draft: Draft): Section | null {
-  const { figures, formats } = draft;
-  const charts = HEALTH_METRICS.flatMap((metric): SmallChart | [] => {
+  const { figures, formats, width } = draft;
+  const charts: SmallChart[] = [];
+  const otherMeans: Block[] = [];
+  for (const metric of HEALTH_METRICS) {
     const { mean, daysWithData, finishedDays } = healthAverage(figures.health, metric, figures.range, figures.today);
-    if (mean === null) return [];
-    const { label, unit, decimals } = HEALTH_WORDING[metric];
+    if (mean === null) continue;
+    const { label: name, unit, decimals } = HEALTH_WORDING[metric];
     const amount = `${formats.number(mean, decimals)} ${unit}`.trim();
-    return {
-      name: label,
-      caption: `\nMean ${amount} (${daysWithData} of ${countOf(finishedDays, 'day')})`,
-      values: healthSeries(figures, metric),
-      startsAtZero: metric !== 'restingHr',
-    };
-  });
-  return chartGrid('Activity', 'From a phone, a watch or their export.', charts, draft);
+    const caption = `mean ${amount} (${daysWithData} of ${countOf(finishedDays, 'day')})`;
+    if (CHARTED_METRICS.includes(metric)) charts.push({ name, caption, values: healthSeries(figures, metric), startsAtZero: true });
+    else otherMeans.push(paragraph([{ bold: name }, ` ${caption}`], width));
+  }
+  const rows = [...chartRows(charts, draft), ...otherMeans];
+  return rows.length > 0 ? titled('Activity', 'From a phone, a watch or their export.', rows, width) : null;
 }

@@ -20,7 +20,7 @@ const COLUMNS: Column[] = [
   { head: 'Skipped', width: 49, isNumeric: true },
   { head: 'No entry', width: 51, isNumeric: true },
   { head: '%', width: 41, isNumeric: true },
-  { head: 'Pain during', width: 96 },
+  { head: 'Pain during', width: 98 },
 ];
 
 /** Lowest first, since that is the one to talk about. Exercises with nothing scheduled come last. */
@@ -34,7 +34,6 @@ function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Format
   const { trackFrom, startDate } = plan.program;
   const lastDate = lastDateOf(plan);
   const details = joinDetails(
-    prescriptionText(prescription),
     scheduleText(prescription.schedule, formats),
     trackFrom && trackFrom > startDate && trackFrom > range.from && `tracked from ${formats.day(trackFrom)}`,
     lastDate && lastDate < range.to && `until ${formats.day(lastDate)}`,
@@ -46,7 +45,7 @@ function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Format
     ? `${formats.number(painDuring.mean, 1)} (${countOf(painDuring.ratings, 'rating')})${painDuring.ratings > 1 ? `\npeak ${painDuring.peak}` : ''}`
     : 'not rated';
   return [
-    [{ bold: plan.exercise.name }, ' ', details],
+    [{ bold: plan.exercise.name }, ` ${prescriptionText(prescription)}\n`, details],
     ...[tally.done, tally.partial, tally.skipped, tally.noEntry].map(String),
     { bold: percentText(tally) },
     pain,

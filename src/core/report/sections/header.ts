@@ -1,16 +1,16 @@
-import { REGIONS, regionName } from '../../body';
-import { startLabel, timeSinceStart, type Condition } from '../../conditions';
+import { REGIONS, regionName, sideOf } from '../../body';
+import { timeSinceStart, type Condition } from '../../conditions';
 import { coverageText } from '../../figures';
 import type { DateRange, Formats } from '../../time';
-import { countOf, joinDetails, listInWords } from '../../wording';
+import { countOf, listInWords } from '../../wording';
 import { coveredConditions, type Draft } from '../content';
-import { continued, heading, paragraph, sideBySide, stack, titled, type Block, type Section } from '../layout/blocks';
+import { continued, gap, heading, paragraph, sideBySide, stack, titled, type Block, type Section } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import { linesOf, textMarkup, widthOf, type Text } from '../layout/text';
 
 const KIND_OF_DOCUMENT = 'Patient-recorded summary';
 const ASIDE_WIDTH = 150;
-const CONDITION = { size: 12, lineHeight: 16 };
+const CONDITION = { size: 11.5, lineHeight: 16 };
 const BOX = { across: 9, down: 5, below: 2, labelWidth: 88 };
 
 /** "13 Apr – 26 Apr 2026" */
@@ -32,33 +32,33 @@ function nameLine({ profile, includes, formats, width }: Draft): Block {
   };
 }
 
-/** "LEFT knee". The side is in capitals, as on a consent form. */
+/** "LEFT knee and calf". The side is in capitals, as on a consent form. */
 function siteOf({ side, regions }: Condition): string | null {
-  const names = REGIONS.filter((region) => regions.includes(region)).map(regionName);
-  const sideWord = side === 'both' ? 'BOTH sides' : (side?.toUpperCase() ?? null);
-  const namesAgree = side === null || side === 'both' || names.every((name) => name.toLowerCase().startsWith(side));
-  if (names.length === 0 || names.length > 2 || !namesAgree) return sideWord;
-  return listInWords(names).replace(/\b(left|right)\b/gi, (word) => word.toUpperCase());
+  const marked = REGIONS.filter((region) => regions.includes(region));
+  const sides = new Set(side ? [side] : marked.map(sideOf));
+  const sideWord = [...sides].filter(Boolean).join(' and ').toUpperCase();
+  const isOneSite = sides.size === 1 && marked.length <= 2 && marked.every((region) => sides.has(sideOf(region)));
+  if (marked.length === 0 || !isOneSite) return sideWord ? `${sideWord} ${side === 'both' ? 'sides' : 'side'}` : null;
+  const parts = listInWords(marked.map((region) => regionName(region).replace(/^(Left|Right) /, '')));
+  return `${sideWord} ${parts}`.trim();
 }
 
-function conditionLine(condition: Condition, { figures: { range }, formats, width }: Draft): Block {
-  const { title, startDate, startKind, endDate } = condition;
+function conditionLine(condition: Condition, { figures: { range, today }, formats, width }: Draft): Block {
+  const { title, startDate, endDate } = condition;
   const site = siteOf(condition);
   const elapsed = timeSinceStart(condition, range.to);
   const text: Text = [
     ...(site ? [{ bold: site }, ', ', title] : [{ bold: title }]),
     elapsed && ' · ',
     elapsed && { bold: elapsed },
+    startDate && ` (${formats.fullDate(startDate)})`,
+    elapsed && range.to < today && ' by the end of this period',
+    endDate && ` · ended ${formats.fullDate(endDate)}`,
   ];
-  const dates = joinDetails(
-    startDate && `${startLabel(startKind)} ${formats.fullDate(startDate)}, counted to ${formats.day(range.to)}`,
-    endDate && `ended ${formats.fullDate(endDate)}`,
-  );
-  const line = {
+  return {
     height: linesOf(text, width, CONDITION.size) * CONDITION.lineHeight + 1,
     markup: markup`<p style="font-size:${CONDITION.size}pt;line-height:${CONDITION.lineHeight}pt">${textMarkup(text)}</p>`,
   };
-  return dates ? stack(line, paragraph(dates, width)) : line;
 }
 
 /** Who, which side, how long since the start, and the days that the report covers. */
@@ -74,11 +74,10 @@ export function headerSection(draft: Draft): Section {
     ],
     width,
   );
-  const gap = { height: 5, markup: markup`<div style="height:5pt"></div>` };
   return {
     rows: coveredConditions(figures.condition, draft.conditions).map((condition) => conditionLine(condition, draft)),
     frame: (rows, isContinued) =>
-      isContinued ? titled('Conditions', null, rows, width).frame(rows, true) : stack(nameLine(draft), ...rows, period, gap),
+      isContinued ? titled('Conditions', null, rows, width).frame(rows, true) : stack(nameLine(draft), ...rows, period, gap(5)),
   };
 }
 

@@ -2,7 +2,7 @@ import { RECORD_KIND_NAMES } from '../../records';
 import type { Draft } from '../content';
 import { table, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
-import { hasPainChart } from './pain';
+import { flagKey, hasPainChart } from './pain';
 
 const DATE_WIDTH = 80;
 
@@ -10,8 +10,9 @@ function datedList(title: string, rows: Text[][], { width }: Draft): Section | n
   return rows.length > 0 ? table({ title, columns: [{ width: DATE_WIDTH }, {}], rows }, width) : null;
 }
 
-/** Plan and dose changes, pauses, milestones and flares, under the numbers that they have on the pain chart. */
+/** Plan and dose changes, pauses, milestones and flares, unless the key on page 1 holds them all. */
 export function eventsSection(draft: Draft): Section | null {
+  if (hasPainChart(draft) && flagKey(draft)) return null;
   const rows = draft.flags.flatMap(({ number, markers }) =>
     markers.map(({ date, text }): Text[] => [
       draft.formats.fullDate(date),

@@ -10,12 +10,12 @@ import {
   type MedicationTally,
 } from '../../medications';
 import { includesDate, type DateRange, type Formats } from '../../time';
-import { joinDetails } from '../../wording';
+import { countOf, joinDetails } from '../../wording';
 import type { Draft } from '../content';
 import { paragraph, table, titled, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
 
-const NAME_WIDTH = 200;
+const NAME_WIDTH = 180;
 
 interface MedicineInUse {
   tally: MedicationTally;
@@ -53,7 +53,7 @@ function countsCell({ tally, steps }: MedicineInUse): Text {
   if (adherence.scheduled + tally.counts.extra === 0) return wasAsNeeded ? asNeededInWords(tally) : '— no doses counted yet';
   return [
     { bold: percentText(adherence) },
-    ` of ${adherence.scheduled}: ${doseSplitInWords(tally)}`,
+    ` of ${countOf(adherence.scheduled, 'dose')}: ${doseSplitInWords(tally)}`,
     wasAsNeeded && `\nAs needed: ${asNeededInWords(tally)}`,
   ];
 }

@@ -6,12 +6,13 @@ import type { ReportPart } from '../choices';
 import type { Draft } from '../content';
 import { BODY_MAP_WIDTH, bodyMap, PIN_LETTERS } from '../drawings/body-map';
 import { painChart, painChartAxis } from '../drawings/pain-chart';
-import { heading, paragraph, sideBySide, stack, titled, underRule, type Block, type Section } from '../layout/blocks';
+import { gap, heading, paragraph, sideBySide, stack, titled, underRule, type Block, type Section } from '../layout/blocks';
 import { linesOf, type Text } from '../layout/text';
 
 const GAP = 12;
 const FLAG_SPACING = 19;
 const MOST_LINES_OF_FLAGS = 2;
+const FLAGS_ELSEWHERE = 'The numbers above the chart are listed under “Changes and events”.';
 
 const PART_OF_MARKER: Record<MarkerKind, ReportPart> = {
   exercises: 'adherence',
@@ -44,15 +45,14 @@ function chartColumn(draft: Draft, width: number): Block {
   return stack(heading(title, remark, width), painChart(draft, width, `${title}. ${remark}.`));
 }
 
-function flagKey({ flags, formats, width }: Draft): Block[] {
-  if (flags.length === 0) return [];
+/** What the chart's numbers stand for, or null when that is too long for page 1. */
+export function flagKey({ flags, formats, width }: Draft): Text | null {
   const key: Text = flags.flatMap(({ number, markers }) => [
     number > 1 && ' · ',
     { bold: `${number}\u00a0` },
     markers.map(({ date, text }) => `${text}, ${formats.day(date)}`).join('; '),
   ]);
-  const fits = linesOf(key, width) <= MOST_LINES_OF_FLAGS;
-  return [paragraph(fits ? key : 'The numbers above the chart are listed under “Changes and events”.', width)];
+  return linesOf(key, width) <= MOST_LINES_OF_FLAGS ? key : null;
 }
 
 function regionLine(heat: RegionHeat, letter: string | undefined, { figures, formats, width }: Draft): Block {
@@ -80,7 +80,8 @@ export function painSection(draft: Draft): Section | null {
   ].flatMap((absence) => (absence ? paragraph(absence, width) : []));
   if (columns.length === 0) return absences.length > 0 ? titled('Pain', null, absences, width) : null;
 
-  const drawings = stack(sideBySide(...columns), ...(hasPainChart(draft) ? flagKey(draft) : []), ...absences);
+  const key = hasPainChart(draft) && draft.flags.length > 0 ? [paragraph(flagKey(draft) ?? FLAGS_ELSEWHERE, width)] : [];
+  const drawings = stack(sideBySide(...columns), gap(3), ...key, ...absences);
   const regions = hasBodyMap(draft) ? figures.heat : [];
   return {
     rows: regions.map((region, rank) => regionLine(region, PIN_LETTERS[rank], draft)),
