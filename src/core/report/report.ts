@@ -1,4 +1,4 @@
-import type { Formats } from '../time';
+import type { Formats, LocalDate } from '../time';
 import { countOf } from '../wording';
 import { PART_NAMES, REPORT_PARTS, type ReportPart } from './choices';
 import type { Draft, ReportContent } from './content';
@@ -20,6 +20,8 @@ import { sinceStartSection } from './sections/since-start';
 
 /** A section and the part that it belongs to. One with no part draws on several, and checks each itself. */
 type Entry = [write: (draft: Draft) => Section | null, part?: ReportPart];
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const SYMPTOM_SUMMARY: Entry[] = [[headerSection], [questionsSection, 'questions'], [comparisonSection], [painSection]];
 const TREATMENT_SUMMARY: Entry[] = [
@@ -71,7 +73,8 @@ function footnoteOf(draft: Draft): string {
 export function writeReport(content: ReportContent, formats: Formats): ReportDocument {
   const paper = paperFor(formats.tag);
   const includes = (part: ReportPart): boolean => !content.leftOut.includes(part);
-  const unflagged = { ...content, formats, includes, width: contentWidth(paper) };
+  const day = (date: LocalDate): string => formats.day(date).replace(/ /g, NO_BREAK_SPACE);
+  const unflagged = { ...content, formats: { ...formats, day }, includes, width: contentWidth(paper) };
   const draft = { ...unflagged, flags: flagsFor(unflagged) };
 
   const { range } = content.figures;

@@ -34,7 +34,8 @@ function valueLabel(dot: Dot, before: Dot | undefined, after: Dot | undefined, t
   const isHigher = (other: Dot | undefined): number => Number(other !== undefined && other.y < dot.y - 1);
   const isDip = isHigher(before) + isHigher(after) === 2 && dot.y < plot.bottom - 14;
   const half = widthOf(text) / 2;
-  const x = Math.min(plot.right - half, dot.x + (isHigher(before) - isHigher(after)) * 2);
+  const isCrowded = [before, after].some((other) => other && Math.abs(other.x - dot.x) < 2 * half + 8);
+  const x = Math.min(plot.right - half, dot.x + (isCrowded ? 0 : 2 * (isHigher(before) - isHigher(after))));
   const [centre, baseline] = [Math.max(plot.left + half, x), isDip ? dot.y + 12.5 : dot.y - 5];
   // The patch keeps grid lines from striking the number through.
   const patch = markup`<rect x="${centre - half}" y="${baseline - 8.5}" width="${2 * half}" height="10" fill="#fff"/>`;

@@ -84,9 +84,11 @@ export interface Table {
   columns: Column[];
   /** The last cell of a short row spans the columns that remain. */
   rows: Text[][];
+  /** Under the rows, on the table's first page. */
+  note?: string;
 }
 
-export function table({ title, columns, rows }: Table, width: number): Section {
+export function table({ title, columns, rows, note }: Table, width: number): Section {
   const rest = columns.reduce((left, column) => left - (column.width ?? 0), width);
   const widths = columns.map((column) => column.width ?? rest);
   const spanOf = (cells: readonly unknown[], index: number): number =>
@@ -113,7 +115,8 @@ export function table({ title, columns, rows }: Table, width: number): Section {
   const headLines = Math.max(...heads.map((head, index) => linesOf(head, roomIn(heads, index))));
   return {
     rows: rows.flatMap(rowBlocks),
-    frame: (shown, isContinued) => {
+    frame: (pageRows, isContinued) => {
+      const shown = note && !isContinued ? [...pageRows, ...rowBlocks([note])] : pageRows;
       const caption = heading(continued(title, isContinued), null, roomIn(heads, 0));
       const headRow = heads.map((head, index) => markup`<th${attributes(heads, index)}>${index === 0 ? caption.markup : head}</th>`);
       const cols = widths.map((points) => markup`<col style="width:${points}pt">`);

@@ -2,20 +2,18 @@ import { HEADING_SIZE, paragraph, sideBySide, SPACE, stack, underRule, type Bloc
 import { markup, Markup } from './markup';
 import { paginate, type Outline } from './paginate';
 import { inPixels, type Paper } from './paper';
-import { FONT_SIZE, LINE_HEIGHT } from './text';
+import { FONT_SIZE, LINE_HEIGHT, widthOf } from './text';
 
 const DISCLAIMER = 'Self-reported. Not medical advice.';
 const MARGIN = { side: 36, top: 32, bottom: 6 };
-/** A page ends this far above the paper's edge: one as tall as its sheet can spill a blank one after it. */
+/** A page ends this far above the paper's edge, which is spare height for an engine that rounds up. */
 const SHORT_OF_EDGE = 20;
-/** Left unfilled on every page, against an engine that rounds heights up. */
-const SPARE_HEIGHT = 10;
 const DISCLAIMER_WIDTH = 215;
 
 export interface DocumentParts {
   title: string;
   outline: Outline;
-  /** Beside the page number, so that a loose sheet finds its way back. */
+  /** Beside the page number if it fits, so that a loose sheet finds its way back. */
   owner: string | null;
   /** At the foot of page 1. */
   footnote: string;
@@ -68,16 +66,17 @@ svg { display: block; overflow: visible; font-size: ${FONT_SIZE}px }
 /** One HTML file with no script and nothing to fetch, cut into pages that each carry their own footer. */
 export function documentOf({ title, outline, owner, footnote }: DocumentParts, paper: Paper): { html: string; pages: number } {
   const width = contentWidth(paper);
+  const numberWidth = width - DISCLAIMER_WIDTH;
+  const signature = owner && widthOf(`${owner} · page 99 of 99`) <= numberWidth && `${owner} · `;
   const footer = (page: number, pages: number): Block => {
-    const numberWidth = width - DISCLAIMER_WIDTH;
     const lastLine = sideBySide(
       [paragraph({ bold: DISCLAIMER }, DISCLAIMER_WIDTH), DISCLAIMER_WIDTH],
-      [paragraph([owner, owner && ' · ', `page\u00a0${page}\u00a0of\u00a0${pages}`], numberWidth), numberWidth],
+      [paragraph([signature || null, `page\u00a0${page}\u00a0of\u00a0${pages}`], numberWidth), numberWidth],
     );
     return underRule(page === 1 && footnote ? stack(paragraph(footnote, width), lastLine) : lastLine);
   };
 
-  const height = paper.height - SHORT_OF_EDGE - MARGIN.top - MARGIN.bottom - SPARE_HEIGHT;
+  const height = paper.height - SHORT_OF_EDGE - MARGIN.top - MARGIN.bottom;
   const pages = paginate(outline, {
     width,
     firstPage: height - footer(1, 999).height,

@@ -45,6 +45,11 @@ test('a wide script needs more lines than as many Latin letters, and a newline s
   expect(linesOf('a\n\n\nb', 260)).toBe(2);
 });
 
+test('a right-to-left name cannot reorder the dose beside it', () => {
+  expect(textMarkup('دواء جديد 10 mg to 5 mg').source).toBe('<bdi>دواء جديد</bdi> 10 mg to 5 mg');
+  expect(textMarkup({ quoted: 'ألم 3 مرات' }).source).toBe('<bdi>ألم 3 مرات</bdi>');
+});
+
 test('cutting text into passages loses nothing and splits no emoji', () => {
   const text = fc.string({ unit: fc.constantFrom('a', 'W', '膝', '🦵', 'b ', 'c\n'), minLength: 1, maxLength: 200 });
   fc.assert(

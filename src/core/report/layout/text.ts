@@ -1,7 +1,7 @@
 import { markup, type Markup } from './markup';
 
-/** A stretch of text in one weight. A newline in it starts a new line. */
-export type Run = string | { bold: string };
+/** A stretch of text in one weight. `quoted` is a passage that the person wrote. A newline starts a new line. */
+export type Run = string | { bold: string } | { quoted: string };
 export type Text = Run | readonly (Run | null | false)[];
 
 /** In points. Nothing in the report is smaller. */
@@ -20,7 +20,10 @@ const WIDTHS: [characters: RegExp, ems: number][] = [
   [/[a-z\dß-ÿ]/, 0.64],
   [/[ABEFJKLPRSTVXYZ]/, 0.7],
   [/[\0-\u024f]/, 0.84],
-  [/[\u0250-\u06ff\u2e80-\ud7af\uff00-\uffef]/, 1.15],
+  [/[жмфшщыюљњω]/, 0.95],
+  [/[α-ωа-џ\u0590-\u06ff]/, 0.75],
+  [/[\u2e80-\ud7af\uff00-\uffef]/, 1.05],
+  [/[\u0250-\u058f]/, 1.1],
   // The second half of an emoji, whose first half carries its width.
   [/[\udc00-\udfff]/, 0],
 ];
@@ -40,22 +43,27 @@ function emsOf(character: string): number {
 
 interface Span {
   words: string;
-  isBold: boolean;
+  style: 'plain' | 'bold' | 'quoted';
 }
 
+function spanOf(run: Run): Span {
+  if (typeof run === 'string') return { words: run, style: 'plain' };
+  return 'bold' in run ? { words: run.bold, style: 'bold' } : { words: run.quoted, style: 'quoted' };
+}
+
+/** White space is collapsed as the page will collapse it, and blank lines are dropped. */
 function spansOf(text: Text): Span[] {
   return [text].flat().flatMap((run) => {
     if (!run) return [];
-    const isBold = typeof run !== 'string';
-    const words = (isBold ? run.bold : run).replace(/[ \t\r\n]{2,}|[\t\r]/g, (gap) => (gap.includes('\n') ? '\n' : ' '));
-    return { words, isBold };
+    const { words, style } = spanOf(run);
+    return { style, words: words.replace(/[ \t\r\n]{2,}|[\t\r]/g, (gap) => (gap.includes('\n') ? '\n' : ' ')) };
   });
 }
 
 function characterWidths(spans: Span[], size: number): number[] {
   const widths: number[] = [];
-  for (const { words, isBold } of spans) {
-    const em = isBold ? size * BOLD_WIDENING : size;
+  for (const { words, style } of spans) {
+    const em = style === 'bold' ? size * BOLD_WIDENING : size;
     for (const character of words.split('')) widths.push(emsOf(character) * em);
   }
   return widths;
@@ -109,11 +117,11 @@ export function passagesOf(text: Text, width: number, mostLines: number): Passag
   const starts = lineStarts(spans, width, FONT_SIZE);
   const slice = (from = 0, to = Infinity): Run[] => {
     let end = 0;
-    return spans.map(({ words, isBold }) => {
+    return spans.map(({ words, style }) => {
       const start = end;
       end += words.length;
       const kept = words.slice(Math.max(0, from - start), Math.max(0, to - start));
-      return isBold ? { bold: kept } : kept;
+      return { plain: kept, bold: { bold: kept }, quoted: { quoted: kept } }[style];
     });
   };
   const passages: Passage[] = [];
@@ -124,12 +132,19 @@ export function passagesOf(text: Text, width: number, mostLines: number): Passag
   return passages;
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]/;
+const RIGHT_TO_LEFT_WORDS = /([\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]+(?: [\u0590-\u08ff\ufb1d-\ufefc]+)*)/;
 
-/** Right-to-left words are isolated, or they would pull a neighbouring dose or count across to their side. */
+/**
+ * Right-to-left text is isolated, or it would pull a neighbouring dose or count across to its side. A name or a quoted
+ * passage is isolated whole; in one of the app's own sentences, only those words are.
+ */
+function isolated({ words, style }: Span): Markup | string {
+  if (!RIGHT_TO_LEFT_WORDS.test(words)) return words;
+  if (style !== 'plain') return markup`<bdi>${words}</bdi>`;
+  const parts = words.split(RIGHT_TO_LEFT_WORDS);
+  return markup`${parts.map((part, index) => (index % 2 === 1 ? markup`<bdi>${part}</bdi>` : part))}`;
+}
+
 export function textMarkup(text: Text): Markup {
-  return markup`${spansOf(text).map(({ words, isBold }) => {
-    const isolated = RIGHT_TO_LEFT.test(words) ? markup`<bdi>${words}</bdi>` : words;
-    return isBold ? markup`<b>${isolated}</b>` : isolated;
-  })}`;
+  return markup`${spansOf(text).map((span) => (span.style === 'bold' ? markup`<b>${isolated(span)}</b>` : isolated(span)))}`;
 }

@@ -3,7 +3,7 @@ import { periodsOf, periodUnitFor } from '../../charts';
 import { SCALES, SCORE_KEYS } from '../../check-ins';
 import { countsByPeriod, type PeriodCounts } from '../../figures';
 import { doseAdherence } from '../../medications';
-import { eachDate, lengthInDays } from '../../time';
+import { addDays, eachDate, earlierOf, lengthInDays, type DateRange } from '../../time';
 import type { Draft } from '../content';
 import { box, drawing, label, rule } from '../drawings/svg';
 import { stack, table, titled, type Block, type Column, type Section } from '../layout/blocks';
@@ -36,24 +36,36 @@ function countColumns({ figures, includes }: Draft, width: number, write: (adher
   return columns;
 }
 
+/** The days from the first with anything to show, so that a new user's tables do not open with empty rows. */
+function loggedRange({ figures }: Draft): DateRange {
+  const { range, scores, exercises, doses } = figures;
+  const firstCounted = exercises.days.findIndex(
+    ({ scheduled }, day) => scheduled > 0 || Object.values(doses.days[day] ?? {}).some((count) => count > 0),
+  );
+  const firstDates = Object.values(scores).flatMap(({ values }) => values[0]?.date ?? []);
+  if (firstCounted >= 0) firstDates.push(addDays(range.from, firstCounted));
+  return { from: firstDates.reduce(earlierOf, range.to), to: range.to };
+}
+
 /** The same calendar weeks as Trends, or months past 90 days. */
 export function periodsSection(draft: Draft): Section | null {
   const { figures, formats, includes, width } = draft;
-  const unit = periodUnitFor(figures.range) === 'day' ? 'week' : 'month';
+  const range = loggedRange(draft);
+  const unit = periodUnitFor(range) === 'day' ? 'week' : 'month';
   const columns = countColumns(draft, 124, (adherence) => [{ bold: percentText(adherence) }, ` (${countsText(adherence)})`]);
   const pain = figures.scores.pain.values;
   if (includes('symptoms') && pain.length > 0) {
     columns.unshift({ head: 'Pain, mean', width: 86, write: (period) => meanText(pain, period, formats) });
   }
-  if (columns.length === 0 || lengthInDays(figures.range) <= 7) return null;
-  const rows = countsByPeriod(figures, periodsOf(figures.range, formats.firstWeekday, unit)).map((period) => [
+  if (columns.length === 0 || lengthInDays(range) <= 7) return null;
+  const rows = countsByPeriod(figures, periodsOf(range, formats.firstWeekday, unit)).map((period) => [
     [formats.range(period), unit === 'week' && lengthInDays(period) < 7 && ' (part)'],
     ...columns.map(({ write }) => write(period)),
   ]);
   return table({ title: unit === 'week' ? 'Week by week' : 'Month by month', columns: [{}, ...columns], rows }, width);
 }
 
-function dayTable(draft: Draft): Section | null {
+function dayTable(draft: Draft, range: DateRange): Section | null {
   const { figures, formats, includes, width } = draft;
   const scoreColumns = SCORE_KEYS.flatMap((key): CountColumn | [] => {
     const byDate = new Map(figures.scores[key].values.map(({ date, value }) => [date, String(value)]));
@@ -62,8 +74,8 @@ function dayTable(draft: Draft): Section | null {
     return { head, width: key === 'stiffness' ? 54 : 44, write: ({ from }) => byDate.get(from) ?? NOTHING };
   });
   const columns = [...scoreColumns, ...countColumns(draft, 64, countsText)];
-  if (columns.length === 0 || lengthInDays(figures.range) === 1) return null;
-  const rows = countsByPeriod(figures, periodsOf(figures.range, formats.firstWeekday, 'day')).map((day) => [
+  if (columns.length === 0 || lengthInDays(range) === 1) return null;
+  const rows = countsByPeriod(figures, periodsOf(range, formats.firstWeekday, 'day')).map((day) => [
     [formats.weekdayAndDay(day.from), includes('symptoms') && figures.flareDates.includes(day.from) && { bold: ' flare' }],
     ...columns.map(({ write }) => write(day)),
   ]);
@@ -71,7 +83,7 @@ function dayTable(draft: Draft): Section | null {
 }
 
 /** A year of pain scores in twelve lines. */
-function painCalendar({ figures, formats, includes, width }: Draft): Section | null {
+function painCalendar({ figures, formats, includes, width }: Draft, range: DateRange): Section | null {
   const pain = new Map(figures.scores.pain.values.map(({ date, value }) => [date, value]));
   if (!includes('symptoms') || pain.size === 0) return null;
   const { gutter, rowHeight } = CALENDAR;
@@ -80,7 +92,7 @@ function painCalendar({ figures, formats, includes, width }: Draft): Section | n
   const row = (description: string, content: Markup): Block => drawing(width, rowHeight, description, content);
 
   const dayNumbers = Array.from({ length: 31 }, (_, index) => label(String(index + 1), xOf(index + 1), 11, { colour: '#555' }));
-  const months = periodsOf(figures.range, formats.firstWeekday, 'month').map((month) => {
+  const months = periodsOf(range, formats.firstWeekday, 'month').map((month) => {
     const name = formats.monthAndYear(month.from);
     const cells = eachDate(month).map((date) => {
       const x = xOf(+date.slice(8));
@@ -97,5 +109,6 @@ function painCalendar({ figures, formats, includes, width }: Draft): Section | n
 }
 
 export function daysSection(draft: Draft): Section | null {
-  return lengthInDays(draft.figures.range) <= MOST_DAYS_LISTED ? dayTable(draft) : painCalendar(draft);
+  const range = loggedRange(draft);
+  return lengthInDays(range) <= MOST_DAYS_LISTED ? dayTable(draft, range) : painCalendar(draft, range);
 }

@@ -52,7 +52,7 @@ function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Format
   ];
 }
 
-function reasonsRow(exercises: ExerciseFigures[]): Text[][] {
+function reasonsNote(exercises: ExerciseFigures[]): string | undefined {
   const reasons = SESSION_REASONS.map((reason) => ({
     words: REASON_WORDS[reason].toLowerCase(),
     times: exercises.reduce((times, { reasons: given }) => times + (given[reason] ?? 0), 0),
@@ -60,7 +60,7 @@ function reasonsRow(exercises: ExerciseFigures[]): Text[][] {
     .filter(({ times }) => times > 0)
     .sort((a, b) => b.times - a.times)
     .map(({ words, times }) => `${words} (${times})`);
-  return reasons.length > 0 ? [[`Reasons for skipping or stopping short: ${reasons.join(', ')}`]] : [];
+  return reasons.length > 0 ? `Reasons for skipping or stopping short: ${reasons.join(', ')}` : undefined;
 }
 
 export function exercisesSection({ figures, formats, width }: Draft): Section {
@@ -70,5 +70,5 @@ export function exercisesSection({ figures, formats, width }: Draft): Section {
   }
   const title = total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
   const rows = [...exercises].sort(byCompletion).map((exercise) => exerciseRow(exercise, figures.range, formats));
-  return table({ title, columns: COLUMNS, rows: [...rows, ...reasonsRow(exercises)] }, width);
+  return table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width);
 }

@@ -48,7 +48,7 @@ function conditionLine(condition: Condition, { figures: { range, today }, format
   const site = siteOf(condition);
   const elapsed = timeSinceStart(condition, range.to);
   const text: Text = [
-    ...(site ? [{ bold: site }, ', ', title] : [{ bold: title }]),
+    ...(site ? [{ bold: site }, ', ', { quoted: title }] : [{ bold: title }]),
     elapsed && ' · ',
     elapsed && { bold: elapsed },
     startDate && ` (${formats.fullDate(startDate)})`,
@@ -85,7 +85,7 @@ export function questionsSection({ questions, width }: Draft): Section | null {
   if (questions.length === 0) return null;
   const listWidth = width - 2 * BOX.across - 2 - BOX.labelWidth;
   return {
-    rows: questions.map((question, index) => paragraph([questions.length > 1 && `${index + 1}. `, question], listWidth)),
+    rows: questions.map((question, index) => paragraph([questions.length > 1 && `${index + 1}. `, { quoted: question }], listWidth)),
     frame: (rows, isContinued) => {
       const inside = sideBySide(
         [heading(continued('Wants to ask', isContinued), null, BOX.labelWidth), BOX.labelWidth],

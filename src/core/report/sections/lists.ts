@@ -30,7 +30,7 @@ export function recordsSection(draft: Draft): Section | null {
       ` · ${RECORD_KIND_NAMES[kind].one}`,
       place && ' · ',
       place,
-      ...(draft.includes('notes') && notes ? ['\n', notes] : []),
+      ...(draft.includes('notes') && notes ? ['\n', { quoted: notes }] : []),
     ],
   ]);
   return datedList('Records', rows.length > 0 ? rows : [['No records were entered for this period.']], draft);
@@ -41,7 +41,7 @@ export function notesSection(draft: Draft): Section | null {
     .filter(({ medicine }) => draft.includes(medicine ? 'medications' : 'symptoms'))
     .map(({ date, medicine, text }): Text[] => [
       draft.formats.fullDate(date),
-      [...(medicine ? [{ bold: medicine }, ' '] : []), text],
+      [...(medicine ? [{ bold: medicine }, ' '] : []), { quoted: text }],
     ]);
   return datedList('Notes, as written', rows, draft);
 }
