@@ -2,10 +2,18 @@ import type { Page } from '@playwright/test';
 import type { ReportDocument } from '@/core/report';
 import { createFormats } from '@/core/time';
 import { march } from '@test/programs';
-import { putCheckIns, reportOf, seedThirtyDays, seedWorstCase, storeWith, THIRTY_DAYS, WHOLE_YEAR } from '@test/report';
+import {
+  putCheckIns,
+  reportOf,
+  seedThirtyDays,
+  seedWorstCase,
+  storeWith,
+  THIRTY_DAYS,
+  WHOLE_YEAR,
+} from '@test/report';
 import { british } from '@test/time';
 import { expect, expectAccessible, test } from './app';
-import { expectFooterOnEveryPage, printToPdf } from './report';
+import { expectFooterOnEveryPage, printToPdf, unwrap } from './report';
 
 const NOW = '2026-04-01 09:00';
 const american = createFormats({ tag: 'en-US', hour12: true, firstWeekday: 0 });
@@ -32,7 +40,8 @@ async function layoutFaults(page: Page, { html, paper }: ReportDocument, font?: 
         const { left, right, width } = range.getBoundingClientRect();
         const frame = owner.closest('td, th, svg, .body, .foot')!.getBoundingClientRect();
         const size = parseFloat(getComputedStyle(owner).fontSize);
-        if (width > 0 && (left < frame.left - 4 || right > frame.right + 4)) note(`“${owner.textContent}” sticks out`);
+        if (width > 0 && (left < frame.left - 4 || right > frame.right + 4))
+          note(`“${owner.textContent}” sticks out`);
         if ((owner.closest('svg') ? size : points(size)) < 9.99) note(`“${owner.textContent}” is small`);
       }
     });
@@ -57,7 +66,7 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
   const { store } = await storeWith(NOW, seedThirtyDays);
   const report = await reportOf(store, THIRTY_DAYS, []);
   const pdf = await printToPdf(context, report.html);
-  const [first, ...later] = pdf.pages;
+  const [first, ...later] = pdf.unwrapped;
 
   expect(pdf).toMatchObject({ size: '595 x 842', images: 0, pages: { length: report.pages } });
   expectFooterOnEveryPage(pdf);
@@ -76,9 +85,9 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
     '75% of 24 doses: 18 taken, 4 skipped (not needed), 2 missed (no answer)',
     '3 doses on 2 days, at most 2 in a day',
   ]) {
-    expect(first).toContain(text);
+    expect(first).toContain(unwrap(text));
   }
-  expect(first).toMatch(/Squats .* 1 0 0 4 20% 6\.0 \(1 rating\).*Ankle pumps .* 27 1 1 1 92% not rated/);
+  expect(first).toMatch(/Squats40kgMon100420%6\.0\(1rating\)Anklepumps20repsDaily2711192%notrated/);
   for (const text of [
     'Squats 30 to 40 kg',
     'Naproxen 2 Mar – 11 Mar 500 mg daily',
@@ -87,25 +96,38 @@ test('30 days print the figures that were worked out on paper', async ({ page, c
     'pain <3 & easing',
     'Bring the brace',
   ]) {
-    expect(later.join(' ')).toContain(text);
+    expect(later.join('')).toContain(unwrap(text));
   }
   expect(await layoutFaults(page, report)).toEqual([]);
   await expectAccessible(page);
 });
 
-test('the worst year loses no row and overflows no page, on A4 or Letter, in any font', async ({ page, context }) => {
+test('the worst year loses no row and overflows no page, on A4 or Letter, in any font', async ({
+  page,
+  context,
+}) => {
   const { store } = await storeWith(NOW, seedWorstCase);
-  for (const [formats, size] of [[british, '595 x 842'], [american, '612 x 792']] as const) {
+  for (const [formats, size] of [
+    [british, '595 x 842'],
+    [american, '612 x 792'],
+  ] as const) {
     const report = await reportOf(store, WHOLE_YEAR, [], formats);
     const pdf = await printToPdf(context, report.html);
     expect(pdf).toMatchObject({ size, pages: { length: report.pages } });
     expectFooterOnEveryPage(pdf);
 
     // Exercise n was done on n + 1 days, and each medicine taken 5 times: 465 of 30 × 365, and 75 doses.
-    expect(pdf.pages[0]).toContain('4% (465 of 10950)');
+    expect(pdf.unwrapped[0]).toContain(unwrap('4% (465 of 10950)'));
     expect(pdf.pages[0]).toContain('(75 of 7650)');
     const text = pdf.pages.join(' ');
-    for (const [label, count] of Object.entries({ Exercise: 30, Medicine: 15, Question: 8, Note: 13, Letter: 3, Condition: 3 })) {
+    for (const [label, count] of Object.entries({
+      Exercise: 30,
+      Medicine: 15,
+      Question: 8,
+      Note: 13,
+      Letter: 3,
+      Condition: 3,
+    })) {
       expect(new Set(text.match(new RegExp(`${label}\\d+`, 'g'))).size, label).toBe(count);
     }
     for (const font of [undefined, '"DejaVu Sans", Verdana, sans-serif']) {

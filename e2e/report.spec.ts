@@ -1,7 +1,9 @@
 import { button, expect, expectAccessible, heading, startDemo, startFresh, test } from './app';
 import { watchPrinting } from './report';
 
-test('the report since the last appointment is two taps from Today, and is the previewed document', async ({ page }) => {
+test('the report since the last appointment is two taps from Today, and is the previewed document', async ({
+  page,
+}) => {
   const saveAsPdf = await watchPrinting(page);
   await startDemo(page);
   await button(page, 'Report').click();
@@ -10,7 +12,10 @@ test('the report since the last appointment is two taps from Today, and is the p
   await expectAccessible(page);
 
   await button(page, /^Preview, \d pages/).click();
-  const preview = page.getByTitle(/^Recovery report/).filter({ visible: true }).contentFrame();
+  const preview = page
+    .getByTitle(/^Recovery report/)
+    .filter({ visible: true })
+    .contentFrame();
   expect(html).toContain(await preview.locator('main').innerHTML());
   await button(page, 'Enlarge').click();
   await expect(button(page, 'Fit to width')).toBeVisible();
@@ -22,7 +27,7 @@ test('a name and what is left out are remembered, and printed', async ({ page })
   await button(page, 'Report').click();
   await button(page, /^What to include/).click();
   await page.getByRole('switch', { name: /^Medications/ }).click();
-  await button(page, /^Edit name and birth date/).click();
+  await button(page, /^Add your name/).click();
   await page.getByRole('textbox', { name: /^Name/ }).fill('Ana <Díaz>');
   await button(page, 'Save').click();
   await expect(page.getByText('Ana <Díaz>')).toBeVisible();

@@ -1,7 +1,10 @@
 import { button, expect, heading, startDemo, test } from '../app';
 import { expectFooterOnEveryPage, printToPdf, watchPrinting } from '../report';
 
-test('check 10: 30 days with all sections make a PDF with charts, percentages and the disclaimer', async ({ page, context }) => {
+test('check 10: 30 days with all sections make a PDF with charts, percentages and the disclaimer', async ({
+  page,
+  context,
+}) => {
   const saveAsPdf = await watchPrinting(page);
   await startDemo(page);
   await button(page, 'Report').click();
@@ -13,7 +16,9 @@ test('check 10: 30 days with all sections make a PDF with charts, percentages an
   expect(fileName).toBe('Recovery report 2026-03-29 to 2026-04-27 Sam Example');
   expectFooterOnEveryPage(pdf);
   expect(pdf.pages[0]).toMatch(/Pain by day.*Where.*Worst 10.*None 0/);
-  expect(pdf.pages[0]).toMatch(/Exercises: \d+% \([\d.]+ of \d+\).*Medicines: \d+% of scheduled doses \(\d+ of \d+\)/);
+  expect(pdf.unwrapped[0]).toMatch(
+    /Exercises:\d+%\([\d.]+of\d+\).*Medicines:\d+%ofscheduleddoses\(\d+of\d+\)/,
+  );
   expect(pdf.pages[0]).toContain('Not included: private notes.');
   expect(pdf.pages.join(' ')).toMatch(/Other scores.*Records.*Activity/);
 });

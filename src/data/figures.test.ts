@@ -1,6 +1,14 @@
 import { prescribed } from '@test/exercises';
 import { march, marchDays } from '@test/programs';
-import { putCheckIns, putCondition, putExercise, putMarks, seedThirtyDays, storeWith, THIRTY_DAYS } from '@test/report';
+import {
+  putCheckIns,
+  putCondition,
+  putExercise,
+  putMarks,
+  seedThirtyDays,
+  storeWith,
+  THIRTY_DAYS,
+} from '@test/report';
 import { british } from '@test/time';
 import { percentText } from '@/core/adherence';
 import { periodsOf } from '@/core/charts';
@@ -12,13 +20,20 @@ import { readFigures, readFirstLoggedDate } from './figures';
 import { importHealthDays } from './health';
 import type { Tx } from './store';
 
-async function figuresFor(range: DateRange, seed: (tx: Tx) => Promise<unknown>, conditionId: string | null = null) {
+async function figuresFor(
+  range: DateRange,
+  seed: (tx: Tx) => Promise<unknown>,
+  conditionId: string | null = null,
+) {
   const { store } = await storeWith('2026-04-01 09:00', seed);
   return store.read((db) => readFigures(db, range, conditionId));
 }
 
 const painFrom = (firstDay: number, scores: (number | null)[]) => (tx: Tx) =>
-  putCheckIns(tx, scores.map((pain, day) => ({ date: march(firstDay + day), pain })));
+  putCheckIns(
+    tx,
+    scores.map((pain, day) => ({ date: march(firstDay + day), pain })),
+  );
 const fortnight = { from: march(2), to: march(15) };
 
 describe('a mean', () => {
@@ -39,7 +54,10 @@ describe('a mean', () => {
 
 test('a day with only a mark is a check-in day, and one whose answers were cleared is not', async () => {
   const { checkInDays } = await figuresFor(fortnight, async (tx) => {
-    await putCheckIns(tx, [{ date: march(2), pain: null, flare: false }, { date: march(3), note: 'Stiff' }]);
+    await putCheckIns(tx, [
+      { date: march(2), pain: null, flare: false },
+      { date: march(3), note: 'Stiff' },
+    ]);
     await putMarks(tx, [{ date: march(4), region: 'neck' }]);
   });
   expect(checkInDays).toBe(2);
@@ -79,7 +97,11 @@ describe('with two conditions', () => {
       { date: march(9), view: 'back', region: 'left-achilles', intensity: 1 },
       { date: march(9), region: 'left-hip', intensity: 7 },
     ]);
-    for (const [name, conditionId] of [['Heel drops', 'heel'], ['Clams', 'hip'], ['Walking', null]] as const) {
+    for (const [name, conditionId] of [
+      ['Heel drops', 'heel'],
+      ['Clams', 'hip'],
+      ['Walking', null],
+    ] as const) {
       const programId = await saveProgram(tx, { name, conditionId, startDate: march(2) });
       await putExercise(tx, programId, name, { [march(2)]: prescribed() });
     }
@@ -87,26 +109,38 @@ describe('with two conditions', () => {
 
   test('each region has a line of its own', async () => {
     const { heat } = await figuresFor(fortnight, seed);
-    expect(heat.map(({ region, line }) => [region, line.at(-1)?.value])).toEqual([['left-achilles', 1], ['left-hip', 7]]);
+    expect(heat.map(({ region, line }) => [region, line.at(-1)?.value])).toEqual([
+      ['left-achilles', 1],
+      ['left-hip', 7],
+    ]);
   });
 
   test('choosing one leaves out the other’s region and program', async () => {
     const { heat, otherRegions, exercises } = await figuresFor(fortnight, seed, 'heel');
     expect([heat.map(({ region }) => region), otherRegions]).toEqual([['left-achilles'], 1]);
-    expect(exercises.exercises.map(({ plan }) => plan.exercise.name).sort()).toEqual(['Heel drops', 'Walking']);
+    expect(exercises.exercises.map(({ plan }) => plan.exercise.name).sort()).toEqual([
+      'Heel drops',
+      'Walking',
+    ]);
   });
 });
 
 test('a week with nothing scheduled has no percentage', async () => {
   const figures = await figuresFor({ from: '2026-02-23', to: march(8) }, seedThirtyDays);
   const weeks = countsByPeriod(figures, periodsOf(figures.range, 1, 'week'));
-  expect(weeks.map(({ exercises, doses }) => [percentText(exercises), doses.asNeeded])).toEqual([['—', 0], ['88%', 2]]);
+  expect(weeks.map(({ exercises, doses }) => [percentText(exercises), doses.asNeeded])).toEqual([
+    ['—', 0],
+    ['88%', 2],
+  ]);
 });
 
 test('markers list what changed, in order, with flare days in a row as one', async () => {
   const figures = await figuresFor({ from: march(3), to: march(31) }, async (tx) => {
     await seedThirtyDays(tx);
-    await putCheckIns(tx, marchDays(7, 8).map((date) => ({ date, flare: true })));
+    await putCheckIns(
+      tx,
+      marchDays(7, 8).map((date) => ({ date, flare: true })),
+    );
   });
   expect(markersOf(figures, british).map(({ date, text }) => `${date.slice(8)} ${text}`)).toEqual([
     '06 Flare, 3 days',

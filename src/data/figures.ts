@@ -15,7 +15,11 @@ import type { Db } from './store';
 /** Check-ins with any answer, oldest first. Notes stay behind: ten years of them would be most of the reading. */
 export function readDayScores(db: Db, { from, to }: DateRange): Promise<DayScores[]> {
   const { date, pain, stiffness, sleep, energy, mood, flare, note } = checkIns;
-  const hasAnswer = or(...SCORE_KEYS.map((key) => isNotNull(checkIns[key])), eq(flare, true), isNotNull(note));
+  const hasAnswer = or(
+    ...SCORE_KEYS.map((key) => isNotNull(checkIns[key])),
+    eq(flare, true),
+    isNotNull(note),
+  );
   return db
     .select({ date, pain, stiffness, sleep, energy, mood, flare })
     .from(checkIns)
@@ -25,12 +29,17 @@ export function readDayScores(db: Db, { from, to }: DateRange): Promise<DayScore
 
 function readMarks(db: Db, { from, to }: DateRange): Promise<MarkedPlace[]> {
   const { date, view, region, intensity, kind } = painMarks;
-  return db.select({ date, view, region, intensity, kind }).from(painMarks).where(between(date, from, to)).orderBy(date);
+  return db
+    .select({ date, view, region, intensity, kind })
+    .from(painMarks)
+    .where(between(date, from, to))
+    .orderBy(date);
 }
 
 /** A program that names no condition could be for any, so only those of another condition are left out. */
 async function readProgramIdsFor(db: Db, conditionId: string, conditionIds: string[]): Promise<string[]> {
-  const isForAnother = (owner: string | null): boolean => owner !== null && owner !== conditionId && conditionIds.includes(owner);
+  const isForAnother = (owner: string | null): boolean =>
+    owner !== null && owner !== conditionId && conditionIds.includes(owner);
   return (await readPrograms(db)).filter((program) => !isForAnother(program.conditionId)).map(({ id }) => id);
 }
 
@@ -39,7 +48,13 @@ export async function readFigures(db: Db, range: DateRange, conditionId: string 
   const { today } = db.moment;
   const conditions = await readConditions(db);
   const condition = conditions.find(({ id }) => id === conditionId) ?? null;
-  const programIds = condition ? await readProgramIdsFor(db, condition.id, conditions.map(({ id }) => id)) : undefined;
+  const programIds = condition
+    ? await readProgramIdsFor(
+        db,
+        condition.id,
+        conditions.map(({ id }) => id),
+      )
+    : undefined;
   return figuresOf({
     range,
     today,
@@ -57,7 +72,13 @@ export async function readFigures(db: Db, range: DateRange, conditionId: string 
 /** Where "all" begins, or null with nothing logged. Health days do not count: a store reaches back before any injury. */
 export async function readFirstLoggedDate(db: Db): Promise<LocalDate | null> {
   const dates: LocalDate[] = [];
-  for (const column of [checkIns.id, painMarks.date, programs.startDate, medications.startDate, readings.date]) {
+  for (const column of [
+    checkIns.id,
+    painMarks.date,
+    programs.startDate,
+    medications.startDate,
+    readings.date,
+  ]) {
     const [first] = await db.select({ date: min(column) }).from(column.table);
     if (first?.date) dates.push(first.date);
   }

@@ -1,12 +1,31 @@
 import { march } from '@test/programs';
-import { putAppointment, putCondition, putMarks, reportOf, seedThirtyDays, storeWith, THIRTY_DAYS } from '@test/report';
-import { PART_NAMES, paperFor, rangeProblem, REPORT_PARTS, savedReportPath, type ReportPart } from '@/core/report';
+import {
+  putAppointment,
+  putCondition,
+  putMarks,
+  reportOf,
+  seedThirtyDays,
+  storeWith,
+  THIRTY_DAYS,
+} from '@test/report';
+import {
+  PART_NAMES,
+  paperFor,
+  rangeProblem,
+  REPORT_PARTS,
+  savedReportPath,
+  type ReportPart,
+} from '@/core/report';
 import { seedDemo } from './demo';
 import { changeReportChoices, deleteReport, keepReport, readReportSetup, readSavedReports } from './reports';
 
 const NOW = '2026-04-01 09:00';
 const wordsOf = ({ html }: { html: string }) =>
-  html.replace(/<style>.*<\/style>/s, '').replace(/<\/?b>/g, '').replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+  html
+    .replace(/<style>.*<\/style>/s, '')
+    .replace(/<\/?b>/g, '')
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
 
 describe('the period', () => {
   const setupWith = async (...appointments: string[]) => {
@@ -24,11 +43,17 @@ describe('the period', () => {
   });
 
   test.each([[[]], [['2025-04-01']]])('is 30 days with no appointment within a year: %j', async (dates) => {
-    expect(await setupWith(...dates)).toMatchObject({ period: '30', periods: ['7', '30', '90'], range: { from: march(3) } });
+    expect(await setupWith(...dates)).toMatchObject({
+      period: '30',
+      periods: ['7', '30', '90'],
+      range: { from: march(3) },
+    });
   });
 
   test('of 7 days on 8 March is 2 to 8 March, and is remembered', async () => {
-    const { store } = await storeWith('2026-03-08 09:00', (tx) => changeReportChoices(tx, () => ({ period: '7' })));
+    const { store } = await storeWith('2026-03-08 09:00', (tx) =>
+      changeReportChoices(tx, () => ({ period: '7' })),
+    );
     expect((await store.read(readReportSetup)).range).toEqual({ from: march(2), to: march(8) });
   });
 
@@ -72,7 +97,9 @@ describe('a part that is left out', () => {
 
   test('is activity when there is no health data', async () => {
     const { store } = await storeWith(NOW, async () => {});
-    expect(wordsOf(await reportOf(store, null))).toContain('Not included: private notes, activity (no health data).');
+    expect(wordsOf(await reportOf(store, null))).toContain(
+      'Not included: private notes, activity (no health data).',
+    );
   });
 });
 
@@ -104,11 +131,19 @@ test('no text interprets a trend', async () => {
   await seedDemo(store);
   const words = wordsOf(await reportOf(store, { from: march(2), to: '2026-04-27' }));
   expect(words).toContain('Other scores');
-  expect(words).not.toMatch(/improv|worsen|better|worse\b|progressing|on track|should|normal|significant|[↑↓]/i);
+  expect(words).not.toMatch(
+    /improv|worsen|better|worse\b|progressing|on track|should|normal|significant|[↑↓]/i,
+  );
 });
 
 test('the paper follows the region', () => {
-  expect(['en-US', 'fr-CA', 'en-GB', 'de', 'ca-ES'].map((tag) => paperFor(tag).name)).toEqual(['Letter', 'Letter', 'A4', 'A4', 'A4']);
+  expect(['en-US', 'fr-CA', 'en-GB', 'de', 'ca-ES'].map((tag) => paperFor(tag).name)).toEqual([
+    'Letter',
+    'Letter',
+    'A4',
+    'A4',
+    'A4',
+  ]);
 });
 
 test('a report shared twice is kept once, and deleting it removes its file', async () => {
@@ -119,7 +154,9 @@ test('a report shared twice is kept once, and deleting it removes its file', asy
   await keepReport(services, report, Uint8Array.of(1));
 
   const kept = await store.read(readSavedReports);
-  expect(kept).toMatchObject([{ ...THIRTY_DAYS, title: 'Recovery report 2026-03-02 to 2026-03-31 Sam Example' }]);
+  expect(kept).toMatchObject([
+    { ...THIRTY_DAYS, title: 'Recovery report 2026-03-02 to 2026-03-31 Sam Example' },
+  ]);
   expect(await files.read(savedReportPath(kept[0]!.id))).toEqual(Uint8Array.of(1));
 
   await deleteReport(services, kept[0]!.id);

@@ -59,7 +59,10 @@ export async function readReportSetup(db: Db): Promise<ReportSetup> {
   };
 }
 
-export async function changeReportChoices(tx: Tx, change: (choices: ReportChoices) => Partial<ReportChoices>): Promise<void> {
+export async function changeReportChoices(
+  tx: Tx,
+  change: (choices: ReportChoices) => Partial<ReportChoices>,
+): Promise<void> {
   const choices = await reportChoices.read(tx);
   await reportChoices.write(tx, { ...choices, ...change(choices) });
 }
@@ -76,7 +79,11 @@ async function readNotes(db: Db, range: DateRange): Promise<PrivateNote[]> {
 }
 
 /** With several conditions there is no one start to count from. */
-async function readPainSinceStart(db: Db, [condition, another]: Condition[], range: DateRange): Promise<DatedValue[]> {
+async function readPainSinceStart(
+  db: Db,
+  [condition, another]: Condition[],
+  range: DateRange,
+): Promise<DatedValue[]> {
   if (another || !condition?.startDate || condition.startDate >= range.from) return [];
   const scores = await readDayScores(db, { from: condition.startDate, to: range.to });
   return scores.flatMap(({ date, pain }) => (pain === null ? [] : { date, value: pain }));
@@ -113,11 +120,17 @@ interface ReportShelf {
 }
 
 /** The id comes from the content, so sharing the same report twice keeps one copy. */
-export async function keepReport({ store, files }: ReportShelf, report: ReportDocument, rendered: Uint8Array): Promise<void> {
+export async function keepReport(
+  { store, files }: ReportShelf,
+  report: ReportDocument,
+  rendered: Uint8Array,
+): Promise<void> {
   const { html, title, range, parts, pages } = report;
   const id = bytesToHex(sha256(utf8ToBytes(html)));
   await files.write(savedReportPath(id), rendered);
-  await store.write((tx) => replaceRows(tx, reports, [{ id, title, ...range, parts, pages, createdAt: tx.moment.now }]));
+  await store.write((tx) =>
+    replaceRows(tx, reports, [{ id, title, ...range, parts, pages, createdAt: tx.moment.now }]),
+  );
 }
 
 /** The file goes first, so that a failure never leaves one that the list does not show. */

@@ -7,10 +7,16 @@ import { readSavedReports } from '@/data/reports';
 import { PATIENCE, press, see, startFresh } from '../phone/app';
 import { seedThirtyDays } from '../report';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
 async function sharedFile(times: number) {
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times), PATIENCE);
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
-  return { name: decodeURIComponent(uri).split('/').at(-1), options, text: new TextDecoder().decode(await new File(uri).bytes()) };
+  return {
+    name: decodeURIComponent(uri).split('/').at(-1),
+    options,
+    text: new TextDecoder().decode(await new File(uri).bytes()),
+  };
 }
 
 test('check 10: a report of 30 days reaches the share sheet as a PDF, and can be shared again', async () => {
@@ -25,13 +31,17 @@ test('check 10: a report of 30 days reaches the share sheet as a PDF, and can be
 
   await press('Share PDF');
   const shared = await sharedFile(1);
-  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 595, height: 842, textZoom: 100 }),
+  );
   expect(shared).toMatchObject({
     name: 'Recovery report 2026-03-02 to 2026-03-31 Sam Example.pdf',
     options: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   });
   // Today's ankle pumps are not logged yet, so they are not counted yet.
-  expect(shared.text).toMatch(/^%PDF.*<svg.*Exercises: 84% \(28\.5 of 34\).*75%.*Self-reported\. Not medical advice\./s);
+  expect(shared.text).toMatch(
+    /^%PDF.*<svg.*Exercises: 84% \(28\.5 of 34\).*75%.*Self-reported\. Not medical advice\./s,
+  );
   expect(new Directory(Paths.cache, 'Print').list()).toEqual([]);
 
   await press(/^Earlier reports/);

@@ -43,11 +43,16 @@ export const ReportChoicesSchema = v.object({
 export type ReportChoices = v.InferOutput<typeof ReportChoicesSchema>;
 
 /** Notes are written for oneself, so they are printed only on request. */
-export const DEFAULT_CHOICES: ReportChoices = { period: 'sinceAppointment', leftOut: ['notes'], conditionId: null };
+export const DEFAULT_CHOICES: ReportChoices = {
+  period: 'sinceAppointment',
+  leftOut: ['notes'],
+  conditionId: null,
+};
 
 /** "Since last appointment" needs one that a single report can reach back to. */
 export function periodsOnOffer(lastAppointment: LocalDate | null, today: LocalDate): ReportPeriod[] {
-  const isInReach = lastAppointment && lengthInDays({ from: lastAppointment, to: today }) <= MOST_DAYS_IN_A_REPORT;
+  const isInReach =
+    lastAppointment && lengthInDays({ from: lastAppointment, to: today }) <= MOST_DAYS_IN_A_REPORT;
   return REPORT_PERIODS.filter((period) => period !== 'sinceAppointment' || isInReach);
 }
 
@@ -58,7 +63,10 @@ export function resolvePeriod(
   today: LocalDate,
 ): { period: ReportPeriod; range: DateRange } {
   const period = periodsOnOffer(lastAppointment, today).includes(wanted) ? wanted : '30';
-  const range = period === 'sinceAppointment' ? { from: lastAppointment ?? today, to: today } : lastDays(Number(period), today);
+  const range =
+    period === 'sinceAppointment'
+      ? { from: lastAppointment ?? today, to: today }
+      : lastDays(Number(period), today);
   return { period, range };
 }
 

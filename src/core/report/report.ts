@@ -23,7 +23,12 @@ type Entry = [write: (draft: Draft) => Section | null, part?: ReportPart];
 
 const NO_BREAK_SPACE = '\u00a0';
 
-const SYMPTOM_SUMMARY: Entry[] = [[headerSection], [questionsSection, 'questions'], [comparisonSection], [painSection]];
+const SYMPTOM_SUMMARY: Entry[] = [
+  [headerSection],
+  [questionsSection, 'questions'],
+  [comparisonSection],
+  [painSection],
+];
 const TREATMENT_SUMMARY: Entry[] = [
   [exercisesSection, 'adherence'],
   [medicinesSection, 'medications'],
@@ -59,9 +64,12 @@ function footnoteOf(draft: Draft): string {
   const { figures, conditions, includes } = draft;
   const { condition, otherRegions, exercises, today } = figures;
   const omitted = REPORT_PARTS.filter((part) => !includes(part)).map((part) => PART_NAMES[part]);
-  if (includes('activity') && !figures.health.some(({ date }) => date < today)) omitted.push('activity (no health data)');
-  if (condition && conditions.some(({ id }) => id !== condition.id)) omitted.push('other conditions and their exercises');
-  if (includes('bodyMap') && otherRegions > 0) omitted.push(`marks on ${countOf(otherRegions, 'other body region')}`);
+  if (includes('activity') && !figures.health.some(({ date }) => date < today))
+    omitted.push('activity (no health data)');
+  if (condition && conditions.some(({ id }) => id !== condition.id))
+    omitted.push('other conditions and their exercises');
+  if (includes('bodyMap') && otherRegions > 0)
+    omitted.push(`marks on ${countOf(otherRegions, 'other body region')}`);
   return [
     includes('adherence') && exercises.total.partial > 0 && 'Partial counts as half.',
     omitted.length > 0 && `Not included: ${omitted.join(', ')}.`,

@@ -44,18 +44,28 @@ function SavedReportCard({ report }: { report: SavedReport }): ReactElement {
   const remove = async (): Promise<void> => {
     const message = 'Your entries stay, and so does any copy that you shared.';
     if (!(await feedback.confirm({ title: 'Delete this report?', message, confirmLabel: 'Delete' }))) return;
-    if (await attempt('The report was not deleted.', () => deleteReport(services, report.id))) feedback.announce('Report deleted');
+    if (await attempt('The report was not deleted.', () => deleteReport(services, report.id)))
+      feedback.announce('Report deleted');
   };
 
   return (
     <Card style={{ marginBottom: space.cards }}>
       <Stack gap="tight">
-        <Text strong heading={2}>{formats.range(report)}</Text>
+        <Text strong heading={2}>
+          {formats.range(report)}
+        </Text>
         <Text variant="secondary">{joinDetails(`Made ${made}`, countOf(report.pages, 'page'))}</Text>
         <Text variant="secondary">{includedText((part) => report.parts.includes(part))}</Text>
       </Stack>
       <Row>
-        <Button label={printer.action} spokenLabel={`${printer.action}: ${name}`} icon={Share} grow busy={isBusy} onPress={share} />
+        <Button
+          label={printer.action}
+          spokenLabel={`${printer.action}: ${name}`}
+          icon={Share}
+          grow
+          busy={isBusy}
+          onPress={share}
+        />
         <Button label={`Delete ${name}`} icon={Trash} iconOnly variant="neutral" onPress={remove} />
       </Row>
     </Card>
@@ -65,11 +75,25 @@ function SavedReportCard({ report }: { report: SavedReport }): ReactElement {
 export function EarlierReportsScreen({ navigation }: ScreenProps<'EarlierReports'>): ReactElement {
   const reports = useRead(readSavedReports);
   return (
-    <Screen title="Earlier reports" subtitle="Kept on this device, as they were made" onBack={navigation.goBack} scroll={false}>
+    <Screen
+      title="Earlier reports"
+      subtitle="Kept on this device, as they were made"
+      onBack={navigation.goBack}
+      scroll={false}
+    >
       {reports?.length === 0 ? (
-        <EmptyState icon={FileText} title="No earlier reports" message="Each report that you share is kept here." action={{ label: 'Make one', onPress: () => navigation.popTo('Report') }} />
+        <EmptyState
+          icon={FileText}
+          title="No earlier reports"
+          message="Each report that you share is kept here."
+          action={{ label: 'Make one', onPress: () => navigation.popTo('Report') }}
+        />
       ) : (
-        <FlashList data={reports} keyExtractor={({ id }) => id} renderItem={({ item }) => <SavedReportCard report={item} />} />
+        <FlashList
+          data={reports}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SavedReportCard report={item} />}
+        />
       )}
     </Screen>
   );

@@ -18,15 +18,30 @@ export function FirstPage({ report, onPress }: { report: ReportDocument; onPress
   const { paper, pages } = report;
   const label = `Preview, ${countOf(pages, 'page')}`;
   return (
-    <Tappable role="button" aria-label={label} onPress={onPress} style={[styles.frame, { backgroundColor: colors.card }]}>
+    <Tappable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.frame, { backgroundColor: colors.card }]}
+    >
       <Row spread wrap={false} style={styles.caption}>
         <Text strong color="accent">
           {label}
         </Text>
         <Icon icon={Maximize} />
       </Row>
-      <View onLayout={onLayout} style={{ aspectRatio: paper.width / paper.height, borderTopWidth: 1, borderColor: colors.line }}>
-        {width > 0 && <DocumentPreview report={report} view="thumbnail" width={width} height={(width * paper.height) / paper.width} />}
+      <View
+        onLayout={onLayout}
+        style={{ aspectRatio: paper.width / paper.height, borderTopWidth: 1, borderColor: colors.line }}
+      >
+        {width > 0 && (
+          <DocumentPreview
+            report={report}
+            view="thumbnail"
+            width={width}
+            height={(width * paper.height) / paper.width}
+          />
+        )}
       </View>
     </Tappable>
   );

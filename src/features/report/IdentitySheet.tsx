@@ -23,7 +23,11 @@ export function IdentitySheet({ profile, onClose }: { profile: Profile; onClose(
       v.check((date) => date === null || date <= today, 'A birth date cannot be in the future.'),
     ),
   });
-  const { control, handleSubmit, formState: { isDirty, isSubmitting } } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, isSubmitting },
+  } = useForm({
     resolver: valibotResolver(schema),
     defaultValues: { name: profile.name, birthDate: profile.birthDate },
   });
@@ -34,7 +38,11 @@ export function IdentitySheet({ profile, onClose }: { profile: Profile; onClose(
   const close = useCloseGuard(isDirty, onClose);
 
   return (
-    <Sheet title="Name and birth date" onClose={close} footer={<Button label="Save" busy={isSubmitting} onPress={submit} />}>
+    <Sheet
+      title="Name and birth date"
+      onClose={close}
+      footer={<Button label="Save" busy={isSubmitting} onPress={submit} />}
+    >
       <Controller
         control={control}
         name="name"
@@ -45,9 +53,7 @@ export function IdentitySheet({ profile, onClose }: { profile: Profile; onClose(
       <Controller
         control={control}
         name="birthDate"
-        render={(state) => (
-          <DateField label="Birth date" optional max={today} {...bound(state)} />
-        )}
+        render={(state) => <DateField label="Birth date" optional max={today} {...bound(state)} />}
       />
     </Sheet>
   );

@@ -8,7 +8,6 @@ import { Card } from '@/ui/Card';
 import { Chips } from '@/ui/Chips';
 import { DateField } from '@/ui/DateField';
 import { FieldError } from '@/ui/Field';
-import { Row } from '@/ui/Row';
 
 interface PeriodPickerProps {
   setup: ReportSetup;
@@ -18,7 +17,8 @@ interface PeriodPickerProps {
   problem: string | null;
 }
 
-const periodLabel = (period: ReportPeriod): string => (period === 'sinceAppointment' ? 'Since last appointment' : `${period} days`);
+const periodLabel = (period: ReportPeriod): string =>
+  period === 'sinceAppointment' ? 'Since last appointment' : `${period} days`;
 
 export function PeriodPicker({ setup, dates, onDatesChange, problem }: PeriodPickerProps): ReactElement {
   const today = useToday();
@@ -34,15 +34,28 @@ export function PeriodPicker({ setup, dates, onDatesChange, problem }: PeriodPic
       <Chips<ReportPeriod | 'dates'>
         label="Period"
         hideLabel
-        options={[...setup.periods.map((value) => ({ value, label: periodLabel(value) })), { value: 'dates', label: 'Other dates' }]}
+        options={[
+          ...setup.periods.map((value) => ({ value, label: periodLabel(value) })),
+          { value: 'dates', label: 'Other dates' },
+        ]}
         value={dates ? 'dates' : setup.period}
         onChange={choose}
       />
       {dates && (
-        <Row equal>
-          <DateField label="First day" value={dates.from} max={today} onChange={(from) => onDatesChange({ ...dates, from })} />
-          <DateField label="Last day" value={dates.to} max={today} onChange={(to) => onDatesChange({ ...dates, to })} />
-        </Row>
+        <>
+          <DateField
+            label="First day"
+            value={dates.from}
+            max={today}
+            onChange={(from) => onDatesChange({ ...dates, from })}
+          />
+          <DateField
+            label="Last day"
+            value={dates.to}
+            max={today}
+            onChange={(to) => onDatesChange({ ...dates, to })}
+          />
+        </>
       )}
       {problem && <FieldError message={problem} />}
     </Card>

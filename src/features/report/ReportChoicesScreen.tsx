@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { PART_NAMES, REPORT_PARTS, type ReportPart } from '@/core/report';
-import { capitalised, joinDetails } from '@/core/wording';
+import { capitalised } from '@/core/wording';
 import { readProfile } from '@/data/profile';
 import { changeReportChoices, readReportSetup } from '@/data/reports';
 import { useRead } from '@/state/read';
@@ -40,15 +40,23 @@ export function ReportChoicesScreen({ navigation }: ScreenProps<'ReportChoices'>
     );
 
   return (
-    <Screen title="What to include" subtitle="The report lists what is left out" onBack={navigation.goBack} footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen
+      title="What to include"
+      subtitle="The report lists what is left out"
+      onBack={navigation.goBack}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
       {setup && profile && (
         <>
           <Card list>
             <ListRow
               icon={UserRound}
               title={profile.name ?? 'Add your name'}
-              detail={profile.birthDate ? `Born ${formats.fullDate(profile.birthDate)}` : 'Helps the clinic file the report'}
-              spokenLabel={joinDetails('Edit name and birth date', profile.name)}
+              detail={
+                profile.birthDate
+                  ? `Born ${formats.fullDate(profile.birthDate)}`
+                  : 'Helps the clinic file the report'
+              }
               onPress={() => setEditingIdentity(true)}
             />
           </Card>
@@ -57,7 +65,10 @@ export function ReportChoicesScreen({ navigation }: ScreenProps<'ReportChoices'>
               <Chips<string | null>
                 label="Condition"
                 hint="Choosing one leaves out the other conditions' exercises and body regions."
-                options={[{ value: null, label: 'All' }, ...setup.conditions.map(({ id, title }) => ({ value: id, label: title }))]}
+                options={[
+                  { value: null, label: 'All' },
+                  ...setup.conditions.map(({ id, title }) => ({ value: id, label: title })),
+                ]}
                 value={setup.condition?.id ?? null}
                 onChange={(conditionId) => save((tx) => changeReportChoices(tx, () => ({ conditionId })))}
               />

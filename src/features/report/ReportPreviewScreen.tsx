@@ -27,7 +27,10 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
   if (problem) {
     return (
       <Screen title="Preview" onBack={navigation.goBack}>
-        <Banner message={problem} action={{ label: 'Choose dates', onPress: () => navigation.popTo('Report') }} />
+        <Banner
+          message={problem}
+          action={{ label: 'Choose dates', onPress: () => navigation.popTo('Report') }}
+        />
       </Screen>
     );
   }
@@ -37,12 +40,26 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
       subtitle={report && joinDetails(countOf(report.pages, 'page'), report.paper.name)}
       onBack={navigation.goBack}
       scroll={false}
-      actions={<Button label={isEnlarged ? 'Fit to width' : 'Enlarge'} icon={isEnlarged ? ZoomOut : ZoomIn} iconOnly onPress={() => setEnlarged(!isEnlarged)} />}
+      actions={
+        <Button
+          label={isEnlarged ? 'Fit to width' : 'Enlarge'}
+          icon={isEnlarged ? ZoomOut : ZoomIn}
+          iconOnly
+          onPress={() => setEnlarged(!isEnlarged)}
+        />
+      }
       footer={<ShareButton dates={dates} />}
     >
       <View onLayout={onLayout} style={styles.paper}>
         <View style={StyleSheet.absoluteFill}>
-          {report && width > 0 && <DocumentPreview report={report} width={width} height={height} view={isEnlarged ? 'actualSize' : 'fitted'} />}
+          {report && width > 0 && (
+            <DocumentPreview
+              report={report}
+              width={width}
+              height={height}
+              view={isEnlarged ? 'actualSize' : 'fitted'}
+            />
+          )}
         </View>
       </View>
     </Screen>

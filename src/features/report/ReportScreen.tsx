@@ -41,14 +41,27 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElemen
             <ListRow
               icon={ListChecks}
               title="What to include"
-              detail={joinDetails(setup.condition?.title, includedText((part) => !setup.leftOut.includes(part)))}
+              detail={joinDetails(
+                setup.condition?.title,
+                includedText((part) => !setup.leftOut.includes(part)),
+              )}
               onPress={() => navigation.navigate('ReportChoices')}
             />
             {earlier.length > 0 && (
-              <ListRow icon={History} title="Earlier reports" value={String(earlier.length)} onPress={() => navigation.navigate('EarlierReports')} />
+              <ListRow
+                icon={History}
+                title="Earlier reports"
+                value={String(earlier.length)}
+                onPress={() => navigation.navigate('EarlierReports')}
+              />
             )}
           </Card>
-          {report && !problem && <FirstPage report={report} onPress={() => navigation.navigate('ReportPreview', dates ?? undefined)} />}
+          {report && !problem && (
+            <FirstPage
+              report={report}
+              onPress={() => navigation.navigate('ReportPreview', dates ?? undefined)}
+            />
+          )}
         </>
       )}
     </Screen>

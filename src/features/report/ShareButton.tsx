@@ -9,7 +9,13 @@ import { useServices } from '@/state/services';
 import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
 
-export function ShareButton({ dates, disabled }: { dates: DateRange | null; disabled?: boolean }): ReactElement {
+export function ShareButton({
+  dates,
+  disabled,
+}: {
+  dates: DateRange | null;
+  disabled?: boolean;
+}): ReactElement {
   const services = useServices();
   const formats = useFormats();
   const attempt = useAttempt();

@@ -11,6 +11,11 @@ declare module '@/state/routes' {
 }
 
 export const reportRoutes = defineRoutes(
-  { Report: 'report', ReportChoices: 'report/choices', ReportPreview: 'report/preview', EarlierReports: 'report/earlier' },
+  {
+    Report: 'report',
+    ReportChoices: 'report/choices',
+    ReportPreview: 'report/preview',
+    EarlierReports: 'report/earlier',
+  },
   () => import('./screens'),
 );

@@ -6,7 +6,10 @@ import type { DocumentPreviewProps } from './contract';
 /** The document's own viewport fits it to the width, and a pinch enlarges it. A button does that for one hand. */
 export function DocumentPreview({ report, width, height, view }: DocumentPreviewProps): ReactElement {
   const isStill = view === 'thumbnail';
-  const html = view === 'actualSize' ? report.html.replace('content="width=', 'content="initial-scale=1,width=') : report.html;
+  const html =
+    view === 'actualSize'
+      ? report.html.replace('content="width=', 'content="initial-scale=1,width=')
+      : report.html;
   return (
     <View aria-hidden={isStill} style={{ width, height, pointerEvents: isStill ? 'none' : 'auto' }}>
       <WebView

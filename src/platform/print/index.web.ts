@@ -5,7 +5,13 @@ const FRAME_ID = 'printed-report';
 /** The report is printed from a frame of its own, so that none of the app is on the paper. */
 function loadInFrame(title: string, html: string): Promise<HTMLIFrameElement> {
   document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title, srcdoc: html, tabIndex: -1, ariaHidden: 'true' });
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: FRAME_ID,
+    title,
+    srcdoc: html,
+    tabIndex: -1,
+    ariaHidden: 'true',
+  });
   // Some browsers print nothing from a frame that is not displayed.
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
   return new Promise((resolve) => {

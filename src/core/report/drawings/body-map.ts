@@ -48,18 +48,33 @@ function figure(view: BodyView, heat: readonly RegionHeat[], middle: number): Ma
     const shape = region.views.includes(view) && shapeOf(view, region.region);
     return shape ? { shape, fill: fillOf(region), letter: PIN_LETTERS[rank] } : [];
   });
-  const pins = marked.flatMap(({ shape, letter }) => (letter ? { letter, x: shape.x * SCALE, y: TOP + shape.y * SCALE } : []));
+  const pins = marked.flatMap(({ shape, letter }) =>
+    letter ? { letter, x: shape.x * SCALE, y: TOP + shape.y * SCALE } : [],
+  );
   return markup`${label(capitalised(view), middle, 10)}
 <g transform="translate(${middle} ${TOP}) scale(${String(SCALE)})" fill="none" stroke="#000" stroke-width="2.2" stroke-linejoin="round">
 <clipPath id="${view}-outline"><path d="${outline}"/></clipPath>
 <g clip-path="url(#${view}-outline)">${marked.map(({ shape, fill }) => markup`<path d="${shape.path}" fill="${fill}"/>`)}</g>
 <path d="${detail}" stroke="#777" stroke-width="1.4"/><path d="${outline}"/></g>
 ${sideLetters(view).map(({ letter, x }) => label(letter, middle + x * SCALE, TOP + 14, { isBold: true }))}
-${pinColumn(pins.filter(({ x }) => x < 0), middle - PIN.offset, middle)}
-${pinColumn(pins.filter(({ x }) => x >= 0), middle + PIN.offset, middle)}`;
+${pinColumn(
+  pins.filter(({ x }) => x < 0),
+  middle - PIN.offset,
+  middle,
+)}
+${pinColumn(
+  pins.filter(({ x }) => x >= 0),
+  middle + PIN.offset,
+  middle,
+)}`;
 }
 
 export function bodyMap(heat: readonly RegionHeat[]): Block {
   const figures = BODY_VIEWS.map((view, index) => figure(view, heat, (BODY_MAP_WIDTH * (2 * index + 1)) / 4));
-  return drawing(BODY_MAP_WIDTH, HEIGHT, 'Body map, front and back. The marked regions are listed below.', markup`${figures}`);
+  return drawing(
+    BODY_MAP_WIDTH,
+    HEIGHT,
+    'Body map, front and back. The marked regions are listed below.',
+    markup`${figures}`,
+  );
 }

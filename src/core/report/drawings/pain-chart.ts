@@ -1,5 +1,15 @@
 import { percentOf } from '../../adherence';
-import { barsOf, binsOf, dateAxis, fixedAxis, lineOf, periodsOf, scoreAxis, type DateAxis, type Plot } from '../../charts';
+import {
+  barsOf,
+  binsOf,
+  dateAxis,
+  fixedAxis,
+  lineOf,
+  periodsOf,
+  scoreAxis,
+  type DateAxis,
+  type Plot,
+} from '../../charts';
 import { countsByPeriod, type PeriodCounts } from '../../figures';
 import { eachDate, weekdayOf, type DateRange, type Formats } from '../../time';
 import type { Draft } from '../content';
@@ -45,8 +55,14 @@ const EXERCISES: Strip = {
   top: () => ({ value: 100, text: '0–100%' }),
 };
 
-function stripOf(strip: Strip, counts: PeriodCounts[], dates: DateAxis, top: number): { content: Markup; height: number } {
-  const name = (text: string, line: number): Markup => label(text, 0, top + 11 + 12 * line, { anchor: 'start' });
+function stripOf(
+  strip: Strip,
+  counts: PeriodCounts[],
+  dates: DateAxis,
+  top: number,
+): { content: Markup; height: number } {
+  const name = (text: string, line: number): Markup =>
+    label(text, 0, top + 11 + 12 * line, { anchor: 'start' });
   const numbersFit = strip.numberRows.every(({ write }) =>
     counts.every((day) => Math.max(NARROWEST_DAY_FOR_NUMBERS, widthOf(write(day))) <= dates.dayWidth),
   );
@@ -60,7 +76,8 @@ function stripOf(strip: Strip, counts: PeriodCounts[], dates: DateAxis, top: num
   const scale = strip.top(counts.map((period) => strip.barValue(period) ?? 0));
   const values = fixedAxis([0, scale.value], { top: top + 4, bottom: top + 25 });
   const bars = barsOf(counts, strip.barValue, dates, values).map(
-    ({ x, y, width, height }) => markup`<rect x="${x}" y="${y - 0.5}" width="${width}" height="${height + 0.5}" fill="#555"/>`,
+    ({ x, y, width, height }) =>
+      markup`<rect x="${x}" y="${y - 0.5}" width="${width}" height="${height + 0.5}" fill="#555"/>`,
   );
   return { content: markup`${name(strip.name, 0)}${name(scale.text, 1)}${bars}`, height: 27 };
 }
@@ -70,11 +87,17 @@ function dayLabels(plot: Plot, dates: DateAxis, formats: Formats): Markup {
   const months = [...new Set([from, to].map(formats.month))].join('–');
   const baseline = plot.bottom + 12;
   return markup`${label(months, 0, baseline + 1, { anchor: 'start' })}${eachDate(dates.range).map((date) =>
-    label(String(+date.slice(8)), dates.x(date), baseline + 1, { isBold: weekdayOf(date) === formats.firstWeekday }),
+    label(String(+date.slice(8)), dates.x(date), baseline + 1, {
+      isBold: weekdayOf(date) === formats.firstWeekday,
+    }),
   )}`;
 }
 
-export function painChart({ figures, formats, flags, includes }: Draft, width: number, description: string): Block {
+export function painChart(
+  { figures, formats, flags, includes }: Draft,
+  width: number,
+  description: string,
+): Block {
   const { range, scores, doses, exercises } = figures;
   const top = 14 + (flags.length > 0 ? FLAGS_HEIGHT - 4 : 0);
   const plot = { left: GUTTER, right: width, top, bottom: top + PLOT_HEIGHT };

@@ -30,7 +30,13 @@ export function dateLabels(plot: Plot, dates: DateAxis, formats: Formats): Marku
 }
 
 /** Above its dot, or below in a dip, and a little towards the side on which the line falls away. */
-function valueLabel(dot: Dot, before: Dot | undefined, after: Dot | undefined, text: string, plot: Plot): Markup {
+function valueLabel(
+  dot: Dot,
+  before: Dot | undefined,
+  after: Dot | undefined,
+  text: string,
+  plot: Plot,
+): Markup {
   const isHigher = (other: Dot | undefined): number => Number(other !== undefined && other.y < dot.y - 1);
   const isDip = isHigher(before) + isHigher(after) === 2 && dot.y < plot.bottom - 14;
   const half = widthOf(text) / 2;
@@ -43,7 +49,11 @@ function valueLabel(dot: Dot, before: Dot | undefined, after: Dot | undefined, t
 }
 
 /** With `write`, each dot carries its value, provided that they all have room. */
-export function lineMarkup({ path, spread, dots }: Line, plot: Plot, write?: (value: number) => string): Markup {
+export function lineMarkup(
+  { path, spread, dots }: Line,
+  plot: Plot,
+  write?: (value: number) => string,
+): Markup {
   const tightest = Math.min(...dots.slice(1).map((dot, index) => dot.x - (dots[index]?.x ?? 0)));
   const texts = write ? dots.map(({ mean }) => write(mean)) : [];
   const hasRoom = texts.every((text) => Math.max(9, widthOf(text)) <= tightest);

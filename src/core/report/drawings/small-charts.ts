@@ -1,4 +1,13 @@
-import { binsOf, dateAxis, freeAxis, joinedLineOf, lineOf, periodsOf, scoreAxis, type DatedValue } from '../../charts';
+import {
+  binsOf,
+  dateAxis,
+  freeAxis,
+  joinedLineOf,
+  lineOf,
+  periodsOf,
+  scoreAxis,
+  type DatedValue,
+} from '../../charts';
 import type { Draft } from '../content';
 import { gap, paragraph, sideBySide, stack, type Block } from '../layout/blocks';
 import { markup } from '../layout/markup';
@@ -23,7 +32,9 @@ export interface SmallChart {
 
 function smallChart(chart: SmallChart, { figures: { range }, formats }: Draft, width: number): Block {
   const numbers = chart.values.map(({ value }) => value);
-  const values = chart.scoreTicks ? scoreAxis(PLOT) : freeAxis(chart.startsAtZero ? [0, ...numbers] : numbers, PLOT);
+  const values = chart.scoreTicks
+    ? scoreAxis(PLOT)
+    : freeAxis(chart.startsAtZero ? [0, ...numbers] : numbers, PLOT);
   const write = chart.scoreTicks ?? ((value: number) => formats.number(value));
   const left = Math.max(NARROWEST_GUTTER, ...values.ticks.map(({ value }) => widthOf(write(value)) + 5));
   const plot = { ...PLOT, left, right: width };

@@ -19,7 +19,12 @@ interface LabelStyle {
   colour?: string;
 }
 
-export function label(text: string, x: number, baseline: number, { anchor = 'middle', isBold, colour = '#000' }: LabelStyle = {}): Markup {
+export function label(
+  text: string,
+  x: number,
+  baseline: number,
+  { anchor = 'middle', isBold, colour = '#000' }: LabelStyle = {},
+): Markup {
   return markup`<text x="${x}" y="${baseline}" text-anchor="${anchor}" fill="${colour}"${isBold && markup` font-weight="700"`}>${text}</text>`;
 }
 

@@ -74,7 +74,8 @@ export function continued(title: string, isContinued: boolean): string {
 export function titled(title: string, remark: string | null, rows: Block[], width: number): Section {
   return {
     rows,
-    frame: (shown, isContinued) => underRule(stack(heading(continued(title, isContinued), remark, width), ...shown)),
+    frame: (shown, isContinued) =>
+      underRule(stack(heading(continued(title, isContinued), remark, width), ...shown)),
   };
 }
 
@@ -118,7 +119,9 @@ export function table({ title, columns, rows, note }: Table, width: number): Sec
     frame: (pageRows, isContinued) => {
       const shown = note && !isContinued ? [...pageRows, ...rowBlocks([note])] : pageRows;
       const caption = heading(continued(title, isContinued), null, roomIn(heads, 0));
-      const headRow = heads.map((head, index) => markup`<th${attributes(heads, index)}>${index === 0 ? caption.markup : head}</th>`);
+      const headRow = heads.map(
+        (head, index) => markup`<th${attributes(heads, index)}>${index === 0 ? caption.markup : head}</th>`,
+      );
       const cols = widths.map((points) => markup`<col style="width:${points}pt">`);
       return underRule({
         markup: markup`<table><colgroup>${cols}</colgroup><thead><tr>${headRow}</tr></thead><tbody>${shown.map((row) => row.markup)}</tbody></table>`,

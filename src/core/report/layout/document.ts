@@ -31,7 +31,7 @@ function styleSheet(paper: Paper): Markup {
   return new Markup(`
 @page { size: ${paper.name}; margin: 0 }
 * { box-sizing: border-box; margin: 0 }
-html { -webkit-text-size-adjust: 100%; text-size-adjust: 100%; color-scheme: only light }
+html { background: #fff; -webkit-text-size-adjust: 100%; text-size-adjust: 100%; color-scheme: only light }
 body { width: ${paper.width}pt; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-ligatures: none;
   text-rendering: geometricPrecision;
   font: ${FONT_SIZE}pt/${LINE_HEIGHT}pt Inter, "Helvetica Neue", Roboto, Arial, sans-serif }
@@ -64,7 +64,10 @@ svg { display: block; overflow: visible; font-size: ${FONT_SIZE}px }
 }
 
 /** One HTML file with no script and nothing to fetch, cut into pages that each carry their own footer. */
-export function documentOf({ title, outline, owner, footnote }: DocumentParts, paper: Paper): { html: string; pages: number } {
+export function documentOf(
+  { title, outline, owner, footnote }: DocumentParts,
+  paper: Paper,
+): { html: string; pages: number } {
   const width = contentWidth(paper);
   const numberWidth = width - DISCLAIMER_WIDTH;
   const signature = owner && widthOf(`${owner} · page 99 of 99`) <= numberWidth && `${owner} · `;

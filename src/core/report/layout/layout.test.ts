@@ -15,19 +15,23 @@ const rowsOn = (page: Block[]) => stack(...page).markup.source.match(/\[.*?\]/g)
 test('every row is printed once, on a page that is neither empty nor overfull', () => {
   const heights = fc.array(fc.integer({ min: 14, max: 320 }), { minLength: 1, maxLength: 25 });
   fc.assert(
-    fc.property(fc.array(heights, { minLength: 1, maxLength: 6 }), fc.array(heights, { maxLength: 6 }), (first, later) => {
-      const summary = first.map((rows, index) => section(`s${index}`, rows));
-      const detail = later.map((rows, index) => section(`d${index}`, rows));
-      const extra = section('extra', [60]);
-      const pages = paginate({ summary, detail, ifRoom: { section: extra, before: 1 } }, ROOM);
+    fc.property(
+      fc.array(heights, { minLength: 1, maxLength: 6 }),
+      fc.array(heights, { maxLength: 6 }),
+      (first, later) => {
+        const summary = first.map((rows, index) => section(`s${index}`, rows));
+        const detail = later.map((rows, index) => section(`d${index}`, rows));
+        const extra = section('extra', [60]);
+        const pages = paginate({ summary, detail, ifRoom: { section: extra, before: 1 } }, ROOM);
 
-      const everyRow = [...summary, extra, ...detail].flatMap(({ rows }) => rowsOn(rows));
-      expect(pages.flatMap(rowsOn).sort()).toEqual(everyRow.sort());
-      pages.forEach((page, index) => {
-        expect(rowsOn(page).length).toBeGreaterThan(0);
-        expect(heightOf(page)).toBeLessThanOrEqual(index === 0 ? ROOM.firstPage : ROOM.laterPages);
-      });
-    }),
+        const everyRow = [...summary, extra, ...detail].flatMap(({ rows }) => rowsOn(rows));
+        expect(pages.flatMap(rowsOn).sort()).toEqual(everyRow.sort());
+        pages.forEach((page, index) => {
+          expect(rowsOn(page).length).toBeGreaterThan(0);
+          expect(heightOf(page)).toBeLessThanOrEqual(index === 0 ? ROOM.firstPage : ROOM.laterPages);
+        });
+      },
+    ),
     { seed: 47 },
   );
 });
@@ -51,7 +55,11 @@ test('a right-to-left name cannot reorder the dose beside it', () => {
 });
 
 test('cutting text into passages loses nothing and splits no emoji', () => {
-  const text = fc.string({ unit: fc.constantFrom('a', 'W', '膝', '🦵', 'b ', 'c\n'), minLength: 1, maxLength: 200 });
+  const text = fc.string({
+    unit: fc.constantFrom('a', 'W', '膝', '🦵', 'b ', 'c\n'),
+    minLength: 1,
+    maxLength: 200,
+  });
   fc.assert(
     fc.property(text, (words) => {
       const parts = passagesOf(words, 60, 3).map((passage) => textMarkup(passage.text).source);

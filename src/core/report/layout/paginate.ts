@@ -82,7 +82,11 @@ export function paginate({ summary, ifRoom, detail }: Outline, room: Room): Bloc
   const fromStart = (section: Section): Remainder => ({ section, from: 0 });
 
   const extra = ifRoom ? [ifRoom.section] : [];
-  const fuller = [...summary.slice(0, ifRoom?.before), ...extra, ...summary.slice(ifRoom?.before ?? summary.length)];
+  const fuller = [
+    ...summary.slice(0, ifRoom?.before),
+    ...extra,
+    ...summary.slice(ifRoom?.before ?? summary.length),
+  ];
   if (fitsFirstPage([...fuller, ...detail])) return [[...fuller, ...detail].map(whole)];
   if (fitsFirstPage(fuller)) return [fuller.map(whole), ...flow(detail.map(fromStart), room.laterPages)];
 

@@ -56,7 +56,10 @@ function spansOf(text: Text): Span[] {
   return [text].flat().flatMap((run) => {
     if (!run) return [];
     const { words, style } = spanOf(run);
-    return { style, words: words.replace(/[ \t\r\n]{2,}|[\t\r]/g, (gap) => (gap.includes('\n') ? '\n' : ' ')) };
+    return {
+      style,
+      words: words.replace(/[ \t\r\n]{2,}|[\t\r]/g, (gap) => (gap.includes('\n') ? '\n' : ' ')),
+    };
   });
 }
 
@@ -132,7 +135,8 @@ export function passagesOf(text: Text, width: number, mostLines: number): Passag
   return passages;
 }
 
-const RIGHT_TO_LEFT_WORDS = /([\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]+(?: [\u0590-\u08ff\ufb1d-\ufefc]+)*)/;
+const RIGHT_TO_LEFT_WORDS =
+  /([\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]+(?: [\u0590-\u08ff\ufb1d-\ufefc]+)*)/;
 
 /**
  * Right-to-left text is isolated, or it would pull a neighbouring dose or count across to its side. A name or a quoted

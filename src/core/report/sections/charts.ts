@@ -18,7 +18,9 @@ function chartGrid(title: string, remark: string | null, charts: SmallChart[], d
 }
 
 function howToRead({ figures }: Draft): string {
-  return periodUnitFor(figures.range) === 'day' ? 'A gap is a day with no entry.' : 'Weekly means. Grey: lowest to highest.';
+  return periodUnitFor(figures.range) === 'day'
+    ? 'A gap is a day with no entry.'
+    : 'Weekly means. Grey: lowest to highest.';
 }
 
 export function otherScoresSection(draft: Draft): Section | null {
@@ -28,10 +30,16 @@ export function otherScoresSection(draft: Draft): Section | null {
     const { values, mean, comparison } = figures.scores[key];
     if (key === 'pain' || mean === null) return [];
     const { first, last } = comparison ?? {};
-    const change = first && last ? `First week ${write(first.mean)}, last ${write(last.mean)}: ${changeText(key, first.mean, last.mean, write)}` : TOO_FEW_TO_COMPARE;
+    const change =
+      first && last
+        ? `First week ${write(first.mean)}, last ${write(last.mean)}: ${changeText(key, first.mean, last.mean, write)}`
+        : TOO_FEW_TO_COMPARE;
     return {
       name: SCALES[key].name,
-      caption: [`mean ${write(mean)}, ${coverageText(values.length, figures.range)}`, figures.weeks && `\n${capitalised(change)}`],
+      caption: [
+        `mean ${write(mean)}, ${coverageText(values.length, figures.range)}`,
+        figures.weeks && `\n${capitalised(change)}`,
+      ],
       values,
       scoreTicks: scoreTickLabel(key),
     };
@@ -58,7 +66,8 @@ export function measuresSection(draft: Draft): Section | null {
     caption: `\n${firstToLast(series, draft.formats)}`,
     values: series.readings,
     isOccasional: true,
-    scoreTicks: series.measure.kind === 'goal' ? (value: number) => GOAL_TICKS[value] ?? String(value) : undefined,
+    scoreTicks:
+      series.measure.kind === 'goal' ? (value: number) => GOAL_TICKS[value] ?? String(value) : undefined,
   }));
   return chartGrid('Measurements and goals', null, charts, draft);
 }
@@ -71,12 +80,18 @@ export function activitySection(draft: Draft): Section | null {
   const charts: SmallChart[] = [];
   const otherMeans: Block[] = [];
   for (const metric of HEALTH_METRICS) {
-    const { mean, daysWithData, finishedDays } = healthAverage(figures.health, metric, figures.range, figures.today);
+    const { mean, daysWithData, finishedDays } = healthAverage(
+      figures.health,
+      metric,
+      figures.range,
+      figures.today,
+    );
     if (mean === null) continue;
     const { label: name, unit, decimals } = HEALTH_WORDING[metric];
     const amount = `${formats.number(mean, decimals)} ${unit}`.trim();
     const caption = `mean ${amount} (${daysWithData} of ${countOf(finishedDays, 'day')})`;
-    if (CHARTED_METRICS.includes(metric)) charts.push({ name, caption, values: healthSeries(figures, metric), startsAtZero: true });
+    if (CHARTED_METRICS.includes(metric))
+      charts.push({ name, caption, values: healthSeries(figures, metric), startsAtZero: true });
     else otherMeans.push(paragraph([{ bold: name }, ` ${caption}`], width));
   }
   const rows = [...chartRows(charts, draft), ...otherMeans];

@@ -14,10 +14,17 @@ const COLUMN_WIDTH = 140;
 
 export function meanText(values: readonly DatedValue[], period: DateRange, formats: Formats): Text {
   const within = meanWithin(values, period);
-  return within ? [{ bold: formats.number(within.mean, 1) }, ` (${countOf(within.days, 'day')})`] : 'no entry';
+  return within
+    ? [{ bold: formats.number(within.mean, 1) }, ` (${countOf(within.days, 'day')})`]
+    : 'no entry';
 }
 
-function readingText({ measure, readings }: MeasureSeries, period: DateRange, isOpening: boolean, formats: Formats): Text {
+function readingText(
+  { measure, readings }: MeasureSeries,
+  period: DateRange,
+  isOpening: boolean,
+  formats: Formats,
+): Text {
   const reading = readings.filter(({ date }) => includesDate(period, date)).at(isOpening ? 0 : -1);
   if (!reading) return 'no entry';
   return [{ bold: valueInWords(measure, reading.value, formats) }, ` on ${formats.day(reading.date)}`];
@@ -41,10 +48,14 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
   }
   // When other regions hurt too, overall pain says little about this condition.
   if (includes('bodyMap') && otherRegions > 0) {
-    for (const { region, line } of heat) rows.push(...meanRow(`${regionName(region)}, mean (${directionText('pain')})`, line));
+    for (const { region, line } of heat)
+      rows.push(...meanRow(`${regionName(region)}, mean (${directionText('pain')})`, line));
   }
   if (includes('medications') && doses.total.asNeeded > 0) {
-    rows.push(['As-needed doses logged', ...periods.map((period) => ({ bold: String(doseCountsIn(doses, period).asNeeded) }))]);
+    rows.push([
+      'As-needed doses logged',
+      ...periods.map((period) => ({ bold: String(doseCountsIn(doses, period).asNeeded) })),
+    ]);
   }
   for (const series of includes('progress') ? progress.series : []) {
     if (!series.readings.some(({ date }) => periods.some((period) => includesDate(period, date)))) continue;
@@ -55,6 +66,12 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
   }
   if (rows.length === 0) return null;
 
-  const columns = periods.map((period) => ({ head: formats.range(period), width: (2 * COLUMN_WIDTH) / periods.length }));
-  return table({ title: weeks ? 'First and last week' : 'At a glance', columns: [{}, ...columns], rows }, width);
+  const columns = periods.map((period) => ({
+    head: formats.range(period),
+    width: (2 * COLUMN_WIDTH) / periods.length,
+  }));
+  return table(
+    { title: weeks ? 'First and last week' : 'At a glance', columns: [{}, ...columns], rows },
+    width,
+  );
 }

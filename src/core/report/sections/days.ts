@@ -20,7 +20,11 @@ interface CountColumn extends Column {
 }
 
 /** The exercise and dose columns that are included and have anything to count. */
-function countColumns({ figures, includes }: Draft, width: number, write: (adherence: Adherence) => Text): CountColumn[] {
+function countColumns(
+  { figures, includes }: Draft,
+  width: number,
+  write: (adherence: Adherence) => Text,
+): CountColumn[] {
   const { exercises, doses } = figures;
   const orNothing = (adherence: Adherence): Text => (adherence.scheduled === 0 ? NOTHING : write(adherence));
   const columns: CountColumn[] = [];
@@ -52,7 +56,10 @@ export function periodsSection(draft: Draft): Section | null {
   const { figures, formats, includes, width } = draft;
   const range = loggedRange(draft);
   const unit = periodUnitFor(range) === 'day' ? 'week' : 'month';
-  const columns = countColumns(draft, 124, (adherence) => [{ bold: percentText(adherence) }, ` (${countsText(adherence)})`]);
+  const columns = countColumns(draft, 124, (adherence) => [
+    { bold: percentText(adherence) },
+    ` (${countsText(adherence)})`,
+  ]);
   const pain = figures.scores.pain.values;
   if (includes('symptoms') && pain.length > 0) {
     columns.unshift({ head: 'Pain, mean', width: 86, write: (period) => meanText(pain, period, formats) });
@@ -62,7 +69,10 @@ export function periodsSection(draft: Draft): Section | null {
     [formats.range(period), unit === 'week' && lengthInDays(period) < 7 && ' (part)'],
     ...columns.map(({ write }) => write(period)),
   ]);
-  return table({ title: unit === 'week' ? 'Week by week' : 'Month by month', columns: [{}, ...columns], rows }, width);
+  return table(
+    { title: unit === 'week' ? 'Week by week' : 'Month by month', columns: [{}, ...columns], rows },
+    width,
+  );
 }
 
 function dayTable(draft: Draft, range: DateRange): Section | null {
@@ -76,7 +86,10 @@ function dayTable(draft: Draft, range: DateRange): Section | null {
   const columns = [...scoreColumns, ...countColumns(draft, 64, countsText)];
   if (columns.length === 0 || lengthInDays(range) === 1) return null;
   const rows = countsByPeriod(figures, periodsOf(range, formats.firstWeekday, 'day')).map((day) => [
-    [formats.weekdayAndDay(day.from), includes('symptoms') && figures.flareDates.includes(day.from) && { bold: ' flare' }],
+    [
+      formats.weekdayAndDay(day.from),
+      includes('symptoms') && figures.flareDates.includes(day.from) && { bold: ' flare' },
+    ],
     ...columns.map(({ write }) => write(day)),
   ]);
   return table({ title: 'Day by day', columns: [{}, ...columns], rows }, width);
@@ -89,9 +102,12 @@ function painCalendar({ figures, formats, includes, width }: Draft, range: DateR
   const { gutter, rowHeight } = CALENDAR;
   const cell = (width - gutter) / 31;
   const xOf = (day: number): number => gutter + (day - 0.5) * cell;
-  const row = (description: string, content: Markup): Block => drawing(width, rowHeight, description, content);
+  const row = (description: string, content: Markup): Block =>
+    drawing(width, rowHeight, description, content);
 
-  const dayNumbers = Array.from({ length: 31 }, (_, index) => label(String(index + 1), xOf(index + 1), 11, { colour: '#555' }));
+  const dayNumbers = Array.from({ length: 31 }, (_, index) =>
+    label(String(index + 1), xOf(index + 1), 11, { colour: '#555' }),
+  );
   const months = periodsOf(range, formats.firstWeekday, 'month').map((month) => {
     const name = formats.monthAndYear(month.from);
     const cells = eachDate(month).map((date) => {
@@ -101,7 +117,9 @@ function painCalendar({ figures, formats, includes, width }: Draft, range: DateR
         label(String(pain.get(date) ?? '·'), x, 11),
       ];
     });
-    const spoken = `${name}: ${eachDate(month).map((date) => pain.get(date) ?? 'no entry').join(', ')}`;
+    const spoken = `${name}: ${eachDate(month)
+      .map((date) => pain.get(date) ?? 'no entry')
+      .join(', ')}`;
     return row(spoken, markup`${rule(0, width, 0)}${label(name, 0, 11, { anchor: 'start' })}${cells}`);
   });
   const calendar = stack(row('Days of the month', markup`${dayNumbers}`), ...months);

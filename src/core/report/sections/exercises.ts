@@ -25,7 +25,8 @@ const COLUMNS: Column[] = [
 
 /** Lowest first, since that is the one to talk about. Exercises with nothing scheduled come last. */
 function byCompletion(a: ExerciseFigures, b: ExerciseFigures): number {
-  const share = ({ tally }: ExerciseFigures): number => (tally.scheduled === 0 ? 2 : tally.credit / tally.scheduled);
+  const share = ({ tally }: ExerciseFigures): number =>
+    tally.scheduled === 0 ? 2 : tally.credit / tally.scheduled;
   return share(a) - share(b);
 }
 
@@ -68,7 +69,10 @@ export function exercisesSection({ figures, formats, width }: Draft): Section {
   if (exercises.length === 0) {
     return titled('Exercises', null, [paragraph('No exercises were entered for this period.', width)], width);
   }
-  const title = total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
-  const rows = [...exercises].sort(byCompletion).map((exercise) => exerciseRow(exercise, figures.range, formats));
+  const title =
+    total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
+  const rows = [...exercises]
+    .sort(byCompletion)
+    .map((exercise) => exerciseRow(exercise, figures.range, formats));
   return table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width);
 }

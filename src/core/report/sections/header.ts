@@ -4,7 +4,17 @@ import { coverageText } from '../../figures';
 import type { DateRange, Formats } from '../../time';
 import { countOf, listInWords } from '../../wording';
 import { coveredConditions, type Draft } from '../content';
-import { continued, gap, heading, paragraph, sideBySide, stack, titled, type Block, type Section } from '../layout/blocks';
+import {
+  continued,
+  gap,
+  heading,
+  paragraph,
+  sideBySide,
+  stack,
+  titled,
+  type Block,
+  type Section,
+} from '../layout/blocks';
 import { markup } from '../layout/markup';
 import { linesOf, textMarkup, widthOf, type Text } from '../layout/text';
 
@@ -37,8 +47,10 @@ function siteOf({ side, regions }: Condition): string | null {
   const marked = REGIONS.filter((region) => regions.includes(region));
   const sides = new Set(side ? [side] : marked.map(sideOf));
   const sideWord = [...sides].filter(Boolean).join(' and ').toUpperCase();
-  const isOneSite = sides.size === 1 && marked.length <= 2 && marked.every((region) => sides.has(sideOf(region)));
-  if (marked.length === 0 || !isOneSite) return sideWord ? `${sideWord} ${side === 'both' ? 'sides' : 'side'}` : null;
+  const isOneSite =
+    sides.size === 1 && marked.length <= 2 && marked.every((region) => sides.has(sideOf(region)));
+  if (marked.length === 0 || !isOneSite)
+    return sideWord ? `${sideWord} ${side === 'both' ? 'sides' : 'side'}` : null;
   const parts = listInWords(marked.map((region) => regionName(region).replace(/^(Left|Right) /, '')));
   return `${sideWord} ${parts}`.trim();
 }
@@ -69,15 +81,20 @@ export function headerSection(draft: Draft): Section {
     [
       { bold: rangeWithYear(figures.range, formats) },
       draft.isSinceAppointment && includes('records') && ', since last appointment',
-      (includes('symptoms') || includes('bodyMap')) && ` · check-ins on ${coverageText(figures.checkInDays, figures.range)}`,
+      (includes('symptoms') || includes('bodyMap')) &&
+        ` · check-ins on ${coverageText(figures.checkInDays, figures.range)}`,
       includes('symptoms') && flares > 0 && ` · ${countOf(flares, 'flare day')}`,
     ],
     width,
   );
   return {
-    rows: coveredConditions(figures.condition, draft.conditions).map((condition) => conditionLine(condition, draft)),
+    rows: coveredConditions(figures.condition, draft.conditions).map((condition) =>
+      conditionLine(condition, draft),
+    ),
     frame: (rows, isContinued) =>
-      isContinued ? titled('Conditions', null, rows, width).frame(rows, true) : stack(nameLine(draft), ...rows, period, gap(5)),
+      isContinued
+        ? titled('Conditions', null, rows, width).frame(rows, true)
+        : stack(nameLine(draft), ...rows, period, gap(5)),
   };
 }
 
@@ -85,7 +102,9 @@ export function questionsSection({ questions, width }: Draft): Section | null {
   if (questions.length === 0) return null;
   const listWidth = width - 2 * BOX.across - 2 - BOX.labelWidth;
   return {
-    rows: questions.map((question, index) => paragraph([questions.length > 1 && `${index + 1}. `, { quoted: question }], listWidth)),
+    rows: questions.map((question, index) =>
+      paragraph([questions.length > 1 && `${index + 1}. `, { quoted: question }], listWidth),
+    ),
     frame: (rows, isContinued) => {
       const inside = sideBySide(
         [heading(continued('Wants to ask', isContinued), null, BOX.labelWidth), BOX.labelWidth],

@@ -42,7 +42,10 @@ function regimenText({ tally: { plan }, steps }: MedicineInUse, range: DateRange
     regimenInWords(last.version.regimen, formats),
     last.from > range.from && `${steps.length > 1 ? 'changed' : 'from'} ${formats.day(last.from)}`,
     last.to && last.to <= range.to && `until ${formats.day(last.to)}`,
-    trackFrom && trackFrom > plan.medication.startDate && includesDate(range, trackFrom) && `tracked from ${formats.day(trackFrom)}`,
+    trackFrom &&
+      trackFrom > plan.medication.startDate &&
+      includesDate(range, trackFrom) &&
+      `tracked from ${formats.day(trackFrom)}`,
     ...gaps,
   );
 }
@@ -50,7 +53,8 @@ function regimenText({ tally: { plan }, steps }: MedicineInUse, range: DateRange
 function countsCell({ tally, steps }: MedicineInUse): Text {
   const adherence = doseAdherence(tally.counts);
   const wasAsNeeded = tally.counts.asNeeded > 0 || steps.some(({ version }) => version.regimen.asNeeded);
-  if (adherence.scheduled + tally.counts.extra === 0) return wasAsNeeded ? asNeededInWords(tally) : '— no doses counted yet';
+  if (adherence.scheduled + tally.counts.extra === 0)
+    return wasAsNeeded ? asNeededInWords(tally) : '— no doses counted yet';
   return [
     { bold: percentText(adherence) },
     ` of ${countOf(adherence.scheduled, 'dose')}: ${doseSplitInWords(tally)}`,
@@ -60,13 +64,17 @@ function countsCell({ tally, steps }: MedicineInUse): Text {
 
 export function medicinesSection(draft: Draft): Section {
   const { figures, formats, width } = draft;
-  const hasEnded = ({ steps }: MedicineInUse): number => Number((steps.at(-1)?.to ?? figures.range.to) < figures.range.to);
+  const hasEnded = ({ steps }: MedicineInUse): number =>
+    Number((steps.at(-1)?.to ?? figures.range.to) < figures.range.to);
   const medicines = medicinesInUse(draft).sort((a, b) => hasEnded(a) - hasEnded(b));
   if (medicines.length === 0) {
     return titled('Medicines', null, [paragraph('No medicines were entered for this period.', width)], width);
   }
   const total = doseAdherence(figures.doses.total);
-  const title = total.scheduled === 0 ? 'Medicines' : `Medicines: ${percentText(total)} of scheduled doses (${countsText(total)})`;
+  const title =
+    total.scheduled === 0
+      ? 'Medicines'
+      : `Medicines: ${percentText(total)} of scheduled doses (${countsText(total)})`;
   const rows = medicines.map((medicine) => [
     [{ bold: medicine.tally.plan.medication.name }, ' ', regimenText(medicine, figures.range, formats)],
     countsCell(medicine),

@@ -27,9 +27,19 @@ export function methodSection({ figures, formats, includes, width }: Draft): Sec
       'Doses',
       'are taken out of taken, skipped and missed. Missed means no answer within 12 hours, so the dose may still have been taken. As-needed and extra doses are listed and not counted.',
     ],
-    [includes('activity') && health.length > 0, 'Activity', 'means leave out days without data and the unfinished day.'],
-    [true, `Made on ${formats.fullDate(today)}`, 'with Injury Recovery Tracker, from what the person entered. It repeats and counts those entries and draws no conclusion.'],
+    [
+      includes('activity') && health.length > 0,
+      'Activity',
+      'means leave out days without data and the unfinished day.',
+    ],
+    [
+      true,
+      `Made on ${formats.fullDate(today)}`,
+      'with Injury Recovery Tracker, from what the person entered. It repeats and counts those entries and draws no conclusion.',
+    ],
   ];
-  const rows = entries.flatMap(([applies, subject, rule]) => (applies ? paragraph([{ bold: subject }, ` ${rule}`], width) : []));
+  const rows = entries.flatMap(([applies, subject, rule]) =>
+    applies ? paragraph([{ bold: subject }, ` ${rule}`], width) : [],
+  );
   return titled('How the figures are counted', null, rows, width);
 }

@@ -6,7 +6,17 @@ import type { ReportPart } from '../choices';
 import type { Draft } from '../content';
 import { BODY_MAP_WIDTH, bodyMap, PIN_LETTERS } from '../drawings/body-map';
 import { painChart, painChartAxis } from '../drawings/pain-chart';
-import { gap, heading, paragraph, sideBySide, stack, titled, underRule, type Block, type Section } from '../layout/blocks';
+import {
+  gap,
+  heading,
+  paragraph,
+  sideBySide,
+  stack,
+  titled,
+  underRule,
+  type Block,
+  type Section,
+} from '../layout/blocks';
 import { linesOf, type Text } from '../layout/text';
 
 const GAP = 12;
@@ -26,12 +36,15 @@ type Unflagged = Omit<Draft, 'flags'>;
 
 export const hasPainChart = ({ figures, includes }: Unflagged): boolean =>
   includes('symptoms') && figures.scores.pain.values.length > 0;
-const hasBodyMap = ({ figures, includes }: Unflagged): boolean => includes('bodyMap') && figures.heat.length > 0;
+const hasBodyMap = ({ figures, includes }: Unflagged): boolean =>
+  includes('bodyMap') && figures.heat.length > 0;
 const chartWidth = (draft: Unflagged): number => draft.width - (hasBodyMap(draft) ? BODY_MAP_WIDTH + GAP : 0);
 
 /** A part that is left out leaves no marker either: a dose change would name the medicine. */
 export function flagsFor(draft: Unflagged): Flag<Marker>[] {
-  const markers = markersOf(draft.figures, draft.formats).filter(({ kind }) => draft.includes(PART_OF_MARKER[kind]));
+  const markers = markersOf(draft.figures, draft.formats).filter(({ kind }) =>
+    draft.includes(PART_OF_MARKER[kind]),
+  );
   return flagsOf(markers, painChartAxis(draft.figures.range, chartWidth(draft)), FLAG_SPACING);
 }
 
@@ -63,7 +76,10 @@ function regionLine(heat: RegionHeat, letter: string | undefined, { figures, for
     mean === null ? 'not rated' : `mean ${formats.number(mean, 1)}, peak ${peak}`,
     `last ${formats.day(lastDate)}`,
   );
-  return paragraph([{ bold: `${letter ? `${letter}\u00a0 ` : ''}${placeName(region, ...views)}` }, ` · ${details}`], width);
+  return paragraph(
+    [{ bold: `${letter ? `${letter}\u00a0 ` : ''}${placeName(region, ...views)}` }, ` · ${details}`],
+    width,
+  );
 }
 
 /** The pain chart beside the body map, and under them the key to each. */
@@ -80,12 +96,17 @@ export function painSection(draft: Draft): Section | null {
   ].flatMap((absence) => (absence ? paragraph(absence, width) : []));
   if (columns.length === 0) return absences.length > 0 ? titled('Pain', null, absences, width) : null;
 
-  const key = hasPainChart(draft) && draft.flags.length > 0 ? [paragraph(flagKey(draft) ?? FLAGS_ELSEWHERE, width)] : [];
+  const key =
+    hasPainChart(draft) && draft.flags.length > 0
+      ? [paragraph(flagKey(draft) ?? FLAGS_ELSEWHERE, width)]
+      : [];
   const drawings = stack(sideBySide(...columns), gap(3), ...key, ...absences);
   const regions = hasBodyMap(draft) ? figures.heat : [];
   return {
     rows: regions.map((region, rank) => regionLine(region, PIN_LETTERS[rank], draft)),
     frame: (rows, isContinued) =>
-      isContinued ? titled('Where', null, rows, width).frame(rows, true) : underRule(stack(drawings, ...rows)),
+      isContinued
+        ? titled('Where', null, rows, width).frame(rows, true)
+        : underRule(stack(drawings, ...rows)),
   };
 }

@@ -18,7 +18,13 @@ const STEPS = [
 ];
 
 /** Mean pain from the start of the condition, which puts the report's few days in their place. */
-export function sinceStartSection({ figures, conditions, painSinceStart, formats, width }: Draft): Section | null {
+export function sinceStartSection({
+  figures,
+  conditions,
+  painSinceStart,
+  formats,
+  width,
+}: Draft): Section | null {
   const { range } = figures;
   const [condition] = coveredConditions(figures.condition, conditions);
   const start = condition?.startDate;
@@ -50,9 +56,23 @@ export function sinceStartSection({ figures, conditions, painSinceStart, formats
   });
 
   const title = `Pain since ${startLabel(condition.startKind).toLowerCase()}`;
-  const reading = step.units === 1 ? `Mean by ${step.unit}, 0–10` : `Mean of ${step.units} ${step.unit}s, up to the ${step.unit} shown`;
-  const key = stack(heading(title, null, KEY_WIDTH), paragraph(`${reading}\nFilled: in this report`, KEY_WIDTH));
+  const reading =
+    step.units === 1
+      ? `Mean by ${step.unit}, 0–10`
+      : `Mean of ${step.units} ${step.unit}s, up to the ${step.unit} shown`;
+  const key = stack(
+    heading(title, null, KEY_WIDTH),
+    paragraph(`${reading}\nFilled: in this report`, KEY_WIDTH),
+  );
   const description = `${title}: ${bins.map(({ mean }) => mean ?? 'no entry').join(', ')}`;
-  const chart = drawing(chartWidth, HEIGHT, description, markup`${rule(0, chartWidth, BAR.bottom, '#000')}${bars}`);
-  return { rows: [sideBySide([key, KEY_WIDTH], [chart, chartWidth])], frame: (rows) => underRule(stack(...rows)) };
+  const chart = drawing(
+    chartWidth,
+    HEIGHT,
+    description,
+    markup`${rule(0, chartWidth, BAR.bottom, '#000')}${bars}`,
+  );
+  return {
+    rows: [sideBySide([key, KEY_WIDTH], [chart, chartWidth])],
+    frame: (rows) => underRule(stack(...rows)),
+  };
 }
