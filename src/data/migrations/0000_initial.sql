@@ -1,3 +1,26 @@
+CREATE TABLE `checkIns` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`pain` integer,
+	`stiffness` integer,
+	`sleep` integer,
+	`energy` integer,
+	`mood` integer,
+	`flare` integer,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `check_ins_by_date` ON `checkIns` (`date`);--> statement-breakpoint
+CREATE TABLE `painMarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`view` text NOT NULL,
+	`region` text NOT NULL,
+	`intensity` integer,
+	`kind` text
+);
+--> statement-breakpoint
+CREATE INDEX `pain_marks_by_date` ON `painMarks` (`date`);--> statement-breakpoint
 CREATE TABLE `exerciseVersions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`exerciseId` text NOT NULL,
@@ -226,6 +249,16 @@ CREATE TABLE `records` (
 );
 --> statement-breakpoint
 CREATE INDEX `records_by_date` ON `records` (`date`);--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`from` text NOT NULL,
+	`to` text NOT NULL,
+	`parts` text NOT NULL,
+	`pages` integer NOT NULL,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_files` (
 	`name` text PRIMARY KEY NOT NULL,
 	`bytes` integer NOT NULL,
