@@ -56,6 +56,8 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
       release(device);
       await eraseHereToo(device);
     } else if (link.question) {
+      // Merging with a folder that this device was not allowed to erase withdraws the delete.
+      if (link.member?.erasing) for (const id of erased) keptAnyway.add(id);
       keep(device);
       await keepAndMerge(device.engine);
     }
@@ -155,6 +157,9 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
         await sync(device);
         const { question, isOn } = await device.link();
         if (wasAsked || question || !isOn) isQuiet = false;
+        // A cut-off file whose writer has forgotten it stays, and every sync tries it again.
+        const { activity } = device.kept;
+        if (activity.phase === 'finished') cloud.calls.read -= activity.unread.filter((why) => why === 'damaged').length;
       }
       isQuiet &&= cloud.calls.read + cloud.calls.create + cloud.calls.remove === 0;
     }
