@@ -120,6 +120,16 @@ describe.each(['webdav', 'icloud'] as const)('with %s', (kind) => {
     expect(await a.asked()).toEqual(['old']);
   });
 
+  test('changes restored after a delete go out in the new generation', async () => {
+    const { cloud, a } = await twoDevicesWithData(kind);
+    const backedUp = await a.log();
+    await deleteAndSync(a);
+    await a.store.write((tx) => tx.merge(backedUp));
+    await a.connect().then(a.sync);
+    expect(cloud.namesLike('changes')).toEqual([expect.stringMatching(/^g1-/)]);
+    expect(await (await connectedDevice(cloud)).asked()).toEqual(['old']);
+  });
+
   test('stopping and starting again asks again', async () => {
     const { a, b } = await twoDevicesWithData(kind);
     await deleteAndSync(a).then(b.sync);

@@ -5,6 +5,9 @@ import { PATIENCE, press } from '../phone/app';
 export async function deleteAllTyping(confirmation: string) {
   await press('Settings');
   await press(/^Delete all data/);
-  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm', {}, PATIENCE), confirmation);
+  await fireEvent.changeText(
+    await screen.findByLabelText('Type DELETE to confirm', {}, PATIENCE),
+    confirmation,
+  );
   await press('Delete everything');
 }

@@ -159,7 +159,8 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
         if (wasAsked || question || !isOn) isQuiet = false;
         // A cut-off file whose writer has forgotten it stays, and every sync tries it again.
         const { activity } = device.kept;
-        if (activity.phase === 'finished') cloud.calls.read -= activity.unread.filter((why) => why === 'damaged').length;
+        if (activity.phase === 'finished')
+          cloud.calls.read -= activity.unread.filter((why) => why === 'damaged').length;
       }
       isQuiet &&= cloud.calls.read + cloud.calls.create + cloud.calls.remove === 0;
     }

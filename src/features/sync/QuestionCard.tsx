@@ -9,7 +9,13 @@ import { useFeedback } from '@/ui/feedback';
 import { Text } from '@/ui/Text';
 import { useChoice } from './choice';
 
-export function QuestionCard({ question, isErasing }: { question: SyncQuestion; isErasing: boolean }): ReactElement {
+export function QuestionCard({
+  question,
+  isErasing,
+}: {
+  question: SyncQuestion;
+  isErasing: boolean;
+}): ReactElement {
   const feedback = useFeedback();
   const choose = useChoice();
 
@@ -26,7 +32,9 @@ export function QuestionCard({ question, isErasing }: { question: SyncQuestion; 
   return (
     <Card title="Sync is paused">
       <Text>{QUESTIONS[question.kind]} Nothing on this device has changed.</Text>
-      {isErasing && <Text>So your delete has not erased what is in iCloud. Merging brings all of it to this device.</Text>}
+      {isErasing && (
+        <Text>So your delete has not erased what is in iCloud. Merging brings all of it to this device.</Text>
+      )}
       {question.kind === 'erased-elsewhere' && (
         <Button label="Erase here too" variant="neutral" onPress={erase} />
       )}

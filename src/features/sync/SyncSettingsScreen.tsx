@@ -80,7 +80,9 @@ export function SyncSettingsScreen({ navigation }: ScreenProps<'SyncSettings'>):
       {isDemo && (
         <Banner title="Not syncing" message="Sample data is never synced. Leave the demo to set up sync." />
       )}
-      {!isDemo && facts?.link.question && <QuestionCard question={facts.link.question} isErasing={facts.link.member?.erasing ?? false} />}
+      {!isDemo && facts?.link.question && (
+        <QuestionCard question={facts.link.question} isErasing={facts.link.member?.erasing ?? false} />
+      )}
       {!isDemo && facts && !facts.link.question && (
         <>
           <StatusCard facts={facts} onSignIn={setUp} />

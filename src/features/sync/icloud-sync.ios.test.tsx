@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { seedDemo } from '@/data/demo';
-import { addQuestion, readOpenQuestions } from '@/data/records';
+import { readOpenQuestions, saveQuestion } from '@/data/records';
 import { readSyncState } from '@/data/sync/link';
 import { changeAppState, installApp, PATIENCE, press, see, startFresh } from '@test/phone/app';
 import { phone } from '@test/reminders/fake-phone';
@@ -13,6 +13,8 @@ jest.mock('@/platform/icloud', () => ({ iCloud: require('@/platform/icloud/drive
 const { fakeICloud } = require('react-native-cloud-storage');
 const { keychain } = require('expo-secure-store');
 
+const QUESTION = { text: 'Can I drive?', askedOn: null, answer: null };
+
 beforeEach(() => fakeICloud.reset());
 
 /** Another iPhone on the account. What it writes reaches this one as placeholders. */
@@ -21,7 +23,10 @@ async function otherPhone() {
   for (const [name, { bytes }] of fakeICloud.container) cloud.files.set(name, bytes);
   const deliver = () => {
     fakeICloud.container = new Map(
-      [...cloud.files].map(([name, bytes]) => [name, fakeICloud.container.get(name) ?? { bytes, presence: 'placeholder' }]),
+      [...cloud.files].map(([name, bytes]) => [
+        name,
+        fakeICloud.container.get(name) ?? { bytes, presence: 'placeholder' },
+      ]),
     );
   };
   return { ...(await connectedDevice(cloud)), deliver };
@@ -35,10 +40,11 @@ async function openSync() {
 test('iCloud is on from the start, says so in onboarding, and carries entries both ways', async () => {
   const { store } = await installApp();
   await press('I understand');
+  await press('Skip');
   await see('iCloud sync is on');
   await press('Go to Today');
   await openSync();
-  await act(() => store.write((tx) => addQuestion(tx, 'Can I drive?')));
+  await act(() => store.write((tx) => saveQuestion(tx, QUESTION)));
   await changeAppState('background');
   await see('Saved to iCloud Drive');
 
@@ -56,7 +62,7 @@ test('iCloud is on from the start, says so in onboarding, and carries entries bo
 test('signed out, it says "Not syncing", and an entry made meanwhile syncs on a later return', async () => {
   fakeICloud.signedIn = false;
   const { store } = await startFresh();
-  await act(() => store.write((tx) => addQuestion(tx, 'Can I drive?')));
+  await act(() => store.write((tx) => saveQuestion(tx, QUESTION)));
   await openSync();
   await see('Not syncing');
   await see(/iCloud Drive is signed out/);

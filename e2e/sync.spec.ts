@@ -1,0 +1,101 @@
+import { randomBytes } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
+import type { Page } from '@playwright/test';
+import { newRecoveryCode } from '../src/core/sync/recovery-code';
+import { startWebDavServer } from '../test/webdav-server';
+import { button, expect, expectAccessible, heading, openTab, startFresh } from './app';
+import { connect, enterCode, field, openSyncSettings, signIn, syncNow, test } from './sync';
+
+const SCAN = Buffer.from('%PDF-1.4\nRadiology: partial tear\n%%EOF');
+
+/** From Today and back. */
+async function onVisit(page: Page, work: () => Promise<void>) {
+  await openTab(page, 'Records');
+  await button(page, /Physio review/).click();
+  await work();
+  await button(page, 'Back').click();
+  await openTab(page, 'Today');
+}
+
+function editVisit(page: Page, label: RegExp, text: string) {
+  return onVisit(page, async () => {
+    await button(page, 'Edit').click();
+    await page.getByRole('textbox', { name: label }).fill(text);
+    await button(page, 'Save').click();
+    await expect(heading(page, 'Appointment')).toBeVisible();
+  });
+}
+
+test('two profiles keep both offline edits and an attachment, and the server can read nothing', async ({
+  page,
+  otherDevice,
+  server,
+}) => {
+  await startFresh(page);
+  await openTab(page, 'Records');
+  await button(page, 'Add a record').click();
+  await field(page, 'Title').fill('Physio review');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Attach a file').click();
+  await (await chooser).setFiles({ name: 'knee-scan.pdf', mimeType: 'application/pdf', buffer: SCAN });
+  await expect(button(page, 'Open knee-scan.pdf')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Appointment')).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Today');
+  const code = await connect(page, server);
+  await startFresh(otherDevice);
+  await connect(otherDevice, server, code.toLowerCase());
+  await onVisit(otherDevice, () => expect(button(otherDevice, 'Open knee-scan.pdf')).toBeVisible());
+
+  const devices = [page, otherDevice];
+  for (const device of devices) await device.context().setOffline(true);
+  await editVisit(page, /^Provider or place/, 'Riverside Clinic');
+  await editVisit(otherDevice, /^Notes/, 'Bring the brace');
+  for (const device of devices) await device.context().setOffline(false);
+  for (const device of [...devices, page]) await syncNow(device);
+  for (const device of devices) {
+    await onVisit(device, async () => {
+      for (const text of ['Riverside Clinic', 'Bring the brace']) {
+        await expect(device.getByText(text, { exact: true })).toBeVisible();
+      }
+    });
+  }
+
+  const stored = [...server.stored()];
+  expect(stored.filter(([name]) => name.includes('attachment'))).toHaveLength(1);
+  for (const [name, bytes] of stored) {
+    expect(name + bytes.toString('latin1')).not.toMatch(/Physio|Riverside|brace|Radiology|knee-scan|%PDF/);
+    // Compressed text would pass the search above.
+    expect(() => gunzipSync(bytes)).toThrow();
+  }
+});
+
+test('set-up names a CORS refusal, a wrong password and a wrong code, and overwrites nothing', async ({
+  page,
+  otherDevice,
+  server,
+}) => {
+  await startFresh(otherDevice);
+  await connect(otherDevice, server);
+  const before = server.stored();
+  await startFresh(page);
+  await openSyncSettings(page);
+  await expectAccessible(page);
+  await button(page, 'Connect a server').click();
+
+  const closedToBrowsers = await startWebDavServer();
+  try {
+    await signIn(page, closedToBrowsers.account);
+    await expect(page.getByText(/refuses requests from a web browser \(CORS\)/)).toBeVisible();
+  } finally {
+    await closedToBrowsers.stop();
+  }
+  await signIn(page, { ...server.account, password: 'wrong' });
+  await expect(page.getByText('The server refused the user name or password.')).toBeVisible();
+  await expectAccessible(page);
+  await signIn(page, server.account);
+  await enterCode(page, newRecoveryCode(randomBytes));
+  await expect(page.getByText(/different recovery code/)).toBeVisible();
+  expect(server.stored()).toEqual(before);
+});
