@@ -30,7 +30,7 @@ export async function openSyncSettings(page: Page) {
   await expect(heading(page, 'Sync')).toBeVisible();
 }
 
-export async function backToToday(page: Page) {
+async function backToToday(page: Page) {
   for (const next of ['Settings', 'Today']) {
     await button(page, 'Back').click();
     await expect(heading(page, next)).toBeVisible();
@@ -49,7 +49,7 @@ export async function enterCode(page: Page, code: string) {
   await button(page, 'Start syncing').click();
 }
 
-export const shownCode = (page: Page) => page.getByText(/^(\w{4} ){6}\w{4}$/).innerText();
+const shownCode = (page: Page) => page.getByText(/^(\w{4} ){6}\w{4}$/).innerText();
 
 /** From Today and back. Without a code it sets the folder up, and gives the new one. */
 export async function connect(page: Page, server: WebDavServer, knownCode?: string) {

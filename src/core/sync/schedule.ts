@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../time';
 import type { SyncActivity } from './activity';
 
 /** Long enough for a check-in's taps to share one file. */
-export const AFTER_EDIT_MS = 3000;
+const AFTER_EDIT_MS = 3000;
 const WHILE_OPEN_MS = 5 * MINUTE_MS;
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 15 * MINUTE_MS;

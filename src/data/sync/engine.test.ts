@@ -3,7 +3,7 @@ import { newRecoveryCode } from '@/core/sync/recovery-code';
 import { syncStatus } from '@/core/sync/status';
 import { memoryCloud } from '@test/sync/cloud';
 import { connectedDevice, CREDENTIALS, syncingDevice, type Device } from '@test/sync/device';
-import { attachments, questions, records } from '../schema';
+import { attachments, checkIns, questions, records } from '../schema';
 import { readRivals } from '../store';
 import { checkServer, keepAndMerge, stopSyncing } from './choices';
 import { readSyncState } from './link';
@@ -30,6 +30,16 @@ describe.each(['webdav', 'icloud'] as const)('on %s', (kind) => {
     cloud.resetCalls();
     for (const device of [a, b]) await device.sync();
     expect(cloud.calls).toEqual({ list: 2, read: 0, create: 0, remove: 0 });
+  });
+
+  test('offline edits to one date both survive, in one check-in', async () => {
+    const { a, b } = await pair(kind);
+    await a.store.write((tx) => tx.put(checkIns, { id: '2026-03-02', date: '2026-03-02', pain: 6 }));
+    await b.store.write((tx) => tx.put(checkIns, { id: '2026-03-02', date: '2026-03-02', mood: 7 }));
+    for (const device of [a, b, a]) await device.sync();
+    for (const { store } of [a, b]) {
+      expect(await store.read((db) => db.select().from(checkIns))).toMatchObject([{ pain: 6, mood: 7 }]);
+    }
   });
 
   test('an emptied folder deletes nothing, and any device refills it with everyone’s entries', async () => {
