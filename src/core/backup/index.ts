@@ -1,0 +1,4 @@
+export * from './archive';
+export * from './format';
+export * from './json';
+export * from './rows';

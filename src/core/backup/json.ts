@@ -1,0 +1,110 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { JSONParser } from '@streamparser/json';
+import * as v from 'valibot';
+import { breathe, inBatches, type OnProgress } from '../batches';
+import { HealthDaySchema } from '../health';
+import { sizeInWords } from '../storage';
+import { Refusal } from '../wording';
+import { BACKUP_FORMAT, BACKUP_JSON_LIMIT_BYTES, BACKUP_VERSION, BackupRowSchema, type Backup, type Sha256 } from './format';
+
+const ROWS_PER_LINK = 1000;
+const PARSED_AT_ONCE = 256 * 1024;
+
+export const NOT_A_BACKUP = 'This file is not a backup or an export from this app.';
+export const FROM_NEWER_VERSION = 'This file was made by a newer version of the app. Update the app, then try again.';
+export const ALTERED = 'This file was altered or damaged after it was made. Use an untouched copy.';
+
+const HeaderSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT), version: v.number() });
+const BodySchema = v.object({
+  exportedAt: v.pipe(v.string(), v.isoTimestamp()),
+  tables: v.record(v.string(), v.array(v.unknown())),
+  healthDays: v.array(HealthDaySchema),
+  checksum: v.string(),
+});
+
+const encode = (text: string): Uint8Array<ArrayBuffer> => new TextEncoder().encode(text) as Uint8Array<ArrayBuffer>;
+
+/** Hashes values, not the file's bytes, so that other spacing or line ends do no harm. */
+function createChecksum(sha256: Sha256): { add(name: string, rows: readonly unknown[]): Promise<Uint8Array>; value(): string } {
+  let links = '';
+  return {
+    add: async (name, rows) => {
+      const lines = encode(rows.map((row) => JSON.stringify(row)).join(',\n'));
+      links = await sha256(concatBytes(encode(links + name), lines) as Uint8Array<ArrayBuffer>);
+      return lines;
+    },
+    value: () => links,
+  };
+}
+
+/** Plain JSON with one row on each line. */
+export async function writeBackupJson({ exportedAt, tables, healthDays }: Backup, sha256: Sha256, onProgress?: OnProgress): Promise<Uint8Array> {
+  const checksum = createChecksum(sha256);
+  const parts: Uint8Array[] = [];
+  const total = [...Object.values(tables), healthDays].reduce((sum, rows) => sum + rows.length, 0);
+  let written = 0;
+  const write = (text: string): void => void parts.push(encode(text));
+  const writeList = async (name: string, rows: readonly unknown[]): Promise<void> => {
+    write(`${JSON.stringify(name)}: [`);
+    for (const [index, batch] of inBatches(rows, ROWS_PER_LINK).entries()) {
+      write(index === 0 ? '\n' : ',\n');
+      parts.push(await checksum.add(name, batch));
+      onProgress?.((written += batch.length) / total);
+    }
+    write(rows.length > 0 ? '\n]' : ']');
+  };
+
+  write(`{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n"exportedAt": "${new Date(exportedAt).toISOString()}",\n"tables": {`);
+  for (const [index, [name, rows]] of Object.entries(tables).entries()) {
+    write(index === 0 ? '\n' : ',\n');
+    await writeList(name, rows);
+  }
+  write('\n},\n');
+  await writeList('healthDays', healthDays);
+  write(`,\n"checksum": "${checksum.value()}"\n}\n`);
+  return concatBytes(...parts);
+}
+
+/** Parses in pieces, because `JSON.parse` would freeze the screen on years of entries. */
+async function parseInPieces(bytes: Uint8Array, onProgress?: OnProgress): Promise<unknown> {
+  let parsed: unknown;
+  const parser = new JSONParser({ paths: ['$'] });
+  parser.onValue = ({ value }) => (parsed = value);
+  const isOurs = new TextDecoder().decode(bytes.subarray(0, 200)).includes(BACKUP_FORMAT);
+  for (let start = 0; start < bytes.length; start += PARSED_AT_ONCE) {
+    try {
+      parser.write(bytes.subarray(start, start + PARSED_AT_ONCE));
+    } catch (cause) {
+      throw new Refusal(isOurs ? ALTERED : NOT_A_BACKUP, { cause });
+    }
+    onProgress?.(start / bytes.length);
+    await breathe();
+  }
+  if (parsed === undefined) throw new Refusal(isOurs ? 'This file is cut off before its end. Copy it again.' : NOT_A_BACKUP);
+  return parsed;
+}
+
+export function refuseOversizedJson(bytes: number): void {
+  if (bytes > BACKUP_JSON_LIMIT_BYTES) {
+    throw new Refusal(`This file holds ${sizeInWords(bytes)} of entries, and the limit is ${sizeInWords(BACKUP_JSON_LIMIT_BYTES)}.`);
+  }
+}
+
+export async function readBackupJson(bytes: Uint8Array, sha256: Sha256, onProgress?: OnProgress): Promise<Backup> {
+  refuseOversizedJson(bytes.length);
+  const parsed = await parseInPieces(bytes, onProgress);
+  if (!v.is(HeaderSchema, parsed)) throw new Refusal(NOT_A_BACKUP);
+  if (parsed.version > BACKUP_VERSION) throw new Refusal(FROM_NEWER_VERSION);
+  if (!v.is(BodySchema, parsed)) throw new Refusal(ALTERED);
+
+  const checksum = createChecksum(sha256);
+  for (const [name, rows] of Object.entries(parsed.tables)) {
+    for (const batch of inBatches(rows, ROWS_PER_LINK)) {
+      if (!v.is(v.array(BackupRowSchema), batch)) throw new Refusal(ALTERED);
+      await checksum.add(name, batch);
+    }
+  }
+  for (const batch of inBatches(parsed.healthDays, ROWS_PER_LINK)) await checksum.add('healthDays', batch);
+  if (checksum.value() !== parsed.checksum) throw new Refusal(ALTERED);
+  return { exportedAt: Date.parse(parsed.exportedAt), tables: parsed.tables as Backup['tables'], healthDays: parsed.healthDays };
+}

@@ -1,0 +1,4 @@
+import * as v from 'valibot';
+import { defineSetting } from './settings';
+
+export const appLockOn = defineSetting('appLock', v.boolean(), false);
