@@ -1,1 +1,3 @@
+export { BackupSettingsRow, BackupSuggestion } from './BackupStatus';
+export { useOpenBackup } from './handed-file';
 export { backupRoutes } from './routes';

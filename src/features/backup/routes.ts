@@ -7,4 +7,4 @@ declare module '@/state/routes' {
   }
 }
 
-export const backupRoutes = defineRoutes({ Backup: 'settings/backup' }, () => import('./screens'));
+export const backupRoutes = defineRoutes({ Backup: 'settings/backup', Restore: 'restore' }, () => import('./screens'));

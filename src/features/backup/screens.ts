@@ -1,1 +1,2 @@
-export const BackupScreen = (): null => null;
+export { BackupScreen } from './BackupScreen';
+export { RestoreScreen } from './RestoreScreen';
