@@ -18,13 +18,21 @@ export interface OpenedBackup extends Backup {
 
 export function refuseOversizedBackup(bytes: number, subject: string): void {
   if (bytes > BACKUP_LIMIT_BYTES) {
-    throw new Refusal(`${subject} ${sizeInWords(bytes)}, and the limit for a backup is ${sizeInWords(BACKUP_LIMIT_BYTES)}.`);
+    throw new Refusal(
+      `${subject} ${sizeInWords(bytes)}, and the limit for a backup is ${sizeInWords(BACKUP_LIMIT_BYTES)}.`,
+    );
   }
 }
 
 /** Nothing is compressed: photos and PDFs already are, and squeezing the rest would freeze the screen. */
-export function packBackup(json: Uint8Array, files: (Pick<Attachment, 'hash' | 'mime'> & { content: Uint8Array })[]): Uint8Array {
-  const entries = files.map(({ hash, mime, content }) => [`${ATTACHMENT_FOLDER}/${hash}.${EXTENSIONS[mime]}`, content]);
+export function packBackup(
+  json: Uint8Array,
+  files: (Pick<Attachment, 'hash' | 'mime'> & { content: Uint8Array })[],
+): Uint8Array {
+  const entries = files.map(({ hash, mime, content }) => [
+    `${ATTACHMENT_FOLDER}/${hash}.${EXTENSIONS[mime]}`,
+    content,
+  ]);
   return zipSync({ [BACKUP_JSON_NAME]: json, ...Object.fromEntries(entries) }, { level: 0 });
 }
 
@@ -48,7 +56,11 @@ function unpack(zip: Uint8Array): [name: string, content: Uint8Array][] {
 }
 
 /** Reads a backup zip or a JSON export, and refuses it unless all of it is sound. */
-export async function openBackup(file: Pick<PickedFile, 'size' | 'bytes'>, sha256: Sha256, onProgress?: OnProgress): Promise<OpenedBackup> {
+export async function openBackup(
+  file: Pick<PickedFile, 'size' | 'bytes'>,
+  sha256: Sha256,
+  onProgress?: OnProgress,
+): Promise<OpenedBackup> {
   refuseOversizedBackup(file.size, 'This file is');
   if (file.size === 0) throw new Refusal('This file is empty.');
   const bytes = await file.bytes();

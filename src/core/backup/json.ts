@@ -5,13 +5,21 @@ import { breathe, inBatches, type OnProgress } from '../batches';
 import { HealthDaySchema } from '../health';
 import { sizeInWords } from '../storage';
 import { Refusal } from '../wording';
-import { BACKUP_FORMAT, BACKUP_JSON_LIMIT_BYTES, BACKUP_VERSION, BackupRowSchema, type Backup, type Sha256 } from './format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_JSON_LIMIT_BYTES,
+  BACKUP_VERSION,
+  BackupRowSchema,
+  type Backup,
+  type Sha256,
+} from './format';
 
 const ROWS_PER_LINK = 1000;
 const PARSED_AT_ONCE = 256 * 1024;
 
 export const NOT_A_BACKUP = 'This file is not a backup or an export from this app.';
-export const FROM_NEWER_VERSION = 'This file was made by a newer version of the app. Update the app, then try again.';
+export const FROM_NEWER_VERSION =
+  'This file was made by a newer version of the app. Update the app, then try again.';
 export const ALTERED = 'This file was altered or damaged after it was made. Use an untouched copy.';
 
 const HeaderSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT), version: v.number() });
@@ -22,10 +30,14 @@ const BodySchema = v.object({
   checksum: v.string(),
 });
 
-const encode = (text: string): Uint8Array<ArrayBuffer> => new TextEncoder().encode(text) as Uint8Array<ArrayBuffer>;
+const encode = (text: string): Uint8Array<ArrayBuffer> =>
+  new TextEncoder().encode(text) as Uint8Array<ArrayBuffer>;
 
 /** Hashes values, not the file's bytes, so that other spacing or line ends do no harm. */
-function createChecksum(sha256: Sha256): { add(name: string, rows: readonly unknown[]): Promise<Uint8Array>; value(): string } {
+function createChecksum(sha256: Sha256): {
+  add(name: string, rows: readonly unknown[]): Promise<Uint8Array>;
+  value(): string;
+} {
   let links = '';
   return {
     add: async (name, rows) => {
@@ -38,7 +50,11 @@ function createChecksum(sha256: Sha256): { add(name: string, rows: readonly unkn
 }
 
 /** Plain JSON with one row on each line. */
-export async function writeBackupJson({ exportedAt, tables, healthDays }: Backup, sha256: Sha256, onProgress?: OnProgress): Promise<Uint8Array> {
+export async function writeBackupJson(
+  { exportedAt, tables, healthDays }: Backup,
+  sha256: Sha256,
+  onProgress?: OnProgress,
+): Promise<Uint8Array> {
   const checksum = createChecksum(sha256);
   const parts: Uint8Array[] = [];
   const total = [...Object.values(tables), healthDays].reduce((sum, rows) => sum + rows.length, 0);
@@ -54,7 +70,9 @@ export async function writeBackupJson({ exportedAt, tables, healthDays }: Backup
     write(rows.length > 0 ? '\n]' : ']');
   };
 
-  write(`{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n"exportedAt": "${new Date(exportedAt).toISOString()}",\n"tables": {`);
+  write(
+    `{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n"exportedAt": "${new Date(exportedAt).toISOString()}",\n"tables": {`,
+  );
   for (const [index, [name, rows]] of Object.entries(tables).entries()) {
     write(index === 0 ? '\n' : ',\n');
     await writeList(name, rows);
@@ -80,17 +98,24 @@ async function parseInPieces(bytes: Uint8Array, onProgress?: OnProgress): Promis
     onProgress?.(start / bytes.length);
     await breathe();
   }
-  if (parsed === undefined) throw new Refusal(isOurs ? 'This file is cut off before its end. Copy it again.' : NOT_A_BACKUP);
+  if (parsed === undefined)
+    throw new Refusal(isOurs ? 'This file is cut off before its end. Copy it again.' : NOT_A_BACKUP);
   return parsed;
 }
 
 export function refuseOversizedJson(bytes: number): void {
   if (bytes > BACKUP_JSON_LIMIT_BYTES) {
-    throw new Refusal(`This file holds ${sizeInWords(bytes)} of entries, and the limit is ${sizeInWords(BACKUP_JSON_LIMIT_BYTES)}.`);
+    throw new Refusal(
+      `This file holds ${sizeInWords(bytes)} of entries, and the limit is ${sizeInWords(BACKUP_JSON_LIMIT_BYTES)}.`,
+    );
   }
 }
 
-export async function readBackupJson(bytes: Uint8Array, sha256: Sha256, onProgress?: OnProgress): Promise<Backup> {
+export async function readBackupJson(
+  bytes: Uint8Array,
+  sha256: Sha256,
+  onProgress?: OnProgress,
+): Promise<Backup> {
   refuseOversizedJson(bytes.length);
   const parsed = await parseInPieces(bytes, onProgress);
   if (!v.is(HeaderSchema, parsed)) throw new Refusal(NOT_A_BACKUP);
@@ -106,5 +131,9 @@ export async function readBackupJson(bytes: Uint8Array, sha256: Sha256, onProgre
   }
   for (const batch of inBatches(parsed.healthDays, ROWS_PER_LINK)) await checksum.add('healthDays', batch);
   if (checksum.value() !== parsed.checksum) throw new Refusal(ALTERED);
-  return { exportedAt: Date.parse(parsed.exportedAt), tables: parsed.tables as Backup['tables'], healthDays: parsed.healthDays };
+  return {
+    exportedAt: Date.parse(parsed.exportedAt),
+    tables: parsed.tables as Backup['tables'],
+    healthDays: parsed.healthDays,
+  };
 }

@@ -1,5 +1,14 @@
 import { deepEqual } from 'fast-equals';
-import { compareChanges, fieldsToDelete, foldRow, headsOf, originalChangeId, type Change, type Fields, type RowRules } from '../changes';
+import {
+  compareChanges,
+  fieldsToDelete,
+  foldRow,
+  headsOf,
+  originalChangeId,
+  type Change,
+  type Fields,
+  type RowRules,
+} from '../changes';
 import { BackupRowSchema, type BackupRow } from './format';
 
 type EditStamp = Pick<BackupRow, 'changeId' | 'updatedAt'>;
@@ -16,12 +25,14 @@ export function backupRowOf(id: string, history: readonly Change[], rules: RowRu
   if (history.length === 1) return row;
   for (const change of history) {
     const fields = Object.keys(values).filter((field) => sources[field] === change);
-    if (change !== latest && fields.length > 0) (row.earlierEdits ??= []).push({ ...stampOf(change), fields });
+    if (change !== latest && fields.length > 0)
+      (row.earlierEdits ??= []).push({ ...stampOf(change), fields });
   }
   for (const field of rules.keepRivals) {
     for (const head of headsOf(history, field)) {
       const value = head.fields[field];
-      if (value !== null && !deepEqual(value, values[field])) (row.rivalEdits ??= []).push({ ...stampOf(head), values: { [field]: value } });
+      if (value !== null && !deepEqual(value, values[field]))
+        (row.rivalEdits ??= []).push({ ...stampOf(head), values: { [field]: value } });
     }
   }
   return row;
@@ -48,19 +59,32 @@ function editsOf(row: BackupRow, history: readonly Change[]): (EditStamp & { val
  * The changes that bring in what the backup knows and this device does not. They keep their stamps, so an old
  * backup never beats a newer edit, and restoring twice adds nothing.
  */
-export function changesToRestore(row: BackupRow, table: string, history: readonly Change[], newId: () => string): Change[] {
+export function changesToRestore(
+  row: BackupRow,
+  table: string,
+  history: readonly Change[],
+  newId: () => string,
+): Change[] {
   const stamps = history.map((change) => ({ ...change, id: originalChangeId(change.id) }));
   const isNews = ({ changeId, updatedAt }: EditStamp, field: string): boolean =>
-    stamps.every((known) => !(field in known.fields) || compareChanges({ id: changeId, stamp: updatedAt }, known) > 0);
-  const isUnknown = ({ changeId }: EditStamp, field: string): boolean => !stamps.some((known) => known.id === changeId && field in known.fields);
+    stamps.every(
+      (known) => !(field in known.fields) || compareChanges({ id: changeId, stamp: updatedAt }, known) > 0,
+    );
+  const isUnknown = ({ changeId }: EditStamp, field: string): boolean =>
+    !stamps.some((known) => known.id === changeId && field in known.fields);
 
   const changeOf = (edit: EditStamp & { values: Fields }, wanted: typeof isNews): Change[] => {
     const fields = Object.entries(edit.values).filter(([field]) => wanted(edit, field));
     if (fields.length === 0) return [];
     // It holds only part of the original change, so it needs an id of its own.
     const id = `${edit.changeId}~${newId().slice(-12)}`;
-    return [{ id, table, rowId: row.id, stamp: edit.updatedAt, fields: Object.fromEntries(fields), replaces: [] }];
+    return [
+      { id, table, rowId: row.id, stamp: edit.updatedAt, fields: Object.fromEntries(fields), replaces: [] },
+    ];
   };
   if (row.deleted && !isNews(row, 'deleted')) return [];
-  return [...editsOf(row, history).flatMap((edit) => changeOf(edit, isNews)), ...(row.rivalEdits ?? []).flatMap((edit) => changeOf(edit, isUnknown))];
+  return [
+    ...editsOf(row, history).flatMap((edit) => changeOf(edit, isNews)),
+    ...(row.rivalEdits ?? []).flatMap((edit) => changeOf(edit, isUnknown)),
+  ];
 }

@@ -50,6 +50,7 @@ export const FAMILY = KIN.map(({ table, noun, parent }) => {
     noun,
     isParent: KIN.some((other) => other.parent?.includes(table)),
     /** The keys under which the row's parent may be found; none for a row that has no parent. */
-    parentKeysOf: (row: Fields): string[] => (field ? parentNames.map((name) => rowKey(name, row[field])) : []),
+    parentKeysOf: (row: Fields): string[] =>
+      field ? parentNames.map((name) => rowKey(name, row[field])) : [],
   };
 });

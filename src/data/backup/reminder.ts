@@ -16,5 +16,9 @@ export async function isBackupDue(db: Db): Promise<boolean> {
   const [first] = await db.select({ stamp: changes.stamp }).from(changes).orderBy(asc(changes.seq)).limit(1);
   const latest = Math.max((await lastBackupAt.read(db)) ?? 0, (await backupPutOffAt.read(db)) ?? 0);
   const { now } = db.moment;
-  return first !== undefined && now - first.stamp >= FIRST_SUGGESTION_AFTER_MS && now - latest >= SUGGEST_AGAIN_AFTER_MS;
+  return (
+    first !== undefined &&
+    now - first.stamp >= FIRST_SUGGESTION_AFTER_MS &&
+    now - latest >= SUGGEST_AGAIN_AFTER_MS
+  );
 }

@@ -1,5 +1,12 @@
 import { deepEqual } from 'fast-equals';
-import { changesToRestore, FROM_NEWER_VERSION, valuesOf, type Backup, type BackupRow, type OpenedBackup } from '@/core/backup';
+import {
+  changesToRestore,
+  FROM_NEWER_VERSION,
+  valuesOf,
+  type Backup,
+  type BackupRow,
+  type OpenedBackup,
+} from '@/core/backup';
 import { inBatches, type OnProgress } from '@/core/batches';
 import { compareChanges, foldRow, type Change, type Fields } from '@/core/changes';
 import { attachmentPath } from '@/core/records';
@@ -35,14 +42,23 @@ interface Comparison {
   rows: { row: BackupRow; history: Change[] }[];
 }
 
-async function* compareInBatches(db: Db, backup: Backup, onProgress?: OnProgress): AsyncGenerator<Comparison> {
-  if (Object.keys(backup.tables).some((name) => !syncedTables.has(name))) throw new Refusal(FROM_NEWER_VERSION);
+async function* compareInBatches(
+  db: Db,
+  backup: Backup,
+  onProgress?: OnProgress,
+): AsyncGenerator<Comparison> {
+  if (Object.keys(backup.tables).some((name) => !syncedTables.has(name)))
+    throw new Refusal(FROM_NEWER_VERSION);
   const total = Object.values(backup.tables).reduce((sum, rows) => sum + rows.length, 0);
   let done = 0;
   for (const kin of FAMILY) {
     const table = syncedTables.get(kin.name) as SyncedTable;
     for (const batch of inBatches(backup.tables[kin.name] ?? [], BATCH_SIZE)) {
-      const histories = await readHistories(db, kin.name, batch.map((row) => row.id));
+      const histories = await readHistories(
+        db,
+        kin.name,
+        batch.map((row) => row.id),
+      );
       yield { kin, table, rows: batch.map((row) => ({ row, history: histories.get(row.id) ?? [] })) };
       onProgress?.((done += batch.length) / total);
     }
@@ -51,11 +67,26 @@ async function* compareInBatches(db: Db, backup: Backup, onProgress?: OnProgress
 
 function wasDeletedSince(row: BackupRow, history: readonly Change[]): boolean {
   const latest = [...history].sort(compareChanges).at(-1);
-  return !row.deleted && latest?.fields.deleted === true && compareChanges(latest, { id: row.changeId, stamp: row.updatedAt }) > 0;
+  return (
+    !row.deleted &&
+    latest?.fields.deleted === true &&
+    compareChanges(latest, { id: row.changeId, stamp: row.updatedAt }) > 0
+  );
 }
 
-export async function previewRestore(store: Store, files: FileStorage, backup: OpenedBackup, onProgress?: OnProgress): Promise<RestorePreview> {
-  const preview: RestorePreview = { added: {}, updated: {}, removed: {}, deletedSince: [], files: { added: 0, absent: 0 } };
+export async function previewRestore(
+  store: Store,
+  files: FileStorage,
+  backup: OpenedBackup,
+  onProgress?: OnProgress,
+): Promise<RestorePreview> {
+  const preview: RestorePreview = {
+    added: {},
+    updated: {},
+    removed: {},
+    deletedSince: [],
+    files: { added: 0, absent: 0 },
+  };
   const tally = (effect: 'added' | 'updated' | 'removed', noun: string, count = 1): void => {
     if (count > 0) preview[effect][noun] = (preview[effect][noun] ?? 0) + count;
   };
@@ -70,11 +101,15 @@ export async function previewRestore(store: Store, files: FileStorage, backup: O
           const key = rowKey(kin.name, row.id);
           deletedKeys.add(key);
           // A child that went with its parent comes back with it, and is not listed.
-          if (!kin.parentKeysOf(row).some((parent) => deletedKeys.has(parent))) preview.deletedSince.push({ key, noun: kin.noun, values: valuesOf(row) });
+          if (!kin.parentKeysOf(row).some((parent) => deletedKeys.has(parent)))
+            preview.deletedSince.push({ key, noun: kin.noun, values: valuesOf(row) });
         } else {
           const news = changesToRestore(row, kin.name, history, () => 'preview');
           if (news.length === 0) continue;
-          const [before, after] = [foldRow(history, table.rules), foldRow([...history, ...news], table.rules)];
+          const [before, after] = [
+            foldRow(history, table.rules),
+            foldRow([...history, ...news], table.rules),
+          ];
           if (before.live !== after.live) tally(after.live ? 'added' : 'removed', kin.noun);
           else if (after.live && !deepEqual(before.values, after.values)) tally('updated', kin.noun);
         }
@@ -86,13 +121,20 @@ export async function previewRestore(store: Store, files: FileStorage, backup: O
   });
 
   for (const { hash } of attachedIn(backup)) {
-    if (!(await files.has(attachmentPath(hash)))) preview.files[backup.files.has(hash) ? 'added' : 'absent'] += 1;
+    if (!(await files.has(attachmentPath(hash))))
+      preview.files[backup.files.has(hash) ? 'added' : 'absent'] += 1;
   }
   return preview;
 }
 
 /** Merges a backup in one transaction. `bringBack` holds the keys of the deleted rows that the person chose. */
-export async function restore(store: Store, files: FileStorage, backup: OpenedBackup, bringBack: readonly string[], onProgress?: OnProgress): Promise<void> {
+export async function restore(
+  store: Store,
+  files: FileStorage,
+  backup: OpenedBackup,
+  bringBack: readonly string[],
+  onProgress?: OnProgress,
+): Promise<void> {
   // Files come first, so that no row names a missing one. If the rows then fail, the next start clears the files away.
   for (const [hash, content] of backup.files) {
     if (!(await files.has(attachmentPath(hash)))) await files.write(attachmentPath(hash), content);

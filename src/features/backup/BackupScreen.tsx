@@ -36,7 +36,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       const backup = await makeBackup(services, onProgress);
       await shareFile(backup);
       await store.write((tx) => lastBackupAt.write(tx, tx.moment.now));
-      if (backup.filesLeftOut > 0) feedback.problem(`The backup lacks ${countOf(backup.filesLeftOut, 'attached file')} that sync has not yet brought to this device.`);
+      if (backup.filesLeftOut > 0)
+        feedback.problem(
+          `The backup lacks ${countOf(backup.filesLeftOut, 'attached file')} that sync has not yet brought to this device.`,
+        );
     });
 
   return (
@@ -44,17 +47,44 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       title="Backup and export"
       subtitle={lastBackup}
       onBack={navigation.goBack}
-      footer={running ? <ProgressBar label={running.label} value={running.done} /> : <Button label="Make a backup" onPress={backUp} />}
+      footer={
+        running ? (
+          <ProgressBar label={running.label} value={running.done} />
+        ) : (
+          <Button label="Make a backup" onPress={backUp} />
+        )
+      }
     >
       <Card title="Backup">
         <Text>One zip file with all your entries and attached files. It restores on any device.</Text>
-        <Text variant="secondary">It is not encrypted, so keep it somewhere private, away from this device.</Text>
-        <Button label="Restore a backup" icon={ArchiveRestore} onPress={() => navigation.navigate('Restore')} />
+        <Text variant="secondary">
+          It is not encrypted, so keep it somewhere private, away from this device.
+        </Text>
+        <Button
+          label="Restore a backup"
+          icon={ArchiveRestore}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </Card>
       <Card list title="Export">
-        <ListRow icon={FileJson} title="Everything, as JSON" detail="Without attached files" onPress={() => start('Exporting', async (onProgress) => shareFile(await makeJsonExport(services, onProgress)))} />
+        <ListRow
+          icon={FileJson}
+          title="Everything, as JSON"
+          detail="Without attached files"
+          onPress={() =>
+            start('Exporting', async (onProgress) => shareFile(await makeJsonExport(services, onProgress)))
+          }
+        />
         {SPREADSHEETS.map((sheet) => (
-          <ListRow key={sheet.title} icon={Table} title={sheet.title} value="CSV" onPress={() => start('Exporting', async () => shareFile(await store.read((db) => makeSpreadsheet(db, sheet))))} />
+          <ListRow
+            key={sheet.title}
+            icon={Table}
+            title={sheet.title}
+            value="CSV"
+            onPress={() =>
+              start('Exporting', async () => shareFile(await store.read((db) => makeSpreadsheet(db, sheet))))
+            }
+          />
         ))}
       </Card>
     </Screen>

@@ -23,7 +23,14 @@ export function useLastBackupInWords(): string | undefined {
 
 export function BackupSettingsRow(): ReactElement {
   const navigator = useNavigator();
-  return <ListRow icon={Archive} title="Backup and export" detail={useLastBackupInWords()} onPress={() => navigator.navigate('Backup')} />;
+  return (
+    <ListRow
+      icon={Archive}
+      title="Backup and export"
+      detail={useLastBackupInWords()}
+      onPress={() => navigator.navigate('Backup')}
+    />
+  );
 }
 
 export function BackupSuggestion(): ReactElement | null {
@@ -33,8 +40,16 @@ export function BackupSuggestion(): ReactElement | null {
   const isSyncOn = useIsSyncOn();
   if (!isDue || isSyncOn !== false) return null;
   return (
-    <Banner icon={Archive} message="Your latest entries are only on this device." action={{ label: 'Back up', onPress: () => navigator.navigate('Backup') }}>
-      <Button label="Not now" variant="card" onPress={() => save((tx) => backupPutOffAt.write(tx, tx.moment.now))} />
+    <Banner
+      icon={Archive}
+      message="Your latest entries are only on this device."
+      action={{ label: 'Back up', onPress: () => navigator.navigate('Backup') }}
+    >
+      <Button
+        label="Not now"
+        variant="card"
+        onPress={() => save((tx) => backupPutOffAt.write(tx, tx.moment.now))}
+      />
     </Banner>
   );
 }

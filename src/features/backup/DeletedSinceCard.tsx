@@ -35,12 +35,21 @@ export function DeletedSinceCard({ rows, chosen, onChange }: DeletedSinceCardPro
             label={name ?? capitalised(noun)}
             detail={joinDetails(name && capitalised(noun), date && formats.fullDate(date))}
             value={chosen.includes(key)}
-            onChange={(ticked) => onChange(ticked ? [...chosen, key] : chosen.filter((other) => other !== key))}
+            onChange={(ticked) =>
+              onChange(ticked ? [...chosen, key] : chosen.filter((other) => other !== key))
+            }
           />
         );
       })}
-      {rows.length > shown && <Button label="Show more" variant="neutral" onPress={() => setShown(shown + 5 * PAGE)} />}
-      {rows.length > 1 && <Button label={isAll ? 'Tick none' : `Tick all ${rows.length}`} onPress={() => onChange(isAll ? [] : rows.map(({ key }) => key))} />}
+      {rows.length > shown && (
+        <Button label="Show more" variant="neutral" onPress={() => setShown(shown + 5 * PAGE)} />
+      )}
+      {rows.length > 1 && (
+        <Button
+          label={isAll ? 'Tick none' : `Tick all ${rows.length}`}
+          onPress={() => onChange(isAll ? [] : rows.map(({ key }) => key))}
+        />
+      )}
     </Card>
   );
 }

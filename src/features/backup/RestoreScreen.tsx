@@ -92,20 +92,31 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     >
       {!opened && (
         <Card>
-          <Text>Choose a backup (.zip) or a JSON export from this app. You will see what it holds before anything changes.</Text>
-          <Text variant="secondary">It is merged with what is here. Newer entries are never overwritten.</Text>
+          <Text>
+            Choose a backup (.zip) or a JSON export from this app. You will see what it holds before anything
+            changes.
+          </Text>
+          <Text variant="secondary">
+            It is merged with what is here. Newer entries are never overwritten.
+          </Text>
         </Card>
       )}
-      {opened && effects.length === 0 && <Banner title="Nothing new" message="This device already has these entries, or newer ones." />}
+      {opened && effects.length === 0 && (
+        <Banner title="Nothing new" message="This device already has these entries, or newer ones." />
+      )}
       {effects.map(({ title, lines }) => (
         <Card key={title} title={title}>
           <Text>{lines.join('\n')}</Text>
         </Card>
       ))}
       {opened && opened.preview.files.absent > 0 && (
-        <Banner message={`This file lists ${countOf(opened.preview.files.absent, 'attachment')} without the content. A full backup (.zip) or sync brings that.`} />
+        <Banner
+          message={`This file lists ${countOf(opened.preview.files.absent, 'attachment')} without the content. A full backup (.zip) or sync brings that.`}
+        />
       )}
-      {opened && opened.preview.deletedSince.length > 0 && <DeletedSinceCard rows={opened.preview.deletedSince} chosen={bringBack} onChange={setBringBack} />}
+      {opened && opened.preview.deletedSince.length > 0 && (
+        <DeletedSinceCard rows={opened.preview.deletedSince} chosen={bringBack} onChange={setBringBack} />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,9 @@ export function useJob(): Job {
     async (name, failure, work) => {
       setLabel(name);
       setDone(0);
-      await attempt(failure, () => work((part) => setDone(Math.min(1, Math.floor(part * STEPS_SHOWN) / STEPS_SHOWN))));
+      await attempt(failure, () =>
+        work((part) => setDone(Math.min(1, Math.floor(part * STEPS_SHOWN) / STEPS_SHOWN))),
+      );
       setLabel(null);
     },
     [attempt],

@@ -7,4 +7,7 @@ declare module '@/state/routes' {
   }
 }
 
-export const backupRoutes = defineRoutes({ Backup: 'settings/backup', Restore: 'restore' }, () => import('./screens'));
+export const backupRoutes = defineRoutes(
+  { Backup: 'settings/backup', Restore: 'restore' },
+  () => import('./screens'),
+);

@@ -28,7 +28,15 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Gate({ lock, isOn, children }: { lock: DeviceLock; isOn: boolean; children: ReactNode }): ReactElement {
+function Gate({
+  lock,
+  isOn,
+  children,
+}: {
+  lock: DeviceLock;
+  isOn: boolean;
+  children: ReactNode;
+}): ReactElement {
   const { clock } = useServices();
   const attempt = useAttempt();
   const [state, setState] = useState<'open' | 'away' | 'locked'>(isOn ? 'locked' : 'open');
@@ -37,7 +45,8 @@ function Gate({ lock, isOn, children }: { lock: DeviceLock; isOn: boolean; child
 
   useEffect(() => {
     if (!isOn) return;
-    const hide = (hidden: boolean): void => void attempt('The app switcher’s preview is unchanged.', () => lock.hideInAppSwitcher(hidden));
+    const hide = (hidden: boolean): void =>
+      void attempt('The app switcher’s preview is unchanged.', () => lock.hideInAppSwitcher(hidden));
     hide(true);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {
@@ -46,7 +55,9 @@ function Gate({ lock, isOn, children }: { lock: DeviceLock; isOn: boolean; child
       } else if (appState === 'active') {
         // A clock that was set back must not lengthen the grace.
         const awayFor = clock.now() - leftAt.current;
-        setState((current) => (current !== 'away' ? current : awayFor >= 0 && awayFor < GRACE_MS ? 'open' : 'locked'));
+        setState((current) =>
+          current !== 'away' ? current : awayFor >= 0 && awayFor < GRACE_MS ? 'open' : 'locked',
+        );
       }
     });
     return () => {
@@ -70,7 +81,15 @@ function Gate({ lock, isOn, children }: { lock: DeviceLock; isOn: boolean; child
   );
 }
 
-function LockScreen({ lock, asks, onUnlock }: { lock: DeviceLock; asks: boolean; onUnlock(): void }): ReactElement {
+function LockScreen({
+  lock,
+  asks,
+  onUnlock,
+}: {
+  lock: DeviceLock;
+  asks: boolean;
+  onUnlock(): void;
+}): ReactElement {
   const { colors } = useTheme();
   const [problem, setProblem] = useState<string | null>(null);
   const unlock = useCallback(() => {
@@ -78,7 +97,10 @@ function LockScreen({ lock, asks, onUnlock }: { lock: DeviceLock; asks: boolean;
     lock
       .isAvailable()
       .then((isAvailable) => !isAvailable || lock.ask('Unlock Recovery Tracker'))
-      .then((isOwner) => isOwner && onUnlock(), (error: unknown) => setProblem(causeOf(error)));
+      .then(
+        (isOwner) => isOwner && onUnlock(),
+        (error: unknown) => setProblem(causeOf(error)),
+      );
   }, [lock, onUnlock]);
 
   useEffect(() => {

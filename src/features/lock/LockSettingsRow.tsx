@@ -20,8 +20,16 @@ export function LockSettingsRow(): ReactElement | null {
       const isAvailable = await lock.isAvailable();
       if (on && !isAvailable) throw new Refusal('Set a passcode in your phone’s settings first.');
       // Asked both ways: to prove that the owner can get back in, and so that nobody else turns it off.
-      if (!isAvailable || (await lock.ask(on ? 'Turn on the app lock' : 'Turn off the app lock'))) await save((tx) => appLockOn.write(tx, on));
+      if (!isAvailable || (await lock.ask(on ? 'Turn on the app lock' : 'Turn off the app lock')))
+        await save((tx) => appLockOn.write(tx, on));
     });
 
-  return <SwitchRow label="App lock" detail="Asks for your face, fingerprint or passcode" value={isOn} onChange={turn} />;
+  return (
+    <SwitchRow
+      label="App lock"
+      detail="Asks for your face, fingerprint or passcode"
+      value={isOn}
+      onChange={turn}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { MEDICAL_NOTICE } from '@/core/profile';
 import { saveProfile } from '@/data/profile';
+import { useNavigator } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { useServices } from '@/state/services';
 import { Button } from '@/ui/Button';
@@ -14,6 +15,7 @@ import { Text } from '@/ui/Text';
 
 export function NoticeStep({ onDone }: { onDone(): void }): ReactElement {
   const { showDemo, isDemo } = useServices();
+  const navigator = useNavigator();
   const save = useSave();
   const accept = async (): Promise<void> => {
     if (await save((tx) => saveProfile(tx, { disclaimerAcceptedAt: tx.moment.now }))) onDone();
@@ -34,7 +36,12 @@ export function NoticeStep({ onDone }: { onDone(): void }): ReactElement {
       <Card list>
         <ListRow icon={Sun} title="Log in seconds" detail="Pain, exercises and doses" />
         <ListRow icon={FileText} title="Hand over a clear report" detail="For your physio or doctor" />
-        <ListRow icon={Lock} title="Keep it to yourself" detail="No account, and we never see your data" />
+        <ListRow
+          icon={Lock}
+          title="Keep it to yourself"
+          detail="No account, and we never see your data"
+          onPress={() => navigator.navigate('Privacy')}
+        />
       </Card>
       <Card title="Not a medical device">
         <Text>{MEDICAL_NOTICE}</Text>

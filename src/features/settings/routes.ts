@@ -7,4 +7,7 @@ declare module '@/state/routes' {
   }
 }
 
-export const settingsRoutes = defineRoutes({ Settings: 'settings' }, () => import('./screens'));
+export const settingsRoutes = defineRoutes(
+  { Settings: 'settings', Privacy: 'privacy' },
+  () => import('./screens'),
+);

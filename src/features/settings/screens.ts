@@ -1,1 +1,2 @@
+export { PrivacyScreen } from './PrivacyScreen';
 export { SettingsScreen } from './SettingsScreen';

@@ -6,6 +6,7 @@ import { timeSinceStart } from '@/core/conditions';
 import { addDays } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { readConditions } from '@/data/conditions';
+import { BackupSuggestion } from '@/features/backup';
 import { PainCard } from '@/features/check-in';
 import { HealthTiles } from '@/features/health';
 import { DosesCard } from '@/features/meds';
@@ -55,6 +56,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
         variant="card"
         onPress={() => navigation.navigate('Day', { date: addDays(today, -1) })}
       />
+      <BackupSuggestion />
     </Screen>
   );
 }

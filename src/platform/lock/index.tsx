@@ -1,5 +1,10 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { allowScreenCaptureAsync, disableAppSwitcherProtectionAsync, enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import type { DeviceLock } from './contract';
@@ -10,10 +15,12 @@ export const deviceLock: DeviceLock | null = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 
   // With the fallback on, both systems offer the passcode when a sensor fails, is locked out or is gone.
-  ask: async (promptMessage) => (await authenticateAsync({ promptMessage, disableDeviceFallback: false })).success,
+  ask: async (promptMessage) =>
+    (await authenticateAsync({ promptMessage, disableDeviceFallback: false })).success,
 
   hideInAppSwitcher: (hidden) => {
-    if (Platform.OS === 'ios') return hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
+    if (Platform.OS === 'ios')
+      return hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
     // Android blanks the preview only for a window that also refuses screenshots.
     return hidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
   },

@@ -10,6 +10,7 @@ const APPLE_TYPES: Record<string, string> = {
   'image/heic': 'public.heic',
   'image/jpeg': 'public.jpeg',
   'image/png': 'public.png',
+  'text/csv': 'public.comma-separated-values-text',
   'text/calendar': 'com.apple.ical.ics',
 };
 
