@@ -8,7 +8,4 @@ jest.mock('expo-localization', () => ({
     { timeZone: globalThis.phoneZone ?? 'Europe/London', uses24hourClock: true, firstWeekday: 2 },
   ],
 }));
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
-}));
+jest.mock('expo-crypto', () => require('../sync/expo-crypto').expoCrypto);
