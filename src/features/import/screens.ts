@@ -1,1 +1,1 @@
-export const ImportScreen = (): null => null;
+export { ImportScreen } from './ImportScreen';

@@ -1,4 +1,4 @@
-import { NO_ANSWERS, SCORE_KEYS, type CheckInAnswers } from '../../check-ins';
+import { hasAnswer, NO_ANSWERS, SCORE_KEYS, type CheckInAnswers } from '../../check-ins';
 import { NOTE_LIMIT } from '../../fields';
 import { byDate } from '../../health';
 import type { LocalDate } from '../../time';
@@ -8,10 +8,8 @@ import { quoted, readFlare, readNote, readScore } from './cells';
 import { columnName, findColumns, sampleCells, type Columns } from './columns';
 import { findDateOrder, readDate, type DateCell, type DateOrder, type OrderQuestion } from './dates';
 import { countNamedFields, fieldName, type DiaryField } from './headings';
+import { clashingAnswers, givenAnswers, type DiaryEntry } from './merge';
 import type { DiaryTable, Row } from './table';
-
-export type DiaryEntry = { date: LocalDate } & CheckInAnswers;
-export const ANSWER_KEYS = [...SCORE_KEYS, 'flare', 'note'] as const;
 
 /** What the person has settled in the preview. */
 export interface DiaryChoices {
@@ -52,18 +50,6 @@ function answersOf(cellOf: CellOf): CheckInAnswers | string {
   return { ...answers, flare };
 }
 
-/** The answers that are given, so that spreading them never blanks another. */
-export function givenAnswers(answers: CheckInAnswers): Partial<CheckInAnswers> {
-  return Object.fromEntries(
-    ANSWER_KEYS.flatMap((key) => (answers[key] === null ? [] : [[key, answers[key]]])),
-  );
-}
-
-/** The answers that both give, differently. */
-export function clashingAnswers(a: CheckInAnswers, b: CheckInAnswers): (keyof CheckInAnswers)[] {
-  return ANSWER_KEYS.filter((key) => a[key] !== null && b[key] !== null && a[key] !== b[key]);
-}
-
 function isRepeatedHeading({ headings }: DiaryTable, { line, cells }: Row): boolean {
   if (cells.every((cell, column) => cell.toLowerCase() === (headings[column] ?? '').toLowerCase()))
     return true;
@@ -86,7 +72,7 @@ function entryOf(
     return 'This row has more cells than there are headings. A cell that holds the separator needs quotation marks.';
   }
   const answers = answersOf(cellOf);
-  const isBlank = typeof answers !== 'string' && ANSWER_KEYS.every((key) => answers[key] === null);
+  const isBlank = typeof answers !== 'string' && !hasAnswer(answers);
   if (isBlank && (date || !cellOf('date'))) return null;
   if (!cellOf('date')) return 'This row has no date.';
   if (!date) return `${quoted(cellOf('date'))} is not a real date with a day, a month and a year.`;
