@@ -1,9 +1,10 @@
 import { and, gt, gte, isNotNull } from 'drizzle-orm';
+import { hasAnswer } from '@/core/check-ins';
 import { reminderDates, type RemindedAppointment, type ReminderFacts } from '@/core/reminders';
-import { addDays, DAY_MS } from '@/core/time';
+import { addDays, DAY_MS, type LocalDate } from '@/core/time';
 import { readExerciseLog } from '../exercises';
 import { readCurrentPlans, readDoseEntries, readSupplies } from '../medications';
-import { records } from '../schema';
+import { checkIns, records } from '../schema';
 import type { Db } from '../store';
 import { reminderPreferences, snoozes } from './settings';
 
@@ -19,6 +20,11 @@ async function readAppointments(db: Db): Promise<RemindedAppointment[]> {
   return rows.map((record) => ({ ...record, reminderMin: record.reminderMin ?? 0 }));
 }
 
+async function readCheckInDates(db: Db): Promise<LocalDate[]> {
+  const rows = await db.select().from(checkIns).where(gte(checkIns.date, db.moment.today));
+  return rows.filter(hasAnswer).map(({ date }) => date);
+}
+
 /** It reads only rows near today, so its cost doesn't grow with the years. */
 export async function readReminderFacts(db: Db): Promise<ReminderFacts> {
   const dates = reminderDates(db.moment.today);
@@ -31,7 +37,7 @@ export async function readReminderFacts(db: Db): Promise<ReminderFacts> {
     supplies: preferences.supplyOn ? await readSupplies(db, medications) : [],
     exercises: plans,
     sessionEntries: entries,
-    checkInDates: [],
+    checkInDates: preferences.checkInTime ? await readCheckInDates(db) : [],
     appointments: await readAppointments(db),
     snoozes: await snoozes.read(db),
     preferences,

@@ -1,3 +1,3 @@
+export { CheckInSummary } from './CheckInSummary';
+export { PainCard } from './PainCard';
 export { checkInRoutes } from './routes';
-export const PainCard = (_props: { date: string }): null => null;
-export const CheckInSummary = (_props: { date: string }): null => null;

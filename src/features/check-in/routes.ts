@@ -7,4 +7,4 @@ declare module '@/state/routes' {
   }
 }
 
-export const checkInRoutes = defineRoutes({ CheckIn: 'check-in' }, () => import('./screens'));
+export const checkInRoutes = defineRoutes({ CheckIn: 'check-in', BodyMap: 'body-map/:date' }, () => import('./screens'));

@@ -1,1 +1,2 @@
-export const CheckInScreen = (): null => null;
+export { BodyMapScreen } from './BodyMapScreen';
+export { CheckInScreen } from './CheckInScreen';

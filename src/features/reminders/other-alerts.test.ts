@@ -2,6 +2,7 @@ import { AS_PRESCRIBED } from '@/core/exercises';
 import { addExercise, logSlot, readExerciseDay, saveProgram } from '@/data/exercises';
 import { saveSupply } from '@/data/medications';
 import { deleteRecord, saveRecord, type RecordDraft } from '@/data/records';
+import { checkIns } from '@/data/schema';
 import { allTables } from '@/data/store';
 import { HOURLY, scheduled, timesADay } from '@test/exercises';
 import { planOf, regimenAt } from '@test/medications';
@@ -53,6 +54,13 @@ describe.each(SYSTEMS)('on %s', (system) => {
   test('a program with reminders off is silent', async () => {
     await prescribe(await remindingPhone(system), timesADay(2), false);
     expect(phone.queue.size).toBe(0);
+  });
+
+  test('the check-in reminder is quiet on a day that has an answer', async () => {
+    const app = await remindingPhone(system);
+    await app.prefer({ checkInTime: '20:00' });
+    await app.save((tx) => tx.put(checkIns, { id: '2026-03-02', date: '2026-03-02', pain: 0 }));
+    expect(app.titlesUntil('2026-03-03 23:00')).toEqual(['03-03 20:00 Daily check-in']);
   });
 
   test('the last routine reminder says to open the app', async () => {
