@@ -246,6 +246,14 @@ describe('editing', () => {
     expect(await app.today()).toEqual(['08:00 125 mg later']);
   });
 
+  test('a form left open does not undo a last day that was set meanwhile', async () => {
+    const app = await taking();
+    const save = await app.openForm();
+    await app.edit({ endDate: '2026-03-03' });
+    await save({ instructions: 'with food' });
+    expect(await app.doses('2026-03-04')).toEqual([]);
+  });
+
   test('moving a step leaves no copy on its old day', async () => {
     const app = await taking();
     await (

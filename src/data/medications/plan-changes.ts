@@ -6,6 +6,7 @@ import {
   planTime,
   planTimeAt,
   type Interruption,
+  type Medication,
   type MedicationDraft,
   type MedicationEdit,
   type PauseDraft,
@@ -13,6 +14,19 @@ import {
 import { medicationInterruptions, medications, medicationVersions } from '../schema';
 import type { Tx } from '../store';
 import { requirePlan } from './plans';
+
+const DETAILS = ['name', 'instructions', 'startDate', 'endDate', 'remindersOn', 'homeZone'] as const;
+
+/** The stored values of the details that the form left alone. */
+function untouchedDetails(
+  draft: MedicationDraft,
+  opened: Medication,
+  stored: Medication,
+): Partial<MedicationDraft> {
+  return Object.fromEntries(
+    DETAILS.filter((field) => draft[field] === opened[field]).map((field) => [field, stored[field]]),
+  );
+}
 
 /** Saves the form and gives the medication's id. */
 export async function saveMedication(
@@ -23,7 +37,10 @@ export async function saveMedication(
   const id = edit?.plan.medication.id ?? tx.newId();
   // Another device may have changed the plan since the form was opened.
   const fresh = edit && { ...edit, plan: await requirePlan(tx, id) };
-  const { medication, versions, interruptions } = planOfDraft(id, draft, fresh, tx.moment);
+  const entered = fresh
+    ? { ...draft, ...untouchedDetails(draft, edit.plan.medication, fresh.plan.medication) }
+    : draft;
+  const { medication, versions, interruptions } = planOfDraft(id, entered, fresh, tx.moment);
   const oldVersions = fresh?.plan.versions ?? [];
 
   await tx.put(medications, medication);

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nameWithDose, usualAmount } from '@/core/medications';
-import type { Moment } from '@/core/time';
+import { MINUTE_MS, type Instant, type Moment } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { logAsNeededDose, type AsNeededUse } from '@/data/medications';
 import type { Saved } from '@/data/store';
@@ -12,7 +12,7 @@ import { LogRow } from '@/ui/LogRow';
 import { UndoButton } from '@/ui/UndoButton';
 import { lastLoggedInWords } from './dose-wording';
 
-const UNDO_MS = 15_000;
+const UNDO_MS = 2 * MINUTE_MS;
 
 interface AsNeededRowProps {
   use: AsNeededUse;
@@ -24,26 +24,26 @@ interface AsNeededRowProps {
 export function AsNeededRow({ use, moment, onPress }: AsNeededRowProps): ReactElement {
   const formats = useFormats();
   const save = useSave();
-  const [logged, setLogged] = useState<Saved<string> | 'saving' | null>(null);
+  const [press, setPress] = useState<{ at: Instant; saved?: Saved<string> } | null>(null);
   const { id, name, instructions } = use.plan.medication;
   const title = nameWithDose(name, usualAmount(use.plan, moment).amount);
-  const saved = logged === 'saving' ? null : logged;
-
-  useEffect(() => {
-    if (!saved) return;
-    const timer = setTimeout(() => setLogged(null), UNDO_MS);
-    return () => clearTimeout(timer);
-  }, [saved]);
+  const logged = press && moment.now - press.at < UNDO_MS ? press : null;
 
   // Each press makes a new entry, so the button leaves at once: a double tap must not log two doses.
   async function log(): Promise<void> {
-    setLogged('saving');
-    setLogged(await save((tx) => logAsNeededDose(tx, id), { announce: `${title} logged` }));
+    setPress({ at: moment.now });
+    const saved = await save((tx) => logAsNeededDose(tx, id), { announce: `${title} logged` });
+    setPress(saved && { at: moment.now, saved });
   }
 
   async function undo(): Promise<void> {
-    await saved?.undo();
-    setLogged(null);
+    await logged?.saved?.undo();
+    setPress(null);
+  }
+
+  function open(): void {
+    setPress(null);
+    onPress?.(logged?.saved?.value);
   }
 
   const detail = [
@@ -52,11 +52,7 @@ export function AsNeededRow({ use, moment, onPress }: AsNeededRowProps): ReactEl
     instructions,
   ];
   return (
-    <LogRow
-      title={title}
-      detail={detail.filter(Boolean).join('\n')}
-      onPress={onPress && (() => onPress(saved?.value))}
-    >
+    <LogRow title={title} detail={detail.filter(Boolean).join('\n')} onPress={onPress && open}>
       <View style={styles.slot}>
         {logged ? (
           <UndoButton spokenLabel={`Undo ${title}`} onPress={undo} />

@@ -30,9 +30,7 @@ import { DateField } from '@/ui/DateField';
 import { useFormats } from '@/ui/formats';
 import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Segmented } from '@/ui/Segmented';
 import { StatusMark } from '@/ui/StatusMark';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -61,7 +59,7 @@ export function DoseScreen({ route }: ScreenProps<'Dose'>): ReactElement | null 
 }
 
 function subtitleOf(dose: Dose, moment: Moment, formats: Formats): string {
-  if (isScheduled(dose)) return `Scheduled for ${timeInView(dose.local, '', moment, formats)}`;
+  if (isScheduled(dose)) return timeInView(dose.local, null, moment, formats);
   if (!dose.entry) return 'Log a dose';
   return dose.entry.kind === 'extra' ? 'Extra dose' : 'As needed';
 }
@@ -140,7 +138,7 @@ function DoseForm({ dose, note, countsSupply, date }: DoseDetail & { date?: Loca
           {isScheduled(dose) && (
             <>
               <Text variant="row">{joinDetails(dose.amount ?? name, instructions)}</Text>
-              <Segmented label="Answer" options={ANSWERS} value={status.value} onChange={status.onChange} />
+              <Chips label="Answer" hideLabel options={ANSWERS} {...status} />
               {dose.state === 'missed' && status.value === null && (
                 <Text variant="secondary">With no answer within 12 hours, this dose counts as missed.</Text>
               )}
@@ -148,12 +146,10 @@ function DoseForm({ dose, note, countsSupply, date }: DoseDetail & { date?: Loca
           )}
           {status.value === 'taken' && (
             <>
-              <Row equal>
-                <DateField label="Taken on" max={moment.today} {...takenOn} />
-                <TimeField label="Taken at" {...takenTime} />
-              </Row>
+              <TimeField label="Taken at" {...takenTime} />
+              <DateField label="Taken on" max={moment.today} {...takenOn} />
               <TextField label="Amount" optional {...amount} />
-              {countsSupply && <NumberField label="Uses from supply" kind="decimal" {...units} />}
+              {countsSupply && <NumberField label="Supply used" kind="decimal" {...units} />}
             </>
           )}
           {status.value === 'skipped' && <Chips label="Reason" optional options={REASONS} {...reason} />}

@@ -1,6 +1,6 @@
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { isFinished } from '@/core/medications';
 import { readMedicineCabinet, type MedicineCabinet } from '@/data/medications';
 import { NextReminderLine, RemindersOffBanner } from '@/features/reminders';
@@ -8,12 +8,13 @@ import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
 import { EmptyState } from '@/ui/EmptyState';
 import { useFormats } from '@/ui/formats';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 import { AsNeededRow } from './AsNeededRow';
 import { supplyInWords } from './dose-wording';
 import { MedicationCard } from './MedicationCard';
@@ -61,18 +62,22 @@ function Medications({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
       {asNeeded.length > 0 && (
         <>
           <SectionHeader title="As needed" />
-          <Card>
-            {asNeeded.map((use) => {
-              const { id } = use.plan.medication;
-              const supply = supplies.find(({ count }) => count.id === id);
-              return (
-                <Fragment key={id}>
-                  <AsNeededRow use={use} moment={moment} onPress={() => open(id)} />
-                  {supply && <Text variant="secondary">{supplyInWords(supply, formats)}</Text>}
-                </Fragment>
-              );
-            })}
-          </Card>
+          {asNeeded.map((use) => {
+            const { id, name } = use.plan.medication;
+            const supply = supplies.find(({ count }) => count.id === id);
+            return (
+              <Card key={id} style={{ paddingBottom: space.buttons }}>
+                <AsNeededRow use={use} moment={moment} />
+                <Divider />
+                <ListRow
+                  title="Details"
+                  spokenLabel={`Details of ${name}`}
+                  value={supply && supplyInWords(supply, formats)}
+                  onPress={() => open(id)}
+                />
+              </Card>
+            );
+          })}
         </>
       )}
       <RecentDoses doses={history} moment={moment} />

@@ -12,11 +12,11 @@ interface PastDoseRowProps {
   dose: PastDose;
   moment: Moment;
   /** The day that a heading above already names. */
-  dateInView?: LocalDate;
+  dateInView?: LocalDate | null;
   note?: string;
 }
 
-export function PastDoseRow({ dose, moment, dateInView = '', note }: PastDoseRowProps): ReactElement {
+export function PastDoseRow({ dose, moment, dateInView = null, note }: PastDoseRowProps): ReactElement {
   const formats = useFormats();
   const navigation = useNavigator();
   const { status, text } = outcomeOf(dose, formats);

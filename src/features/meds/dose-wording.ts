@@ -50,7 +50,7 @@ export function addressOf(dose: PastDose): DoseAddress {
 /** "08:00" on the day in view, otherwise "Yesterday 22:00" */
 export function timeInView(
   { date, time }: { date: LocalDate; time: WallTime },
-  dateInView: LocalDate,
+  dateInView: LocalDate | null,
   { today }: Moment,
   formats: Formats,
 ): string {

@@ -10,7 +10,7 @@ const TIMINGS = [
   { value: 'correction', label: 'Fix a mistake' },
 ] as const;
 const EFFECTS = {
-  now: 'Earlier doses stay as they were.',
+  now: 'Earlier doses stay as they were. Any steps entered ahead still follow.',
   date: 'Doses before that day stay as they were.',
   correction: 'Replaces this schedule from when it began. Doses that you have answered stay as they are.',
 };

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { bundledMedNames, describeSuggestion, type MedSuggestion } from '@/core/medicine-names';
 import { joinDetails } from '@/core/wording';
@@ -12,6 +12,11 @@ import { useDraftField } from './draft-field';
 const MOST_SUGGESTIONS = 4;
 const FEWEST_LETTERS = 2;
 
+/** The lookup is a convenience: if the list can't be loaded, the person simply types the name. */
+function lookUp(text: string): Promise<MedSuggestion[]> {
+  return bundledMedNames.suggest(text, MOST_SUGGESTIONS).catch(() => []);
+}
+
 /** Suggests names as they are typed. Only a tap accepts one, so free text always saves as it stands. */
 export function NameField(): ReactElement {
   const { colors } = useTheme();
@@ -19,14 +24,13 @@ export function NameField(): ReactElement {
   const [suggestions, setSuggestions] = useState<MedSuggestion[]>([]);
   const latest = useRef('');
 
+  // Loads the list before the first keystroke needs it.
+  useEffect(() => void lookUp(''), []);
+
   async function type(text: string): Promise<void> {
     name.onChange(text);
     latest.current = text;
-    // The lookup is a convenience: if the list can't be loaded, the person simply types the name.
-    const found =
-      text.trim().length < FEWEST_LETTERS
-        ? []
-        : await bundledMedNames.suggest(text, MOST_SUGGESTIONS).catch(() => []);
+    const found = text.trim().length < FEWEST_LETTERS ? [] : await lookUp(text);
     if (latest.current === text) setSuggestions(found);
   }
 

@@ -54,7 +54,9 @@ export function ScheduleFields({ countsSupply, firstDay }: ScheduleFieldsProps):
           {...dose}
         />
       )}
-      {hasOneDose && countsSupply && <NumberField label="Uses from supply" kind="decimal" {...units} />}
+      {hasOneDose && countsSupply && (
+        <NumberField label="Supply used by each dose" kind="decimal" {...units} />
+      )}
       {!asNeeded.value && (
         <>
           <TimeRows countsSupply={countsSupply} />

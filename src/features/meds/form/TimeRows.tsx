@@ -5,11 +5,13 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 import { MOST_TIMES_A_DAY, nextFreeTime, type MedicationDraft } from '@/core/medications';
 import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
+import { Divider } from '@/ui/Divider';
 import { Field } from '@/ui/Field';
 import { NumberField } from '@/ui/NumberField';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme';
 import { TimeField } from '@/ui/TimeField';
 import { useDraftField } from './draft-field';
 
@@ -69,19 +71,31 @@ function TimeRow({ index, hasDose, countsSupply, onRemove }: TimeRowProps): Reac
   const units = useDraftField(`times.${index}.units`);
   const number = index + 1;
   return (
-    <Row wrap={false} style={{ alignItems: 'flex-start' }}>
-      <Stack grow gap="keys">
-        <Row equal>
+    <Stack gap="keys">
+      <Row wrap={false} style={{ alignItems: 'flex-start' }}>
+        <Stack grow>
           <TimeField label={`Time ${number}`} hideLabel {...time} />
-          {hasDose && <TextField label={`Dose ${number}`} hideLabel placeholder="Dose" {...dose} />}
-        </Row>
-        {hasDose && countsSupply && (
-          <NumberField label={`Dose ${number} uses from supply`} kind="decimal" {...units} />
+        </Stack>
+        {onRemove && (
+          <Button label={`Remove time ${number}`} icon={X} iconOnly variant="neutral" onPress={onRemove} />
         )}
-      </Stack>
-      {onRemove && (
-        <Button label={`Remove time ${number}`} icon={X} iconOnly variant="neutral" onPress={onRemove} />
+      </Row>
+      {hasDose && (
+        <>
+          <Row equal style={{ marginBottom: space.keys }}>
+            <TextField label={`Dose ${number}`} {...dose} />
+            {countsSupply && (
+              <NumberField
+                label="Supply used"
+                aria-label={`Supply used by dose ${number}`}
+                kind="decimal"
+                {...units}
+              />
+            )}
+          </Row>
+          <Divider />
+        </>
       )}
-    </Row>
+    </Stack>
   );
 }
