@@ -41,6 +41,19 @@ module.exports = {
     {
       ...common,
       displayName: 'unit',
+      // Each look-up of a global is slow inside Jest's sandbox.
+      sandboxInjectedGlobals: [
+        'Object',
+        'Math',
+        'Array',
+        'String',
+        'Number',
+        'Symbol',
+        'Map',
+        'Set',
+        'JSON',
+        'Boolean',
+      ],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.(phone|ios|android)\\.test\\.'],
       transform: {

@@ -10,7 +10,10 @@ export const FUTURE_CHECK_IN = 'A check-in can’t be for a day that hasn’t co
 
 export async function readCheckIn(db: Db, date: LocalDate): Promise<CheckInAnswers> {
   const { pain, stiffness, sleep, energy, mood, flare, note } = checkIns;
-  const [row] = await db.select({ pain, stiffness, sleep, energy, mood, flare, note }).from(checkIns).where(eq(checkIns.id, date));
+  const [row] = await db
+    .select({ pain, stiffness, sleep, energy, mood, flare, note })
+    .from(checkIns)
+    .where(eq(checkIns.id, date));
   return row ?? NO_ANSWERS;
 }
 
@@ -26,13 +29,19 @@ export function readPainMarks(db: Db, date: LocalDate): Promise<PainMark[]> {
 
 /** The marks of the latest earlier day that has any. */
 export async function readMarksBefore(db: Db, date: LocalDate): Promise<PainMark[]> {
-  const [latest] = await db.select({ date: max(painMarks.date) }).from(painMarks).where(lt(painMarks.date, date));
+  const [latest] = await db
+    .select({ date: max(painMarks.date) })
+    .from(painMarks)
+    .where(lt(painMarks.date, date));
   return latest?.date ? readPainMarks(db, latest.date) : [];
 }
 
 export async function savePainMarks(tx: Tx, marks: readonly MarkedPlace[]): Promise<void> {
   if (marks.some(({ date }) => date > tx.moment.today)) throw new Refusal(FUTURE_CHECK_IN);
-  await tx.putAll(painMarks, marks.map((mark) => ({ ...mark, id: painMarkId(mark) })));
+  await tx.putAll(
+    painMarks,
+    marks.map((mark) => ({ ...mark, id: painMarkId(mark) })),
+  );
 }
 
 export function removePainMark(tx: Tx, mark: MarkedPlace): Promise<void> {

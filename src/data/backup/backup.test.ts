@@ -165,7 +165,7 @@ describe('a file that is not sound is refused', () => {
   ])('%s', (_name, content, message) => expect(open(content())).rejects.toThrow(message));
 
   test('one that unpacks past the limit, before any of it is unpacked', async () => {
-    const bomb = zipSync({ 'recovery-tracker.json': strToU8(json) });
+    const bomb = zipSync({ 'recovery-tracker.json': strToU8(json) }, { level: 0 });
     new DataView(bomb.buffer).setUint32(strFromU8(bomb, true).lastIndexOf('PK\x01\x02') + 24, 3e9, true);
     await expect(open(bomb)).rejects.toThrow('the limit is 200 MB');
   });

@@ -3,7 +3,15 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BODY_VIEWS, placeName, regionName, REGIONS_IN_VIEW, type BodyView, type MarkedPlace, type Region } from '@/core/body';
+import {
+  BODY_VIEWS,
+  placeName,
+  regionName,
+  REGIONS_IN_VIEW,
+  type BodyView,
+  type MarkedPlace,
+  type Region,
+} from '@/core/body';
 import { capitalised } from '@/core/wording';
 import { readMarksBefore, readPainMarks, savePainMarks } from '@/data/check-ins';
 import { useToday } from '@/state/moment';
@@ -40,15 +48,31 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
 
   const inView = marks.filter((mark) => mark.view === view);
   const markOn = (region: Region): MarkedPlace | undefined => inView.find((mark) => mark.region === region);
-  const edit = (region: Region): void => setEditing(markOn(region) ?? { date, view, region, intensity: null, kind: null });
-  const repeatEarlier = (): void => void save((tx) => savePainMarks(tx, earlier.map((mark) => ({ ...mark, date }))), { toast: 'Areas marked' });
+  const edit = (region: Region): void =>
+    setEditing(markOn(region) ?? { date, view, region, intensity: null, kind: null });
+  const repeatEarlier = (): void =>
+    void save(
+      (tx) =>
+        savePainMarks(
+          tx,
+          earlier.map((mark) => ({ ...mark, date })),
+        ),
+      { toast: 'Areas marked' },
+    );
 
   return (
     <Screen
       title="Body map"
       subtitle={date === today ? 'Tap where you feel it' : formats.relativeDay(date, today)}
       onBack={navigation.goBack}
-      actions={<Button label={isList ? 'Show the figure' : 'Show as a list'} icon={isList ? PersonStanding : List} iconOnly onPress={() => setList(!isList)} />}
+      actions={
+        <Button
+          label={isList ? 'Show the figure' : 'Show as a list'}
+          icon={isList ? PersonStanding : List}
+          iconOnly
+          onPress={() => setList(!isList)}
+        />
+      }
       footer={
         <>
           <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
@@ -59,19 +83,43 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
       {isList ? (
         <Card list>
           {REGIONS_IN_VIEW[view].map((region) => (
-            <ListRow key={region} title={regionName(region)} value={markOn(region) && 'Marked'} onPress={() => edit(region)} />
+            <ListRow
+              key={region}
+              title={regionName(region)}
+              value={markOn(region) && 'Marked'}
+              onPress={() => edit(region)}
+            />
           ))}
         </Card>
       ) : (
         <Card>
-          <View onLayout={onLayout} style={{ height: FIGURE_HEIGHT, alignItems: 'center', justifyContent: 'center' }}>
-            {width > 0 && <BodyFigure view={view} marks={inView} label={figureLabel(view, inView)} maxWidth={width} maxHeight={FIGURE_HEIGHT} onPressRegion={edit} />}
+          <View
+            onLayout={onLayout}
+            style={{ height: FIGURE_HEIGHT, alignItems: 'center', justifyContent: 'center' }}
+          >
+            {width > 0 && (
+              <BodyFigure
+                view={view}
+                marks={inView}
+                label={figureLabel(view, inView)}
+                maxWidth={width}
+                maxHeight={FIGURE_HEIGHT}
+                onPressRegion={edit}
+              />
+            )}
           </View>
         </Card>
       )}
       {marks.length + earlier.length > 0 && (
         <Card list>
-          {marks.length === 0 && <ListRow icon={Repeat} title="Same areas as last time" detail={marksInWords(earlier)} onPress={repeatEarlier} />}
+          {marks.length === 0 && (
+            <ListRow
+              icon={Repeat}
+              title="Same areas as last time"
+              detail={marksInWords(earlier)}
+              onPress={repeatEarlier}
+            />
+          )}
           {marks.map((mark) => (
             <ListRow
               key={mark.id}

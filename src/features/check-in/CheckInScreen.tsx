@@ -34,12 +34,14 @@ export function CheckInScreen({ navigation, route }: ScreenProps<'CheckIn'>): Re
   const leave = useLeaveGuard(isChanged);
 
   const answers = { ...(saved ?? NO_ANSWERS), ...edits };
-  const edit = (changed: Partial<CheckInAnswers>): void => setEdits((earlier) => ({ ...earlier, ...changed }));
+  const edit = (changed: Partial<CheckInAnswers>): void =>
+    setEdits((earlier) => ({ ...earlier, ...changed }));
   const isFuture = date > today;
   const noteError = v.safeParse(CheckInSchema.entries.note, answers.note).issues?.[0].message;
 
   async function submit(): Promise<void> {
-    if (!isChanged || (await save((tx) => saveCheckIn(tx, date, edits), { toast: 'Check-in saved' }))) leave();
+    if (!isChanged || (await save((tx) => saveCheckIn(tx, date, edits), { toast: 'Check-in saved' })))
+      leave();
   }
 
   return (
@@ -49,17 +51,49 @@ export function CheckInScreen({ navigation, route }: ScreenProps<'CheckIn'>): Re
       onBack={navigation.goBack}
       footer={<Button label="Save" disabled={isFuture} onPress={submit} />}
     >
-      <DateField label="Date" hideLabel value={date} onChange={setDate} error={isFuture ? FUTURE_CHECK_IN : undefined} />
+      <DateField
+        label="Date"
+        hideLabel
+        value={date}
+        onChange={setDate}
+        error={isFuture ? FUTURE_CHECK_IN : undefined}
+      />
       <Card>
         {SCORE_KEYS.map((key) => {
           const { name, lowEnd, highEnd, tenIsWorst } = SCALES[key];
-          return <ScoreSlider key={key} label={name} ends={[lowEnd, highEnd]} tenIsBest={!tenIsWorst} value={answers[key]} onChange={(score) => edit({ [key]: score })} />;
+          return (
+            <ScoreSlider
+              key={key}
+              label={name}
+              ends={[lowEnd, highEnd]}
+              tenIsBest={!tenIsWorst}
+              value={answers[key]}
+              onChange={(score) => edit({ [key]: score })}
+            />
+          );
         })}
       </Card>
       <Card>
-        <ListRow icon={PersonStanding} title="Body map" detail={marksInWords(marks) || 'Mark where you feel it'} onPress={isFuture ? undefined : () => navigation.navigate('BodyMap', { date })} />
-        <SwitchRow label="Tag as a flare" value={answers.flare === true} onChange={(flare) => edit({ flare: flare || null })} />
-        <TextField label="Note" optional multiline limit={NOTE_LIMIT} value={answers.note} error={noteError} onChange={(note) => edit({ note })} />
+        <ListRow
+          icon={PersonStanding}
+          title="Body map"
+          detail={marksInWords(marks) || 'Mark where you feel it'}
+          onPress={isFuture ? undefined : () => navigation.navigate('BodyMap', { date })}
+        />
+        <SwitchRow
+          label="Tag as a flare"
+          value={answers.flare === true}
+          onChange={(flare) => edit({ flare: flare || null })}
+        />
+        <TextField
+          label="Note"
+          optional
+          multiline
+          limit={NOTE_LIMIT}
+          value={answers.note}
+          error={noteError}
+          onChange={(note) => edit({ note })}
+        />
         <RivalValue table={checkIns} rowId={date} field="note" label="note" />
       </Card>
     </Screen>

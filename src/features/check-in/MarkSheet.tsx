@@ -25,7 +25,8 @@ export function MarkSheet({ mark, isSaved, onClose }: MarkSheetProps): ReactElem
   const [name, side] = [regionName(mark.region), sideOf(mark.region)];
 
   async function submit(): Promise<void> {
-    if (await save((tx) => savePainMarks(tx, [{ ...mark, intensity, kind }]), { announce: `${name} marked` })) onClose();
+    if (await save((tx) => savePainMarks(tx, [{ ...mark, intensity, kind }]), { announce: `${name} marked` }))
+      onClose();
   }
   async function remove(): Promise<void> {
     if (await save((tx) => removePainMark(tx, mark), { toast: `${name} removed` })) onClose();

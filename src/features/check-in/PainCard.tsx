@@ -18,12 +18,22 @@ export function PainCard({ date }: { date: LocalDate }): ReactElement {
   const answers = useRead(readCheckIn, date);
   const pain = answers?.pain ?? null;
   const record = (score: number | null): void =>
-    void save((tx) => saveCheckIn(tx, date, { pain: score }), { toast: score === null ? 'Pain cleared' : `Pain ${score} saved` });
+    void save((tx) => saveCheckIn(tx, date, { pain: score }), {
+      toast: score === null ? 'Pain cleared' : `Pain ${score} saved`,
+    });
   return (
-    <Card title={isToday ? 'Pain today' : 'Pain'} aside={answers && (pain === null ? 'Not recorded yet' : 'Saved')}>
+    <Card
+      title={isToday ? 'Pain today' : 'Pain'}
+      aside={answers && (pain === null ? 'Not recorded yet' : 'Saved')}
+    >
       <ScorePad label="Pain" value={pain} onChange={record} />
       <Row equal>
-        <Button label="Where" spokenLabel="Where it hurts" icon={PersonStanding} onPress={() => navigator.navigate('BodyMap', { date })} />
+        <Button
+          label="Where"
+          spokenLabel="Where it hurts"
+          icon={PersonStanding}
+          onPress={() => navigator.navigate('BodyMap', { date })}
+        />
         <Button label="Full check-in" onPress={() => navigator.navigate('CheckIn', { date })} />
       </Row>
     </Card>

@@ -7,4 +7,7 @@ declare module '@/state/routes' {
   }
 }
 
-export const checkInRoutes = defineRoutes({ CheckIn: 'check-in', BodyMap: 'body-map/:date' }, () => import('./screens'));
+export const checkInRoutes = defineRoutes(
+  { CheckIn: 'check-in', BodyMap: 'body-map/:date' },
+  () => import('./screens'),
+);

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { isUpcoming, leadInWords, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
 import { calendarFile } from '@/core/records/calendar-file';
 import { deleteRecord, readRecord } from '@/data/records';
+import { records } from '@/data/schema';
+import { RivalValue } from '@/features/sync';
 import { shareFile } from '@/platform/share';
 import { useMoment } from '@/state/moment';
 import { useRead } from '@/state/read';
@@ -71,6 +73,7 @@ export function RecordScreen({ navigation, route }: ScreenProps<'Record'>): Reac
           <Text selectable>{record.notes}</Text>
         </Card>
       )}
+      <RivalValue table={records} rowId={id} field="notes" label="note" />
       {record.kind === 'appointment' && <AppointmentQuestions date={record.date} />}
       <Attachments ownerId={id} />
       <Button label="Delete record" variant="neutral" onPress={remove} />

@@ -1,1 +1,1 @@
-export const TrendsScreen = (): null => null;
+export { TrendsScreen } from './TrendsScreen';
