@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_ID,
+    // Android's default sends the database and attachments to Google's backup.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
     permissions: [
       'android.permission.SCHEDULE_EXACT_ALARM',
@@ -66,6 +68,11 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription: 'This app never writes to Health.',
       },
     ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-local-authentication', { faceIDPermission: 'Unlocks the app, if you turn on its lock.' }],
     'react-native-health-connect',
     ...(iCloud ? ['react-native-cloud-storage'] : []),
   ],

@@ -4,9 +4,7 @@ import { healthRoutes } from '@/features/health';
 import { importRoutes } from '@/features/import';
 import { medsRoutes } from '@/features/meds';
 import { onboardingRoutes } from '@/features/onboarding';
-import { pasteRoutes } from '@/features/paste';
 import { programsRoutes } from '@/features/programs';
-import { progressRoutes } from '@/features/progress';
 import { recordsRoutes } from '@/features/records';
 import { remindersRoutes } from '@/features/reminders';
 import { reportRoutes } from '@/features/report';
@@ -26,8 +24,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   checkInRoutes,
   trendsRoutes,
   programsRoutes,
-  pasteRoutes,
-  progressRoutes,
+
   medsRoutes,
   remindersRoutes,
   healthRoutes,

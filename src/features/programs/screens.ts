@@ -1,4 +1,3 @@
-export { ExerciseEditor } from './editor/ExerciseEditor';
 export { ExerciseScreen } from './exercise/ExerciseScreen';
 export { ExerciseUpdateScreen } from './exercise/ExerciseUpdateScreen';
 export { GuidedSessionScreen } from './guided/GuidedSessionScreen';

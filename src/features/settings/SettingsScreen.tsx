@@ -1,16 +1,13 @@
-import Bandage from 'lucide-react-native/icons/bandage';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { MEDICAL_NOTICE } from '@/core/profile';
-import { readConditions } from '@/data/conditions';
 import { BackupSettingsRow } from '@/features/backup';
 import { HealthSettingsRow } from '@/features/health';
 import { LockSettingsRow } from '@/features/lock';
 import { RemindersOffBanner, RemindersSettingsRow } from '@/features/reminders';
 import { SyncSettingsRow } from '@/features/sync';
-import { useRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
@@ -18,17 +15,10 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const conditions = useRead(readConditions);
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
       <RemindersOffBanner />
       <Card list>
-        <ListRow
-          icon={Bandage}
-          title="Conditions"
-          detail={conditions && (conditions.map(({ title }) => title).join('; ') || 'None yet')}
-          onPress={() => navigation.navigate('Conditions')}
-        />
         <RemindersSettingsRow />
         <HealthSettingsRow />
       </Card>

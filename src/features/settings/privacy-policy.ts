@@ -29,7 +29,7 @@ export const PRIVACY_POLICY: { heading: string; points: string[] }[] = [
       'Reports, backups, exports, attached files and calendar events, when you share them. They are not encrypted.',
       'With iCloud sync, which is on by default on iPhone and iPad: your entries, their edit history and attached files go to the app’s folder in your own iCloud. Apple encrypts them, and holds the keys unless you use Advanced Data Protection.',
       'With WebDAV sync: the same go to your own server, encrypted first with your recovery code. The server sees only the number, sizes and times of files.',
-      'The phone’s own backup may include the app’s data. On Android it holds the database only, and only when it is encrypted with your screen lock.',
+      'On iPhone and iPad, the device’s own backup includes the app’s data. On Android it does not, though a transfer to a new phone may.',
       'Reminders are made on the device. They name your medicines on the lock screen unless you hide the names.',
       'An exercise’s video link opens in your browser when you tap it. Nothing else uses the network: medicine names are looked up in a list inside the app.',
     ],

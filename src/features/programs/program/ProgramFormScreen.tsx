@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ExerciseValue, Program } from '@/core/exercises';
@@ -12,7 +11,6 @@ import { useNavigator, type ScreenProps } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Gone } from '../Gone';
 import { DraftExercises } from './DraftExercises';
@@ -58,16 +56,6 @@ function ProgramForm({ saved }: { saved: Program | null }): ReactElement {
       onBack={navigator.goBack}
       footer={<Button label="Save program" busy={formState.isSubmitting} onPress={submit} />}
     >
-      {!saved && exercises.length === 0 && (
-        <Card list>
-          <ListRow
-            icon={ClipboardPaste}
-            title="Paste it instead"
-            detail="From a handout or a message"
-            onPress={() => navigator.replace('PasteProgram')}
-          />
-        </Card>
-      )}
       {!saved && (
         <DraftExercises
           exercises={exercises}
