@@ -41,13 +41,13 @@ test('after midnight last night’s dose is carried over, and tonight’s asks f
   await addMedicine(page, 'Amitriptyline', '10 mg', '22:00');
   await returnAt(page, '2026-03-03 00:30');
   await button(page, 'Mark Amitriptyline 10 mg, Yesterday 22:00, as taken').click();
-  await expect(button(page, 'Amitriptyline 10 mg, Yesterday 22:00, Taken Tue 00:30')).toBeVisible();
+  await expect(button(page, 'Amitriptyline 10 mg, Taken Tue 00:30, due Yesterday 22:00')).toBeVisible();
 
   await button(page, 'Next at 22:00 · Amitriptyline').click();
   await button(page, 'Mark Amitriptyline 10 mg, 22:00, as taken').click();
   await expect(page.getByText('Not due until 22:00')).toBeVisible();
   await button(page, 'Cancel').click();
-  await expect(button(page, 'Amitriptyline 10 mg, 22:00, Later')).toBeVisible();
+  await expect(button(page, 'Amitriptyline 10 mg, Later, due 22:00')).toBeVisible();
 });
 
 test('a taper is entered ahead, with a dose for each time, and each day shows its own step', async ({
@@ -170,5 +170,5 @@ test('an earlier day is filled in at the scheduled time', async ({ page }) => {
   await returnAt(page, '2026-03-03 10:00');
   await button(page, 'Fill in an earlier day').click();
   await button(page, 'Mark Naproxen 250 mg, Yesterday 08:00, as taken').click();
-  await expect(button(page, 'Naproxen 250 mg, Yesterday 08:00, Taken 08:00')).toBeVisible();
+  await expect(button(page, 'Naproxen 250 mg, Taken 08:00, due Yesterday 08:00')).toBeVisible();
 });

@@ -15,6 +15,6 @@ test('check 7: a dose left unconfirmed for 12 hours becomes missed and adherence
   await expect(button(page, 'Naproxen 250 mg Today 08:00 Missed')).toBeVisible();
   await expect(page.getByText('50% · 1 of 2 taken')).toBeVisible();
   await openTab(page, 'Today');
-  await expect(button(page, 'Naproxen 250 mg, 08:00, Missed')).toBeVisible();
+  await expect(button(page, 'Naproxen 250 mg, Missed, due 08:00')).toBeVisible();
   await expect(button(page, /as taken$/)).toBeHidden();
 });

@@ -7,6 +7,7 @@ test('check 1: with health access refused, Today shows "Not connected" tiles', a
   recordHealth('steps', '2026-03-02 08:00', 6400);
   await installApp('2026-03-02 09:00');
   await press('I understand');
+  await press('Skip');
   await press(`Connect ${STORE_NAME}`);
   await see(/Nothing has arrived|no access/);
   await press('Go to Today');

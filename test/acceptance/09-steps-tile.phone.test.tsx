@@ -12,6 +12,7 @@ test('check 9: with health access, the steps tile matches the store’s total fo
   recordHealth('steps', '2026-03-02 08:00', 6400);
   await installApp('2026-03-02 09:00');
   await press('I understand');
+  await press('Skip');
   await press(`Connect ${STORE_NAME}`);
   await see('Connected');
   await press('Go to Today');

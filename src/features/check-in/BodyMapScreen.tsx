@@ -25,9 +25,11 @@ import { Card } from '@/ui/Card';
 import { useFormats } from '@/ui/formats';
 import { ListRow } from '@/ui/ListRow';
 import { useMeasured } from '@/ui/measured';
+import { Row } from '@/ui/Row';
 import { ScorePin } from '@/ui/ScorePin';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
+import { Stack } from '@/ui/Stack';
 import { marksInWords } from './mark-wording';
 import { MarkSheet } from './MarkSheet';
 
@@ -74,10 +76,12 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
         />
       }
       footer={
-        <>
-          <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+        <Row wrap={false}>
+          <Stack grow>
+            <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+          </Stack>
           <Button label="Done" onPress={navigation.goBack} />
-        </>
+        </Row>
       }
     >
       {isList ? (

@@ -64,7 +64,10 @@ export function DiaryPreview({
   onImported,
   ...screen
 }: PreviewProps & { table: DiaryTable }): ReactElement {
-  const [today, formats, save, feedback] = [useToday(), useFormats(), useSave(), useFeedback()];
+  const today = useToday();
+  const formats = useFormats();
+  const save = useSave();
+  const feedback = useFeedback();
   const [choices, setChoices] = useState<DiaryChoices>({ columns: {} });
   const [isSaving, setSaving] = useState(false);
   const diary = useMemo(() => readDiary(table, choices, today), [table, choices, today]);

@@ -8,7 +8,7 @@ test('after a flight Today asks once which clock the doses follow', async () => 
   await press('Add a time');
   await press('Save');
   await press('Mark Naproxen, 08:00, as taken');
-  await screen.findByRole('button', { name: /^Naproxen, 08:00, Taken 07:3/ }, PATIENCE);
+  await screen.findByRole('button', { name: /^Naproxen.*, Taken 07:3\d, due 08:00/ }, PATIENCE);
 
   setPhoneTime('2026-06-10 13:30', 'America/New_York');
   await changeAppState('active');

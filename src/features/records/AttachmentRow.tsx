@@ -59,7 +59,7 @@ export function AttachmentRow({ file, onRemove }: { file: StoredFile; onRemove()
           icon={Ellipsis}
           iconOnly
           variant="neutral"
-          onPress={offerActions}
+          onPress={() => void offerActions()}
         />
       }
     />

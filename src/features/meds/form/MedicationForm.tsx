@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -66,7 +66,11 @@ export function MedicationForm({ edit, countsSupply }: MedicationFormProps): Rea
   const confirmIfDuplicate = useDuplicateCheck();
   const [start] = useState(() => medicationDraftOf(edit, moment));
   const schema = medicationDraftSchema(edit, moment);
-  const form = useForm<MedicationDraft>({ defaultValues: start, resolver: valibotResolver(schema) });
+  // valibot's own resolver stops at the first problem, which would hide the schedule's.
+  const form = useForm<MedicationDraft>({
+    defaultValues: start,
+    resolver: standardSchemaResolver(schema),
+  });
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { isDirty, isSubmitting, errors } = form.formState;
   const leave = useLeaveGuard(isDirty);

@@ -9,7 +9,7 @@ import { LogRow } from '@/ui/LogRow';
 import { Row } from '@/ui/Row';
 import { StatusMark } from '@/ui/StatusMark';
 import { Text } from '@/ui/Text';
-import { addressOf, outcomeOf, remarkOn, spokenDose } from '../dose-wording';
+import { addressOf, outcomeOf, remarkOn, spokenDose, timeInView } from '../dose-wording';
 
 interface DoseRowProps {
   dose: ScheduledDose;
@@ -34,7 +34,12 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
       title={name}
       detail={detail.filter(Boolean).join('\n')}
       logged={onAnswer || undo ? null : outcome}
-      spokenLabel={[spoken, instructions, outcome.text, remark].filter(Boolean).join(', ')}
+      // It starts with the words on show, for people who control the phone by voice.
+      spokenLabel={[
+        `${name} ${detail.filter(Boolean).join(', ')}`,
+        outcome.text,
+        `due ${timeInView(dose.local, moment.today, moment, formats)}`,
+      ].join(', ')}
       onPress={() => navigation.navigate('Dose', addressOf(dose))}
     >
       {onAnswer ? (

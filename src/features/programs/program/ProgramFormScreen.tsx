@@ -10,7 +10,6 @@ import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { Screen } from '@/ui/Screen';
 import { Gone } from '../Gone';
 import { DraftExercises } from './DraftExercises';
