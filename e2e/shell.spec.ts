@@ -87,3 +87,18 @@ test.describe('with a damaged database', () => {
     expect(strFromU8(copy.subarray(0, 14))).toBe('damaged header');
   });
 });
+
+test.describe('the content security policy', () => {
+  test.use({ allowed: { errors: /Content Security Policy/ } });
+
+  test('stops an inline script', async ({ page }) => {
+    await page.goto('/');
+    const title = await page.evaluate(() => {
+      document.body.append(
+        Object.assign(document.createElement('script'), { text: 'document.title = "ran"' }),
+      );
+      return document.title;
+    });
+    expect(title).toBe('Recovery Tracker');
+  });
+});

@@ -13,6 +13,20 @@ const SOURCES = [
   'scripts/build-web.ts',
 ];
 
+/** Added to the built page alone, because live reload needs `eval`. WebDAV needs the open `connect-src`. */
+const POLICY = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' blob: data:",
+  "media-src 'self' blob: data:",
+  "frame-src 'self' blob:",
+  "connect-src 'self' https: http://localhost:* http://127.0.0.1:*",
+  'object-src blob:',
+  "base-uri 'self'",
+  "form-action 'none'",
+].join('; ');
+
 function hashOfSources(): string {
   const hash = createHash('sha256');
   for (const path of globSync(SOURCES).sort()) {
@@ -32,5 +46,8 @@ if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !==
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+  const page = `${OUTPUT}/index.html`;
+  const policy = `<meta http-equiv="Content-Security-Policy" content="${POLICY}" />`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace('<title>', `${policy}<title>`));
   writeFileSync(STAMP, sources);
 }
