@@ -75,7 +75,7 @@ CREATE TABLE `sessionEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `session_entries_by_date` ON `sessionEntries` (`exerciseId`,`date`,`round`,`movedTo`,`result`,`painDuring`,`reason`);--> statement-breakpoint
-CREATE TABLE `health_days` (
+CREATE TABLE `healthDays` (
 	`date` text NOT NULL,
 	`origin` text NOT NULL,
 	`steps` real,
@@ -111,7 +111,7 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `dose_entries` (
+CREATE TABLE `doseEntries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`medicationId` text NOT NULL,
 	`kind` text NOT NULL,
@@ -127,17 +127,17 @@ CREATE TABLE `dose_entries` (
 	`reason` text
 );
 --> statement-breakpoint
-CREATE INDEX `dose_entries_by_date` ON `dose_entries` (`date`);--> statement-breakpoint
-CREATE INDEX `dose_entries_by_taken` ON `dose_entries` (`medicationId`,`takenAt`);--> statement-breakpoint
-CREATE TABLE `dose_notes` (
+CREATE INDEX `dose_entries_by_date` ON `doseEntries` (`date`);--> statement-breakpoint
+CREATE INDEX `dose_entries_by_taken` ON `doseEntries` (`medicationId`,`takenAt`);--> statement-breakpoint
+CREATE TABLE `doseNotes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`medicationId` text NOT NULL,
 	`date` text NOT NULL,
 	`text` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `dose_notes_by_date` ON `dose_notes` (`date`);--> statement-breakpoint
-CREATE TABLE `medication_interruptions` (
+CREATE INDEX `dose_notes_by_date` ON `doseNotes` (`date`);--> statement-breakpoint
+CREATE TABLE `medicationInterruptions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`medicationId` text NOT NULL,
 	`kind` text NOT NULL,
@@ -145,14 +145,14 @@ CREATE TABLE `medication_interruptions` (
 	`endsAt` text
 );
 --> statement-breakpoint
-CREATE TABLE `medication_versions` (
+CREATE TABLE `medicationVersions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`medicationId` text NOT NULL,
 	`startsAt` text NOT NULL,
 	`regimen` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `medication_versions_by_start` ON `medication_versions` (`medicationId`,`startsAt`);--> statement-breakpoint
+CREATE INDEX `medication_versions_by_start` ON `medicationVersions` (`medicationId`,`startsAt`);--> statement-breakpoint
 CREATE TABLE `medications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -165,7 +165,7 @@ CREATE TABLE `medications` (
 	`hidden` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `supply_counts` (
+CREATE TABLE `supplyCounts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`quantity` real NOT NULL,
 	`countedAt` integer NOT NULL,
@@ -259,7 +259,7 @@ CREATE TABLE `reports` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `sync_files` (
+CREATE TABLE `syncFiles` (
 	`name` text PRIMARY KEY NOT NULL,
 	`bytes` integer NOT NULL,
 	`holds` text

@@ -5,7 +5,7 @@ import { primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
  * files gave are separate rows, so that the store's figure shows whichever came last.
  */
 export const healthDays = sqliteTable(
-  'health_days',
+  'healthDays',
   {
     date: text().notNull(),
     origin: text({ enum: ['store', 'file'] }).notNull(),

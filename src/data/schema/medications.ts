@@ -31,7 +31,7 @@ export const medications = synced(
 
 export const medicationVersions = synced(
   sqliteTable(
-    'medication_versions',
+    'medicationVersions',
     {
       id: text().primaryKey(),
       medicationId: text().notNull(),
@@ -45,7 +45,7 @@ export const medicationVersions = synced(
 );
 
 export const medicationInterruptions = synced(
-  sqliteTable('medication_interruptions', {
+  sqliteTable('medicationInterruptions', {
     id: text().primaryKey(),
     medicationId: text().notNull(),
     kind: text().$type<Interruption['kind']>().notNull(),
@@ -58,7 +58,7 @@ export const medicationInterruptions = synced(
 
 export const doseEntries = synced(
   sqliteTable(
-    'dose_entries',
+    'doseEntries',
     {
       id: text().primaryKey(),
       medicationId: text().notNull(),
@@ -85,7 +85,7 @@ export const doseEntries = synced(
 
 export const doseNotes = synced(
   sqliteTable(
-    'dose_notes',
+    'doseNotes',
     {
       id: text().primaryKey(),
       medicationId: text().notNull(),
@@ -99,7 +99,7 @@ export const doseNotes = synced(
 );
 
 export const supplyCounts = synced(
-  sqliteTable('supply_counts', {
+  sqliteTable('supplyCounts', {
     id: text().primaryKey(),
     quantity: real().notNull(),
     countedAt: integer().notNull(),
