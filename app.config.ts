@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { baseUrl: process.env.BASE_PATH?.replace(/\/$/, '') },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
