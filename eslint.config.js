@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
@@ -26,7 +26,7 @@ const layerZones = Object.entries(LAYERS).flatMap(([layer, allowed]) =>
     })),
 );
 
-const features = existsSync(`${__dirname}/src/features`) ? readdirSync(`${__dirname}/src/features`) : [];
+const features = readdirSync(`${__dirname}/src/features`);
 const featureZones = features.map((feature) => ({
   target: [
     'src/shell',

@@ -1,53 +1,49 @@
-// Builds the web app into dist/web, unless that is already a build of these very sources.
+// Builds the web app, unless the last build is of these very sources.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import config from '../app.config';
+import { finishPage } from './web/page';
+import { writeServiceWorker } from './web/service-worker';
+import { suitStaticHosts } from './web/static-hosts';
 
-const OUTPUT = 'dist/web';
-const STAMP = 'dist/web.sha256';
 const SOURCES = [
-  '{src,assets,public}/**',
+  '{src,assets,public,scripts/web}/**',
   '{index,app.config}.ts',
   '{babel,metro}.config.js',
   'package-lock.json',
   'scripts/build-web.ts',
 ];
 
-/** Added to the built page alone, because live reload needs `eval`. WebDAV needs the open `connect-src`. */
-const POLICY = [
-  "default-src 'self'",
-  "script-src 'self' 'wasm-unsafe-eval'",
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' blob: data:",
-  "media-src 'self' blob: data:",
-  "frame-src 'self' blob:",
-  "connect-src 'self' https: http://localhost:* http://127.0.0.1:*",
-  'object-src blob:',
-  "base-uri 'self'",
-  "form-action 'none'",
-].join('; ');
+const basePath = config.experiments?.baseUrl ?? '';
+// A build for a sub-path is kept apart, since `npm start` and the package serve dist/web from the root.
+const output = basePath ? 'dist/hosted' : 'dist/web';
+const stamp = `${output}.sha256`;
 
 function hashOfSources(): string {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(basePath);
   for (const path of globSync(SOURCES).sort()) {
     if (!path.includes('.test.') && statSync(path).isFile()) hash.update(path).update(readFileSync(path));
   }
   return hash.digest('hex');
 }
 
+if (!/^(\/[\w.~-]+)*$/.test(basePath)) {
+  console.error(`BASE_PATH must be a path such as /tracker, not "${basePath}".`);
+  process.exit(1);
+}
+
 const sources = hashOfSources();
-if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
-  rmSync(STAMP, { force: true });
-  console.error('Building the web app. The first time takes a minute or two.');
+if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
+  rmSync(stamp, { force: true });
+  console.error(`Building the web app into ${output}. The first time takes a minute or two.`);
   execFileSync(
     process.execPath,
-    ['node_modules/expo/bin/cli', 'export', '--platform=web', `--output-dir=${OUTPUT}`],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
+    ['node_modules/expo/bin/cli', 'export', '--platform=web', `--output-dir=${output}`],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
   );
-  const page = `${OUTPUT}/index.html`;
-  const policy = `<meta http-equiv="Content-Security-Policy" content="${POLICY}" />`;
-  writeFileSync(page, readFileSync(page, 'utf8').replace('<title>', `${policy}<title>`));
-  writeFileSync(STAMP, sources);
+  suitStaticHosts(output);
+  finishPage(output, basePath);
+  writeServiceWorker(output);
+  writeFileSync(stamp, sources);
 }

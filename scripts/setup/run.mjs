@@ -26,7 +26,9 @@ function ensurePackages() {
   const stamp = 'node_modules/.installed-lockfile';
   const wanted = createHash('sha256').update(readFileSync('package-lock.json')).digest('hex');
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted) {
-    if (!install('npm', 'ci', '--include=dev', '--ignore-scripts'))
+    // Under `npm install --global` or `npm pack --dry-run`, the inner npm would inherit those options.
+    const here = ['--prefix=.', '--no-global', '--no-dry-run'];
+    if (!install('npm', 'ci', '--include=dev', '--ignore-scripts', ...here))
       stop('The packages could not be installed; the reason is above.');
     writeFileSync(stamp, wanted);
   }

@@ -7,6 +7,7 @@ import { startReminders } from '@/features/reminders';
 import { startSync } from '@/features/sync';
 import { currentPath, loadPath } from '@/platform/address';
 import { askToKeepStorage, discardTemporaryCopies } from '@/platform/files';
+import { keepAppOffline } from '@/platform/offline';
 import { useLiveReading } from '@/state/read';
 import { useAttempt } from '@/state/save';
 import { openDemoServices, SessionContext, useServices, type Services } from '@/state/services';
@@ -22,6 +23,7 @@ function useBackgroundWork(real: Services): void {
       discardTemporaryCopies();
       await removeUnusedFiles(real.store, real.files);
     });
+    void attempt('The app will not open offline.', keepAppOffline);
     const stops = [startReminders, startHealth, startSync].map((start) => start(real));
     return () => stops.forEach((stop) => stop());
   }, [attempt, real]);

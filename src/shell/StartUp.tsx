@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { causeOf } from '@/core/wording';
 import { claimDatabase } from '@/platform/database';
+import { applyFetchedUpdate } from '@/platform/offline';
 import { hideSplash } from '@/platform/splash';
 import { openRealServices, type Services } from '@/state/services';
 import { OpenApp } from './OpenApp';
@@ -15,6 +16,7 @@ export function StartUp(): ReactElement | null {
 
   useEffect(() => {
     claimDatabase(() => setOpening({ is: 'elsewhere' }))
+      .then(applyFetchedUpdate)
       .then(openRealServices)
       .then(
         (real) => setOpening({ is: 'open', real }),

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/core/listeners';
 
-export const basePath = document.querySelector('base') ? new URL(document.baseURI).pathname : '/';
+export const basePath = `${process.env.EXPO_BASE_URL ?? ''}/`;
 
 export function currentPath(): string {
   return location.pathname;

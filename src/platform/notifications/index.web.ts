@@ -7,6 +7,7 @@ import {
   type StoredAlert,
 } from '@/core/reminders';
 import { HOUR_MS } from '@/core/time';
+import type { NotificationClick } from '../offline/messages';
 import type { AlertAccess, AlertCenter, RegisterPressTask } from './contract';
 
 export type * from './contract';
@@ -30,10 +31,17 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 /** Browsers on Android show notifications only through a service worker. */
 const needsWorker = (): boolean => /Android/.test(navigator.userAgent);
 
-async function isSupported(): Promise<boolean> {
-  if (typeof Notification === 'undefined') return false;
-  return !needsWorker() || Boolean(await navigator.serviceWorker?.getRegistration());
+const isSupported = (): boolean =>
+  typeof Notification !== 'undefined' && (!needsWorker() || 'serviceWorker' in navigator);
+
+function openFrom(id: string): void {
+  const delivered = shown.get(id);
+  if (delivered) presses.notify({ ...delivered, action: 'open' });
 }
+
+navigator.serviceWorker?.addEventListener('message', ({ data }: MessageEvent<NotificationClick>) =>
+  openFrom(data.clickedTag),
+);
 
 async function showThroughWorker(
   title: string,
@@ -50,11 +58,10 @@ async function show({ id, payload, alert }: StoredAlert & { alert: OneOffAlert }
     ? await showThroughWorker(alert.title, options)
     : new Notification(alert.title, options);
   if (!notification) return;
-  const delivered = { id, payload, alert, deliveredAt: Date.now() };
-  shown.set(id, { ...delivered, close: () => notification.close() });
+  shown.set(id, { id, payload, alert, deliveredAt: Date.now(), close: () => notification.close() });
   notification.onclick = () => {
     window.focus();
-    presses.notify({ ...delivered, action: 'open' });
+    openFrom(id);
   };
 }
 
@@ -90,7 +97,7 @@ export const alertCenter: AlertCenter = {
   buttonsOpenApp: true,
   prepare: () => Promise.resolve(),
   access: async () => ({
-    permission: (await isSupported()) ? PERMISSIONS[Notification.permission] : 'unsupported',
+    permission: isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported',
     dosesMuted: false,
     exactTiming: true,
   }),
