@@ -2,15 +2,18 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getTableName } from 'drizzle-orm';
+import { attachmentPath } from '@/core/records';
 import { newRecoveryCode } from '@/core/sync/recovery-code';
+import { backUp, everythingOn, pdfOf, restoreOn, sha256 } from '@test/backup/device';
 import { memoryCloud } from '@test/sync/cloud';
 import { connectedDevice, CREDENTIALS, syncingDevice, type Device } from '@test/sync/device';
 import { nodeDatabase } from '../../scripts/node-database';
+import { attach, storeFile } from './attachments';
 import { seedDemo } from './demo';
 import { deleteAll, eraseHereToo, finishErasing } from './erase';
 import { onboarded } from './profile';
 import { allTables } from './store';
-import { connectICloud, keepAndMerge, stopSyncing } from './sync/choices';
+import { connectICloud, acceptFolder, stopSyncing } from './sync/choices';
 
 async function twoDevicesWithData(kind: 'webdav' | 'icloud') {
   const cloud = memoryCloud(kind);
@@ -115,20 +118,38 @@ describe.each(['webdav', 'icloud'] as const)('with %s', (kind) => {
   test('keeping and merging brings the entries into the new generation', async () => {
     const { a, b } = await twoDevicesWithData(kind);
     await deleteAndSync(a).then(b.sync);
-    await keepAndMerge(b.engine).then(b.sync);
+    await acceptFolder(b.engine).then(b.sync);
     await a.connect().then(a.sync);
     expect(await a.asked()).toEqual(['old']);
   });
 
-  test('changes restored after a delete go out in the new generation', async () => {
-    const { cloud, a } = await twoDevicesWithData(kind);
-    const backedUp = await a.log();
-    await deleteAndSync(a);
-    await a.store.write((tx) => tx.merge(backedUp));
-    await a.connect().then(a.sync);
-    expect(cloud.namesLike('changes')).toEqual([expect.stringMatching(/^g1-/)]);
-    expect(await (await connectedDevice(cloud)).asked()).toEqual(['old']);
-  });
+  test.each([
+    ['after', true],
+    ['before', false],
+  ])(
+    'a backup restored %s the cloud copy is erased brings everything back, there too',
+    async (_, isOnline) => {
+      const cloud = memoryCloud(kind);
+      const a = await connectedDevice(cloud, { startsAt: '2026-04-27 09:00' });
+      await seedDemo(a.store);
+      const scan = await storeFile(pdfOf('scan'), a.files, sha256);
+      await a.store.write((tx) => attach(tx, 'demo-mri', scan)).then(a.sync);
+      const [backup, before] = [await backUp(a), await everythingOn(a)];
+
+      cloud.isOnline = isOnline;
+      await deleteAndSync(a);
+      await restoreOn(a, backup);
+      cloud.isOnline = true;
+      await a.sync();
+      await a.connect().then(a.sync);
+
+      expect(await everythingOn(a)).toEqual(before);
+      expect(cloud.namesLike('g0-')).toEqual([]);
+      const newPhone = await connectedDevice(cloud);
+      expect(await everythingOn(newPhone)).toEqual({ ...before, healthDays: [] });
+      expect(await newPhone.files.has(attachmentPath(scan.hash))).toBe(true);
+    },
+  );
 
   test('stopping and starting again asks again', async () => {
     const { a, b } = await twoDevicesWithData(kind);
@@ -183,7 +204,7 @@ test('after a delete the folder takes a new recovery code, which an old device m
   const credentials = { ...CREDENTIALS, recoveryCode: newRecoveryCode(a.engine.cipher.randomBytes) };
   await deleteAndSync(a);
   await a.connect(credentials).then(a.sync).then(b.sync);
-  await keepAndMerge(b.engine);
+  await acceptFolder(b.engine);
   expect(await b.sync()).toMatchObject({ needsSignIn: true });
   await b.connect(credentials).then(b.sync).then(a.sync);
   expect(await a.asked()).toEqual(['old']);
@@ -203,11 +224,13 @@ test('iCloud that was turned off stays off after a delete', async () => {
   expect(await a.log()).toEqual([]);
 });
 
-test('a delete never erases another iCloud account’s data', async () => {
+test('a delete erases an iCloud folder that it does not recognise only when told to, and takes nothing from it', async () => {
   const { cloud, a } = await twoDevicesWithData('icloud');
   const theirs = (await twoDevicesWithData('icloud')).cloud.files;
   cloud.files.clear();
   for (const file of theirs) cloud.files.set(...file);
   await deleteAndSync(a);
   expect(cloud.files).toEqual(theirs);
+  await acceptFolder(a.engine).then(a.sync);
+  expect([await a.log(), cloud.namesLike('changes'), cloud.namesLike('attachment')]).toEqual([[], [], []]);
 });

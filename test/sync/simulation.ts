@@ -5,7 +5,8 @@ import { activeTarget } from '@/core/sync/link';
 import { deleteAll, eraseHereToo } from '@/data/erase';
 import { attachments, questions, records } from '@/data/schema';
 import { readRivals } from '@/data/store';
-import { keepAndMerge } from '@/data/sync/choices';
+import { acceptFolder } from '@/data/sync/choices';
+import { DAMAGE_SETTLES_MS } from '@/data/sync/damaged-files';
 import { memoryCloud } from './cloud';
 import { copyDevice, simulatedDevice, type Breakage, type SimulatedDevice } from './simulated-device';
 import { cutOff, type Dice } from './unreliable-cloud';
@@ -56,10 +57,8 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
       release(device);
       await eraseHereToo(device);
     } else if (link.question) {
-      // Merging with a folder that this device was not allowed to erase withdraws the delete.
-      if (link.member?.erasing) for (const id of erased) keptAnyway.add(id);
       keep(device);
-      await keepAndMerge(device.engine);
+      await acceptFolder(device.engine);
     }
     if (dice.strikes(15)) device.life.left = below(25);
     await device.sync();
@@ -127,6 +126,15 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
     else if (cloud.kind === 'webdav') cloud.files.set(name, bytes);
   }
 
+  async function corruptFile() {
+    const [name, bytes] = pick([...cloud.files]) ?? [];
+    if (name && bytes)
+      cloud.files.set(
+        name,
+        bytes.map((byte) => byte + 1),
+      );
+  }
+
   const weighted = [
     [22, sync],
     [9, editNote],
@@ -134,6 +142,7 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
     [3, deleteEntry],
     [2, disturbFile],
     [2, () => Promise.all(devices.map(sync))],
+    [1, corruptFile],
     [1, clonePhone],
     [1, wipeFolder],
     [1, deleteEverything],
@@ -143,24 +152,24 @@ export async function simulate(seed: number, breakage: Breakage = (parts) => par
   try {
     for (let step = 0; step < STEPS; step++) {
       const device = pick(devices)!;
-      device.clock.advance(below(60_000));
+      device.clock.advance(below(4) ? below(60_000) : DAMAGE_SETTLES_MS);
       await pick(actions)!(device, `entry ${step}`);
     }
 
     isSettling = true;
     for (let round = 0, isQuiet = false; !isQuiet; round++) {
       assert(round < SETTLING_ROUNDS, 'The devices never stop reading or writing files.');
+      // A device tells a damaged file from a bad connection by reading a whole one, so there must be one.
+      if (cloud.namesLike('changes').length > 0 && devices[0]!.changeIds().length === 0)
+        await addEntry(devices[0]!, `entry after round ${round}`);
       cloud.resetCalls();
       isQuiet = true;
       for (const device of devices) {
+        device.clock.advance(DAMAGE_SETTLES_MS);
         const wasAsked = (await device.link()).question !== null;
         await sync(device);
         const { question, isOn } = await device.link();
         if (wasAsked || question || !isOn) isQuiet = false;
-        // A cut-off file whose writer has forgotten it stays, and every sync tries it again.
-        const { activity } = device.kept;
-        if (activity.phase === 'finished')
-          cloud.calls.read -= activity.unread.filter((why) => why === 'damaged').length;
       }
       isQuiet &&= cloud.calls.read + cloud.calls.create + cloud.calls.remove === 0;
     }

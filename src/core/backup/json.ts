@@ -34,11 +34,14 @@ const encode = (text: string): Uint8Array<ArrayBuffer> =>
   new TextEncoder().encode(text) as Uint8Array<ArrayBuffer>;
 
 /** Hashes values, not the file's bytes, so that other spacing or line ends do no harm. */
-function createChecksum(sha256: Sha256): {
+function createChecksum(
+  sha256: Sha256,
+  exportedAt: string,
+): {
   add(name: string, rows: readonly unknown[]): Promise<Uint8Array>;
   value(): string;
 } {
-  let links = '';
+  let links = exportedAt;
   return {
     add: async (name, rows) => {
       const lines = encode(rows.map((row) => JSON.stringify(row)).join(',\n'));
@@ -55,7 +58,8 @@ export async function writeBackupJson(
   sha256: Sha256,
   onProgress?: OnProgress,
 ): Promise<Uint8Array> {
-  const checksum = createChecksum(sha256);
+  const madeAt = new Date(exportedAt).toISOString();
+  const checksum = createChecksum(sha256, madeAt);
   const parts: Uint8Array[] = [];
   const total = [...Object.values(tables), healthDays].reduce((sum, rows) => sum + rows.length, 0);
   let written = 0;
@@ -71,7 +75,7 @@ export async function writeBackupJson(
   };
 
   write(
-    `{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n"exportedAt": "${new Date(exportedAt).toISOString()}",\n"tables": {`,
+    `{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n"exportedAt": "${madeAt}",\n"tables": {`,
   );
   for (const [index, [name, rows]] of Object.entries(tables).entries()) {
     write(index === 0 ? '\n' : ',\n');
@@ -122,7 +126,7 @@ export async function readBackupJson(
   if (parsed.version > BACKUP_VERSION) throw new Refusal(FROM_NEWER_VERSION);
   if (!v.is(BodySchema, parsed)) throw new Refusal(ALTERED);
 
-  const checksum = createChecksum(sha256);
+  const checksum = createChecksum(sha256, parsed.exportedAt);
   for (const [name, rows] of Object.entries(parsed.tables)) {
     for (const batch of inBatches(rows, ROWS_PER_LINK)) {
       if (!v.is(v.array(BackupRowSchema), batch)) throw new Refusal(ALTERED);

@@ -70,11 +70,13 @@ export function meetFolder(
   };
 }
 
-/** The person chose to carry on with the folder as it now is. */
+/** The person chose to carry on with the folder as it now is. A delete that is still owed now covers it. */
 export function afterAccepting(link: SyncLink): SyncLink {
   if (!link.question) return link;
-  const { generation, vaults } = link.question;
-  const member = { generation, vaults: union(link.member?.vaults ?? [], vaults), erasing: false };
+  const vaults = union(link.member?.vaults ?? [], link.question.vaults);
+  const member = link.member?.erasing
+    ? { ...link.member, vaults }
+    : { generation: link.question.generation, vaults, erasing: false };
   return { ...link, member, question: null, lastSync: null };
 }
 

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { backUp, everythingOn, pdfOf, picked, restoreOn, sha256 } from '@test/backup/device';
 import { sendChanges, testServices } from '@test/services';
-import { openBackup } from '@/core/backup';
+import { BackupRowSchema, openBackup } from '@/core/backup';
 import { attachmentPath } from '@/core/records';
 import { attach, storeFile } from '../attachments';
 import { seedDemo } from '../demo';
@@ -34,6 +34,11 @@ async function phoneWithHistory() {
 
 test('backups know every synced table', () => {
   expect(FAMILY.map(({ name }) => name).sort()).toEqual([...syncedTables.keys()].sort());
+});
+
+test('no table has a field that a backup’s rows use for themselves', () => {
+  const fields = [...syncedTables.values()].flatMap(({ rules }) => Object.keys(rules.fields));
+  expect(fields.filter((field) => field in BackupRowSchema.entries)).toEqual([]);
 });
 
 test('a new phone gets every row and file, and a second restore changes nothing', async () => {
@@ -152,6 +157,11 @@ describe('a file that is not sound is refused', () => {
     ['a cut-off zip', () => zip.subarray(0, zip.length - 40), 'cut off'],
     ['a cut-off export', () => json.slice(0, 5000), 'cut off'],
     ['an edited export', () => json.replace('Riverside', 'Lakeside'), 'altered'],
+    [
+      'an export with another date',
+      () => json.replace('"exportedAt": "2026', '"exportedAt": "2025'),
+      'altered',
+    ],
     ['an export with a row taken out', () => json.replace(/\n\{"id":"2026-03-1.*/, ''), 'altered'],
     [
       'a changed attachment',

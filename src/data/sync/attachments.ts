@@ -7,15 +7,16 @@ import type { Bytes } from '@/core/sync/transport';
 import { attachments, changes } from '../schema';
 import { readHistories, type Db } from '../store';
 import { forgetFiles } from './ledger';
-import { upload, type Run } from './run';
+import { noteDamaged, upload, type Run } from './run';
 
 const nameOf = (run: Run, hash: string): string => fileNames.attachment(run.generation, run.seal.alias(hash));
 
 async function download(run: Run, hash: string): Promise<Unread | null> {
-  const stored = await run.transport.read(nameOf(run, hash));
+  const name = nameOf(run, hash);
+  const stored = await run.transport.read(name);
   if (!stored) return 'waiting';
   const content = await run.seal.open(stored).catch(() => null);
-  if (!content || (await run.cipher.sha256(content)) !== hash) return 'damaged';
+  if (!content || (await run.cipher.sha256(content)) !== hash) return noteDamaged(run, name, stored);
   await run.files.write(attachmentPath(hash), content);
   return null;
 }

@@ -59,6 +59,7 @@ export function stopSyncing(engine: SyncEngine): Promise<void> {
   );
 }
 
-export function keepAndMerge(engine: SyncEngine): Promise<void> {
+/** Answers a question: the next sync merges with the folder or, if a delete is owed, erases it. */
+export function acceptFolder(engine: SyncEngine): Promise<void> {
   return relink(engine, afterAccepting);
 }

@@ -5,7 +5,8 @@ import { memoryCloud } from '@test/sync/cloud';
 import { connectedDevice, CREDENTIALS, syncingDevice, type Device } from '@test/sync/device';
 import { attachments, checkIns, questions, records } from '../schema';
 import { readRivals } from '../store';
-import { checkServer, keepAndMerge, stopSyncing } from './choices';
+import { checkServer, acceptFolder, stopSyncing } from './choices';
+import { DAMAGE_SETTLES_MS } from './damaged-files';
 import { readSyncState } from './link';
 import { SMALL_FILE_LIMIT } from './push';
 
@@ -72,6 +73,41 @@ describe.each(['webdav', 'icloud'] as const)('on %s', (kind) => {
     cloud.files.set(name, whole);
     await b.sync();
     expect(await b.asked()).toEqual(['first', 'second']);
+  });
+
+  describe('a file that is damaged where it lies', () => {
+    const spoil = (bytes) => bytes.map((byte) => byte ^ 1);
+    async function syncAgainLater(device: Device, wait = DAMAGE_SETTLES_MS) {
+      await device.sync();
+      device.clock.advance(wait);
+      await device.sync();
+    }
+
+    test('is removed after an hour, and sent again by the device that has its content', async () => {
+      const { cloud, a, b } = await pair(kind);
+      await b.ask('mine').then(b.sync).then(a.sync);
+      const before = new Set(cloud.files.keys());
+      const path = await a.attach('MRI');
+      await a.sync();
+      const added = [...cloud.files].filter(([name]) => !before.has(name));
+      for (const [name, bytes] of added) cloud.files.set(name, spoil(bytes));
+      await syncAgainLater(b, DAMAGE_SETTLES_MS - 1);
+      expect(cloud.calls.remove).toBe(0);
+      // The attachment is first tried once its row has arrived.
+      for (const _file of added) await syncAgainLater(b).then(a.sync);
+      await b.sync();
+      expect([await b.files.has(path), b.kept.activity]).toEqual([true, { phase: 'finished', unread: [] }]);
+    });
+
+    test('is told from a connection that spoils every file, which removes nothing', async () => {
+      const { cloud, a, b } = await pair(kind);
+      await b.ask('mine').then(b.sync);
+      await a.ask('theirs').then(a.sync);
+      const { read } = cloud.transport;
+      cloud.transport.read = (name) => read(name).then(spoil);
+      await syncAgainLater(b);
+      expect([b.kept.activity, cloud.calls.remove]).toEqual([{ phase: 'finished', unread: ['damaged'] }, 0]);
+    });
   });
 
   test('an attachment waits until its content is right, and leaves the folder when deleted', async () => {
@@ -175,7 +211,7 @@ test('after a swap of iCloud accounts nothing is mixed until the person agrees',
   expect((await a.link()).question?.kind).toBe('other-account');
   expect(cloud.files).toEqual(other.cloud.files);
   expect(await a.asked()).toEqual(['mine']);
-  await keepAndMerge(a.engine).then(a.sync);
+  await acceptFolder(a.engine).then(a.sync);
   expect(await a.asked()).toEqual(['mine', 'theirs']);
 });
 

@@ -5,7 +5,7 @@ import { CHANGES_PER_FILE, decodeChanges } from '@/core/sync/change-file';
 import { fileNames } from '@/core/sync/folder';
 import type { Bytes } from '@/core/sync/transport';
 import { locateChanges, recordFiles, type VerifiedFile } from './ledger';
-import type { Run } from './run';
+import { noteDamaged, type Run } from './run';
 
 const READS_AT_ONCE = 4;
 
@@ -17,7 +17,8 @@ interface Arrival {
 
 async function openFile(run: Run, name: string, stored: Bytes | null): Promise<Arrival | Unread> {
   if (!stored) return 'waiting';
-  if (fileNames.changes(run.generation, await run.cipher.sha256(stored)) !== name) return 'damaged';
+  if (fileNames.changes(run.generation, await run.cipher.sha256(stored)) !== name)
+    return noteDamaged(run, name, stored);
   const changes = await run.seal
     .open(stored)
     .then(decodeChanges)

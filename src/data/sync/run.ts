@@ -19,6 +19,13 @@ export interface Connection {
 /** One sync, once the generation is settled. */
 export interface Run extends Connection {
   generation: Generation;
+  /** What this sync read in place of each file that failed its check. */
+  damaged: Map<string, { hash: string; bytes: number }>;
+}
+
+export async function noteDamaged(run: Run, name: string, stored: Bytes): Promise<'damaged'> {
+  run.damaged.set(name, { hash: await run.cipher.sha256(stored), bytes: stored.length });
+  return 'damaged';
 }
 
 /** Notes the name first, so that a later sync can remove whatever part of the file an interruption leaves. */

@@ -11,6 +11,7 @@ import {
 import { afterErased, meetFolder, type Member } from '@/core/sync/link';
 import { randomId } from '@/core/sync/seal';
 import { syncAttachments } from './attachments';
+import { removeDamagedFiles } from './damaged-files';
 import { forgetFiles, readLedger, type VerifiedFile } from './ledger';
 import { readEndOfLog, syncLink, updateLink } from './link';
 import { pullChanges } from './pull';
@@ -80,6 +81,7 @@ async function exchange(run: Run, listedFolder: Folder): Promise<Unread[]> {
   const sizes = new Map([...listed, ...pulled.verified.map(({ name, bytes }) => [name, bytes] as const)]);
   await pushChanges(run, [...verified, ...pulled.verified], sizes);
   const unreadAttachments = await syncAttachments(run, sizesOf(folder, run.generation, 'attachment'));
+  await removeDamagedFiles(run, folder, verified);
 
   await run.store.write((tx) =>
     updateLink(tx, (link) => ({ ...link, lastSync: { at: tx.moment.now, through } })),
@@ -92,7 +94,7 @@ export async function syncOnce(connection: Connection): Promise<Unread[]> {
   const folder = surveyFolder(await connection.transport.list());
   const member = await enter(connection, folder);
   if (!member) return [];
-  const run = { ...connection, generation: member.generation };
+  const run: Run = { ...connection, generation: member.generation, damaged: new Map() };
   await purgeEarlierGenerations(run, folder);
 
   if (member.erasing) {

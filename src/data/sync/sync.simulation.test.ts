@@ -40,8 +40,10 @@ const BROKEN: [string, Breakage, RegExp][] = [
     /differ|lost/,
   ],
   [
-    'takes a failed upload for a finished one',
-    withTransport((real) => ({ create: (name, bytes) => real.create(name, bytes).catch(() => {}) })),
+    'leaves damaged files in the folder',
+    withTransport((real) => ({
+      remove: (name) => (name.startsWith('g0-0_changes') ? Promise.resolve() : real.remove(name)),
+    })),
     /never stop|differ|lost/,
   ],
   [

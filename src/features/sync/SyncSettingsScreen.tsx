@@ -15,7 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useChoice } from './choice';
 import { useSyncFacts } from './facts';
-import { QuestionCard } from './QuestionCard';
+import { QuestionCard, UnknownCopyCard } from './QuestionCard';
 import { ServerCard } from './ServerCard';
 import { ServerSetUp } from './ServerSetUp';
 import { StatusCard } from './StatusCard';
@@ -80,9 +80,9 @@ export function SyncSettingsScreen({ navigation }: ScreenProps<'SyncSettings'>):
       {isDemo && (
         <Banner title="Not syncing" message="Sample data is never synced. Leave the demo to set up sync." />
       )}
-      {!isDemo && facts?.link.question && (
-        <QuestionCard question={facts.link.question} isErasing={facts.link.member?.erasing ?? false} />
-      )}
+      {!isDemo &&
+        facts?.link.question &&
+        (facts.link.member?.erasing ? <UnknownCopyCard /> : <QuestionCard question={facts.link.question} />)}
       {!isDemo && facts && !facts.link.question && (
         <>
           <StatusCard facts={facts} onSignIn={setUp} />
