@@ -10,30 +10,70 @@ const LIGHT_BACKGROUND = '#F6F3ED';
 const DARK_BACKGROUND = '#121615';
 const ACCENT = '#14625A';
 
+const POLICY_LINK = `${BUNDLE_ID}://privacy`;
+
+/** Apple's codes for why the app's libraries use each API that it watches. */
+const API_REASONS = {
+  // Of the app's own files, iCloud's among them, and of files that the person picked.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // expo-file-system and SQLite, before they write.
+  DiskSpace: ['E174.1'],
+  // React Native's timers.
+  SystemBootTime: ['35F9.1'],
+  // The libraries' own settings.
+  UserDefaults: ['CA92.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Recovery Tracker',
   slug: 'injury-recovery-tracker',
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  extra: { iCloud },
+  extra: { iCloud, policyLink: POLICY_LINK },
   ios: {
     bundleIdentifier: BUNDLE_ID,
     supportsTablet: true,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // Sync encrypts with the system's own AES and TLS.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Syncs with your own WebDAV server, if it is on this network.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: BUNDLE_ID,
-    // Android's default sends the database and attachments to Google's backup.
-    allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: ACCENT,
+    },
     permissions: [
       'android.permission.SCHEDULE_EXACT_ALARM',
       ...['STEPS', 'EXERCISE', 'RESTING_HEART_RATE', 'SLEEP', 'HEALTH_DATA_HISTORY'].map(
         (type) => `android.permission.health.READ_${type}`,
       ),
     ],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
+    // DETECT_SCREEN_CAPTURE is unused but has to stay: from Android 14, expo-screen-capture calls for it as it loads.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+      // The system's pickers need neither.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      // Push messages and install tracking, whose libraries come with expo-notifications.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: process.env.BASE_PATH?.replace(/\/$/, '') },
@@ -75,6 +115,9 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission: 'Unlocks the app, if you turn on its lock.' }],
     'react-native-health-connect',
+    ['./plugins/with-policy-link.ts', { link: POLICY_LINK }],
+    './plugins/with-backup-rules.ts',
+    './plugins/with-least-access.ts',
     ...(iCloud ? ['react-native-cloud-storage'] : []),
   ],
 };

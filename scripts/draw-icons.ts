@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import { findChromium } from './setup/programs.mjs';
 
 const TEAL = '#14625A';
 const CREAM = '#F6F3ED';
@@ -31,10 +32,14 @@ interface Picture {
   inks?: Inks;
 }
 
+/** Android keeps only the shape of these, and colours it itself. */
+const SILHOUETTE: Inks = { figure: 'white', knee: 'white' };
+
 const PICTURES: Picture[] = [
   { path: 'assets/icon.png', pixels: 1024, share: 0.68, ground: 'square' },
   { path: 'assets/adaptive-icon.png', pixels: 1024, share: 0.48 },
-  { path: 'assets/notification-icon.png', pixels: 96, share: 0.9, inks: { figure: 'white', knee: 'white' } },
+  { path: 'assets/monochrome-icon.png', pixels: 1024, share: 0.48, inks: SILHOUETTE },
+  { path: 'assets/notification-icon.png', pixels: 96, share: 0.9, inks: SILHOUETTE },
   { path: 'assets/splash-icon.png', pixels: 512, share: 0.68, ground: 'rounded' },
   { path: 'assets/favicon.png', pixels: 64, share: 0.8, ground: 'rounded' },
   { path: 'public/icon-192.png', pixels: 192, share: 0.64, ground: 'square' },
@@ -50,7 +55,7 @@ function svgOf({ share, ground, inks = { figure: CREAM, knee: AMBER } }: Picture
 
 async function drawIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM,
+    executablePath: findChromium(),
     args: ['--disable-background-networking', '--disable-component-update'],
   });
   const page = await browser.newPage();
