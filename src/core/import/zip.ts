@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import { causeOf, Refusal } from '../wording';
 import type { ByteStream } from './byte-stream';
@@ -12,11 +13,14 @@ const FILE_HEADER_BYTES = 30;
 const END_RECORD_BYTES = 22;
 const STORED = 0;
 const DEFLATED = 8;
+const HAS_PASSWORD = 1;
+/** The entry's checksum and length come after its data. */
+const IS_STREAMED = 8;
 const SEARCH_BYTES = 65_536;
 /** Small, because a piece can inflate a thousandfold. */
 const PIECE_BYTES = 16_384;
 /** A deflate block that gives no output until it is whole is at most 64 KB. */
-const MOST_PIECES_WITHOUT_OUTPUT = 5;
+const MOST_PIECES_WITHOUT_OUTPUT = 6;
 
 export interface ZipEntry {
   name: string;
@@ -24,7 +28,7 @@ export interface ZipEntry {
   isReadable: boolean;
   /** The start of the content, without moving on. */
   preview(): Promise<Uint8Array>;
-  /** May run past the entry's end: the reader stops when its document does. */
+  /** Ends with a Refusal unless the content matches its checksum. */
   content(): AsyncIterable<Uint8Array>;
 }
 
@@ -36,11 +40,17 @@ export function isZip(head: Uint8Array): boolean {
   return holdsAt(head, 0, FILE_HEADER) || holdsAt(head, 0, END_RECORD);
 }
 
+function indexOf(bytes: Uint8Array, signature: number[]): number {
+  const [first = 0] = signature;
+  let index = bytes.indexOf(first);
+  while (index >= 0 && !holdsAt(bytes, index, signature)) index = bytes.indexOf(first, index + 1);
+  return index;
+}
+
 async function moveTo(stream: ByteStream, signature: number[]): Promise<boolean> {
   for (;;) {
     const bytes = await stream.peek(SEARCH_BYTES);
-    let index = bytes.indexOf(0x50);
-    while (index >= 0 && !holdsAt(bytes, index, signature)) index = bytes.indexOf(0x50, index + 1);
+    const index = indexOf(bytes, signature);
     if (index < 0 && bytes.length < SEARCH_BYTES) return false;
     await stream.take(index < 0 ? bytes.length - signature.length : index);
     if (index >= 0) return true;
@@ -49,8 +59,16 @@ async function moveTo(stream: ByteStream, signature: number[]): Promise<boolean>
 
 type Unpack = (piece: Uint8Array) => Uint8Array;
 
-function unpacker(method: number): Unpack {
-  if (method === STORED) return (piece) => piece;
+function storedBytes(length: number): Unpack {
+  let left = length;
+  return (piece) => {
+    const own = piece.subarray(0, left);
+    left -= own.length;
+    return own;
+  };
+}
+
+function inflater(): Unpack {
   let output: Uint8Array;
   const inflate = new Inflate((bytes) => (output = bytes));
   return (piece) => {
@@ -69,16 +87,31 @@ async function firstOutput(stream: ByteStream, dataStart: number, unpack: Unpack
   return (output.length > 0 ? output : unpack(data.subarray(PIECE_BYTES))).subarray(0, SEARCH_BYTES);
 }
 
-async function* unpacked(stream: ByteStream, dataStart: number, unpack: Unpack): AsyncGenerator<Uint8Array> {
+async function* unpacked(
+  stream: ByteStream,
+  dataStart: number,
+  unpack: Unpack,
+  statedChecksum: Uint8Array | null,
+): AsyncGenerator<Uint8Array> {
   await stream.take(dataStart);
-  let piecesWithoutOutput = 0;
-  // Peeked before it is taken, so that a reader that stops leaves the zip's end record unread.
-  for (let piece; (piece = await stream.peek(PIECE_BYTES)).length > 0; await stream.take(piece.length)) {
+  let checksum = 0;
+  // The stream stays at the last piece that gave output, since what follows the entry may begin inside it.
+  let ahead = 0;
+  while (ahead <= PIECE_BYTES * MOST_PIECES_WITHOUT_OUTPUT) {
+    const piece = (await stream.peek(ahead + PIECE_BYTES)).subarray(ahead);
+    if (piece.length === 0) break;
     const output = unpack(piece);
-    piecesWithoutOutput = output.length === 0 ? piecesWithoutOutput + 1 : 0;
-    if (piecesWithoutOutput > MOST_PIECES_WITHOUT_OUTPUT) return;
-    yield output;
+    if (output.length > 0) {
+      await stream.take(ahead);
+      ahead = 0;
+      checksum = crc32(output, checksum);
+      yield output;
+    }
+    ahead += piece.length;
   }
+  const written = [0, 8, 16, 24].map((shift) => (checksum >>> shift) & 0xff);
+  if (indexOf(statedChecksum ?? (await stream.peek(2 * PIECE_BYTES)), written) < 0)
+    throw new Refusal('This zip file is cut off or damaged. Export or copy it again.');
 }
 
 /** Bytes inside an entry can pass for another entry, so callers pick theirs by name and content. */
@@ -89,11 +122,15 @@ export async function* zipEntries(stream: ByteStream): AsyncGenerator<ZipEntry> 
     const [flags, method, nameEnd] = [field(6), field(8), FILE_HEADER_BYTES + field(26)];
     const name = new TextDecoder().decode((await stream.peek(nameEnd)).subarray(FILE_HEADER_BYTES));
     const dataStart = nameEnd + field(28);
+    const isStreamed = (flags & IS_STREAMED) !== 0;
+    const unpacker = (): Unpack =>
+      method === STORED ? storedBytes(field(18) + 65_536 * field(20)) : inflater();
     yield {
       name,
-      isReadable: (flags & 1) === 0 && (method === STORED || method === DEFLATED),
-      preview: () => firstOutput(stream, dataStart, unpacker(method)),
-      content: () => unpacked(stream, dataStart, unpacker(method)),
+      // Nothing marks the end of a stored entry whose length is not given first.
+      isReadable: (flags & HAS_PASSWORD) === 0 && (method === DEFLATED || (method === STORED && !isStreamed)),
+      preview: () => firstOutput(stream, dataStart, unpacker()),
+      content: () => unpacked(stream, dataStart, unpacker(), isStreamed ? null : header.slice(14, 18)),
     };
     await stream.take(FILE_HEADER.length);
   }

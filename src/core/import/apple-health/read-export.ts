@@ -78,7 +78,7 @@ class ExportParser {
   }
 }
 
-/** Reads the XML of an Apple Health export, and stops where it closes. */
+/** Reads the XML of an Apple Health export. It reads to the very end, where a zip checks what it gave. */
 export async function readHealthExport(
   xml: AsyncIterable<Uint8Array>,
   limitBytes = EXPORT_LIMIT_BYTES,
@@ -92,7 +92,7 @@ export async function readHealthExport(
     for (let at = 0; at < bytes.length && !parser.isFinished; at += SLICE_BYTES) {
       parser.write(decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true }));
     }
-    if (parser.isFinished) return parser.result();
   }
-  throw new Refusal(CUT_OFF);
+  if (!parser.isFinished) throw new Refusal(CUT_OFF);
+  return parser.result();
 }
