@@ -1,6 +1,4 @@
-import { asc, between, desc, eq } from 'drizzle-orm';
-import * as v from 'valibot';
-import { ScoreSchema } from '@/core/fields';
+import { asc, between, count, desc, eq } from 'drizzle-orm';
 import type {
   Measure,
   MeasureFields,
@@ -8,9 +6,9 @@ import type {
   Milestone,
   MilestoneFields,
   ProgressInRange,
-  Reading,
+  ReadingFields,
 } from '@/core/progress';
-import type { DateRange, LocalDate } from '@/core/time';
+import type { DateRange } from '@/core/time';
 import { Refusal } from '@/core/wording';
 import { measures, milestones, readings } from './schema';
 import type { Db, Tx } from './store';
@@ -36,9 +34,16 @@ export async function readLatestSeries(db: Db, limit: number): Promise<MeasureSe
   return series;
 }
 
-export async function readMeasure(db: Db, id: string, limit: number): Promise<MeasureSeries | null> {
+/** Its latest readings, and how many it has in all. */
+export async function readMeasure(
+  db: Db,
+  id: string,
+  limit: number,
+): Promise<(MeasureSeries & { total: number }) | null> {
   const [measure] = await db.select().from(measures).where(eq(measures.id, id));
-  return measure ? withLatestReadings(db, measure, limit) : null;
+  if (!measure) return null;
+  const [all] = await db.select({ total: count() }).from(readings).where(eq(readings.measureId, id));
+  return { ...(await withLatestReadings(db, measure, limit)), total: all?.total ?? 0 };
 }
 
 /** Newest first. */
@@ -66,10 +71,6 @@ export async function readProgressIn(db: Db, { from, to }: DateRange): Promise<P
   };
 }
 
-function refuseFuture(tx: Tx, date: LocalDate): void {
-  if (date > tx.moment.today) throw new Refusal('That day has not come yet. Choose today or an earlier day.');
-}
-
 /** Without an id, it is a new one. Gives its id. */
 export async function saveMeasure(
   tx: Tx,
@@ -89,14 +90,15 @@ export function deleteMeasure(tx: Tx, id: string): Promise<void> {
 export async function saveReading(
   tx: Tx,
   measure: Measure,
-  { id, date, value }: Pick<Reading, 'date' | 'value'> & { id?: string },
+  { id, date, value }: ReadingFields & { id?: string },
 ): Promise<void> {
-  refuseFuture(tx, date);
-  const isGoal = measure.kind === 'goal';
-  if (isGoal && !v.is(ScoreSchema, value))
-    throw new Refusal('A goal is rated with a whole number from 0 to 10.');
-  const rowId = isGoal ? `${measure.id}/${date}` : (id ?? tx.newId());
-  if (id && id !== rowId) await tx.remove(readings, id);
+  const rowId = measure.kind === 'goal' ? `${measure.id}/${date}` : (id ?? tx.newId());
+  if (id && id !== rowId) {
+    const [other] = await tx.select().from(readings).where(eq(readings.id, rowId));
+    if (other)
+      throw new Refusal(`That day is already rated ${other.value}. Change or delete that rating first.`);
+    await tx.remove(readings, id);
+  }
   const whenNew = id === rowId ? {} : { measureId: measure.id, recordedAt: tx.moment.now };
   await tx.put(readings, { id: rowId, date, value, ...whenNew });
 }
@@ -105,9 +107,8 @@ export function deleteReading(tx: Tx, id: string): Promise<void> {
   return tx.remove(readings, id);
 }
 
-export async function saveMilestone(tx: Tx, fields: MilestoneFields & { id?: string }): Promise<void> {
-  refuseFuture(tx, fields.date);
-  await tx.put(milestones, { ...fields, id: fields.id ?? tx.newId() });
+export function saveMilestone(tx: Tx, fields: MilestoneFields & { id?: string }): Promise<void> {
+  return tx.put(milestones, { ...fields, id: fields.id ?? tx.newId() });
 }
 
 export function deleteMilestone(tx: Tx, id: string): Promise<void> {

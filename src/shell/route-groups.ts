@@ -1,10 +1,12 @@
 import { backupRoutes } from '@/features/backup';
 import { checkInRoutes } from '@/features/check-in';
+import { conditionsRoutes } from '@/features/conditions';
 import { healthRoutes } from '@/features/health';
 import { importRoutes } from '@/features/import';
 import { medsRoutes } from '@/features/meds';
 import { onboardingRoutes } from '@/features/onboarding';
 import { programsRoutes } from '@/features/programs';
+import { progressRoutes } from '@/features/progress';
 import { recordsRoutes } from '@/features/records';
 import { remindersRoutes } from '@/features/reminders';
 import { reportRoutes } from '@/features/report';
@@ -26,6 +28,8 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   programsRoutes,
 
   medsRoutes,
+  progressRoutes,
+  conditionsRoutes,
   remindersRoutes,
   healthRoutes,
   importRoutes,

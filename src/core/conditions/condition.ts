@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { RegionSchema } from '../body';
+import { RegionSchema, sideOf } from '../body';
 import { IdSchema, requiredText } from '../fields';
 import { LocalDateSchema, type DateRange } from '../time';
 
@@ -33,6 +33,19 @@ export const ConditionFormSchema = v.pipe(
       'The end cannot be before the start.',
     ),
     ['endDate'],
+  ),
+  // A report prints the side in capitals, so the two must not disagree.
+  v.forward(
+    v.partialCheck(
+      [['side'], ['regions']],
+      ({ side, regions }) =>
+        !side ||
+        side === 'both' ||
+        regions.length === 0 ||
+        regions.some((region) => (sideOf(region) ?? side) === side),
+      'Every region chosen is on the other side. Change the side or the regions.',
+    ),
+    ['side'],
   ),
 );
 export type ConditionFields = v.InferOutput<typeof ConditionFormSchema>;

@@ -40,3 +40,9 @@ test('the form refuses an end before the start', () => {
     ['endDate', 'The end cannot be before the start.'],
   ]);
 });
+
+test('the form refuses a left condition whose regions are all on the right', () => {
+  const accepts = (regions: string[]) => v.is(ConditionFormSchema, { ...knee, regions });
+  expect(accepts(['right-knee'])).toBe(false);
+  expect([accepts(['left-knee', 'right-hip']), accepts(['lower-spine'])]).toEqual([true, true]);
+});

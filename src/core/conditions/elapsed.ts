@@ -1,6 +1,6 @@
 import { daysBetween, type LocalDate } from '../time';
 import { capitalised, countOf } from '../wording';
-import type { Condition, StartKind } from './condition';
+import { START_KINDS, type Condition, type StartKind } from './condition';
 
 const WEEKS_IN_TWO_YEARS = 104;
 
@@ -15,6 +15,8 @@ const START_IN_WORDS: Record<StartKind | 'unnamed', { event: string; since: stri
 export function startLabel(startKind: StartKind | null): string {
   return capitalised(START_IN_WORDS[startKind ?? 'unnamed'].event);
 }
+
+export const START_KIND_OPTIONS = START_KINDS.map((kind) => ({ value: kind, label: startLabel(kind) }));
 
 /** "5 weeks 6 days", "3 days", "2 weeks" */
 export function weeksAndDays(days: number): string {

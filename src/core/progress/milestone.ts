@@ -1,12 +1,16 @@
 import * as v from 'valibot';
 import { IdSchema, requiredText } from '../fields';
-import { LocalDateSchema } from '../time';
+import { LocalDateSchema, type LocalDate } from '../time';
+import { entryDateSchema } from './entry-date';
 
-export const MilestoneFormSchema = v.object({
+export const MilestoneSchema = v.object({
+  id: IdSchema,
   title: requiredText('Say what happened, such as "Off crutches".'),
   date: LocalDateSchema,
 });
-export type MilestoneFields = v.InferOutput<typeof MilestoneFormSchema>;
-
-export const MilestoneSchema = v.object({ id: IdSchema, ...MilestoneFormSchema.entries });
 export type Milestone = v.InferOutput<typeof MilestoneSchema>;
+export type MilestoneFields = Omit<Milestone, 'id'>;
+
+export function milestoneFormSchema(today: LocalDate): v.GenericSchema<MilestoneFields> {
+  return v.object({ title: MilestoneSchema.entries.title, date: entryDateSchema(today) });
+}

@@ -4,7 +4,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { ConditionSchema, START_KINDS, startLabel } from '@/core/conditions';
+import { ConditionSchema, START_KIND_OPTIONS } from '@/core/conditions';
 import { readConditions, saveCondition } from '@/data/conditions';
 import { useRead } from '@/state/read';
 import { useNavigator } from '@/state/routes';
@@ -23,7 +23,6 @@ const FormSchema = v.pick(ConditionSchema, ['title', 'startDate', 'startKind']);
 type FormValues = v.InferOutput<typeof FormSchema>;
 
 const BLANK: FormValues = { title: '', startDate: null, startKind: null };
-const KINDS = START_KINDS.map((kind) => ({ value: kind, label: startLabel(kind) }));
 
 export function ConditionStep({ onDone }: { onDone(): void }): ReactElement {
   const navigator = useNavigator();
@@ -76,7 +75,7 @@ export function ConditionStep({ onDone }: { onDone(): void }): ReactElement {
               control={control}
               name="startKind"
               render={(state) => (
-                <Chips label="What happened then" optional options={KINDS} {...bound(state)} />
+                <Chips label="What happened then" optional options={START_KIND_OPTIONS} {...bound(state)} />
               )}
             />
           )}

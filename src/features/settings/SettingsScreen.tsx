@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { MEDICAL_NOTICE } from '@/core/profile';
 import { BackupSettingsRow } from '@/features/backup';
+import { ConditionsSettingsRow } from '@/features/conditions';
 import { HealthSettingsRow } from '@/features/health';
 import { LockSettingsRow } from '@/features/lock';
 import { RemindersOffBanner, RemindersSettingsRow } from '@/features/reminders';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen title="Settings" onBack={navigation.goBack}>
       <RemindersOffBanner />
       <Card list>
+        <ConditionsSettingsRow />
         <RemindersSettingsRow />
         <HealthSettingsRow />
       </Card>

@@ -1,0 +1,2 @@
+export { ConditionsSettingsRow } from './ConditionsSettingsRow';
+export { conditionsRoutes } from './routes';

@@ -1,0 +1,2 @@
+export { ConditionFormScreen } from './ConditionFormScreen';
+export { ConditionsScreen } from './ConditionsScreen';

@@ -1,0 +1,3 @@
+export { DayProgress } from './DayProgress';
+export { ProgressEntryCard } from './ProgressEntryCard';
+export { progressRoutes } from './routes';
