@@ -1,15 +1,10 @@
-import { instantAt, momentAt, wallClockAt, type LocalDate, type Moment, type Zone } from '../time';
+import { wallClockAt, type LocalDate, type Moment, type Zone } from '../time';
 import type { Interruption, Medication, MedicationPlan, MedicationVersion } from './model';
-import {
-  dateOfPlanTime,
-  DAY_MINUTES,
-  isMidnight,
-  minuteOfPlanTime,
-  planTime,
-  type PlanTime,
-} from './plan-time';
+import { dateOfPlanTime, isMidnight, minuteOfPlanTime, planTime, type PlanTime } from './plan-time';
 
 export type PlanStatus = 'upcoming' | 'active' | 'paused' | 'stopped' | 'ended';
+
+const WIDEST_ZONE_GAP_MINUTES = 26 * 60;
 
 export function zoneOfPlan({ homeZone }: Pick<Medication, 'homeZone'>, moment: Moment): Zone {
   return homeZone ?? moment.zone;
@@ -21,12 +16,22 @@ export function planTimeAt(medication: Pick<Medication, 'homeZone'>, moment: Mom
   return planTime(date, time);
 }
 
+/**
+ * What is entered ahead begins at midnight. Any other time is when something was done on the spot, which stays done
+ * after a flight west has turned the clock back.
+ */
+function hasCome(at: PlanTime, now: PlanTime): boolean {
+  if (at <= now) return true;
+  return !isMidnight(at) && minuteOfPlanTime(at) - minuteOfPlanTime(now) <= WIDEST_ZONE_GAP_MINUTES;
+}
+
 export function versionAt({ versions }: MedicationPlan, at: PlanTime): MedicationVersion {
   return versions.findLast((version) => version.startsAt <= at) ?? versions[0];
 }
 
 export function currentVersion(plan: MedicationPlan, moment: Moment): MedicationVersion {
-  return versionAt(plan, planTimeAt(plan.medication, moment));
+  const now = planTimeAt(plan.medication, moment);
+  return plan.versions.findLast(({ startsAt }) => hasCome(startsAt, now)) ?? plan.versions[0];
 }
 
 /** The version in force and those after it. */
@@ -42,16 +47,14 @@ export function upcomingVersions(plan: MedicationPlan, moment: Moment): Medicati
 /** The pauses and stops that are in force or still ahead. */
 export function unfinishedInterruptions(plan: MedicationPlan, moment: Moment): Interruption[] {
   const now = planTimeAt(plan.medication, moment);
-  return plan.interruptions.filter(({ endsAt }) => endsAt === null || endsAt > now);
+  return plan.interruptions.filter(({ endsAt }) => endsAt === null || !hasCome(endsAt, now));
 }
 
-/** One with a time of day was made on the spot, so it holds even after a flight west has turned the clock back. */
+/** A stop is never entered ahead, so it holds until it is ended, whatever the clock says. */
 export function currentInterruptions(plan: MedicationPlan, moment: Moment): Interruption[] {
   const now = planTimeAt(plan.medication, moment);
-  const wasMadeOnTheSpot = (at: PlanTime): boolean =>
-    !isMidnight(at) && minuteOfPlanTime(at) - minuteOfPlanTime(now) < DAY_MINUTES;
   return unfinishedInterruptions(plan, moment).filter(
-    ({ startsAt }) => startsAt <= now || wasMadeOnTheSpot(startsAt),
+    ({ kind, startsAt }) => kind === 'stop' || hasCome(startsAt, now),
   );
 }
 
@@ -75,10 +78,17 @@ export function isFinished(plan: MedicationPlan, moment: Moment): boolean {
   return ['stopped', 'ended'].includes(planStatus(plan, moment));
 }
 
-/** Whether as-needed doses are offered today or, on an earlier day, were offered at its end. */
+/** Whether as-needed doses are offered now or, on an earlier day, were offered at its start or its end. */
 export function isAsNeededOn(plan: MedicationPlan, date: LocalDate, moment: Moment): boolean {
-  const then = date === moment.today ? moment : momentAt(instantAt(date, '23:59', moment.zone), moment.zone);
-  return planStatus(plan, then) === 'active' && currentVersion(plan, then).regimen.asNeeded;
+  if (date === moment.today)
+    return planStatus(plan, moment) === 'active' && currentVersion(plan, moment).regimen.asNeeded;
+  const { startDate, endDate, hidden } = plan.medication;
+  if (hidden || date < startDate || (endDate !== null && endDate < date)) return false;
+  return [planTime(date), planTime(date, '23:59')].some(
+    (at) =>
+      versionAt(plan, at).regimen.asNeeded &&
+      !plan.interruptions.some(({ startsAt, endsAt }) => startsAt <= at && (endsAt === null || at < endsAt)),
+  );
 }
 
 /** Whether the same doses fall at the same local times every day from now on, so that a reminder may repeat. */

@@ -54,7 +54,6 @@ function remindedPlans({ medications }: PlanningInput): MedicationPlan[] {
     ({ medication, interruptions }) =>
       medication.remindersOn &&
       !medication.hidden &&
-      // A stop holds from when it was made, even if a flight west puts the clock back before it.
       !interruptions.some(({ kind, endsAt }) => kind === 'stop' && endsAt === null),
   );
 }

@@ -22,6 +22,7 @@ import {
   logAsNeededDose,
   pauseMedication,
   readCurrentPlans,
+  readDoseDay,
   readDoseEntries,
   readDoseNotes,
   readDoseTally,
@@ -319,6 +320,49 @@ describe('pausing, stopping and deleting', () => {
     await app.store.write((tx) => stopMedication(tx, app.id));
     app.clock.set('2026-03-02 14:00', 'America/New_York');
     expect(await app.today()).toEqual(['14:00 250 mg withdrawn']);
+  });
+
+  test.each([
+    ['at midnight', '2026-03-03 00:00', 'Europe/London', '2026-03-02 20:30', 'America/New_York'],
+    [
+      'across the date line',
+      '2026-03-03 20:45',
+      'Pacific/Kiritimati',
+      '2026-03-02 20:30',
+      'Pacific/Pago_Pago',
+    ],
+  ])('a stop made %s holds after a flight west', async (_, stoppedAt, from, landedAt, to) => {
+    const app = await taking(timesAt('20:00'));
+    app.clock.set(stoppedAt, from);
+    await app.store.write((tx) => stopMedication(tx, app.id));
+    app.clock.set(landedAt, to);
+    expect(await app.today()).toEqual(['20:00 250 mg withdrawn']);
+  });
+
+  test('a restart and a new as-needed amount hold after a flight west', async () => {
+    const app = await taking({ asNeeded: true, dose: '1 g' });
+    app.clock.set('2026-03-02 10:00');
+    await app.store.write((tx) => pauseMedication(tx, app.id, { from: '2026-03-02', resumeOn: null }));
+    app.clock.set('2026-03-02 15:00');
+    await app.store.write((tx) => resumeMedication(tx, app.id));
+    await app.edit({ dose: '500 mg' });
+    app.clock.set('2026-03-02 11:00', 'America/New_York');
+    await app.store.write((tx) => logAsNeededDose(tx, app.id));
+    expect(await app.store.read((db) => readDoseDay(db, '2026-03-02'))).toMatchObject({
+      asNeeded: [{ timesIn24Hours: 1 }],
+      unscheduled: [{ entry: { amount: '500 mg' } }],
+    });
+  });
+
+  test('a stopped as-needed medicine can be filled in up to the day of the stop', async () => {
+    const app = await taking({ asNeeded: true });
+    app.clock.set('2026-03-04 09:00');
+    await app.store.write((tx) => stopMedication(tx, app.id));
+    app.clock.set('2026-03-06 09:00');
+    const offered: string[] = [];
+    for (const date of eachDate({ from: '2026-03-01', to: '2026-03-06' }))
+      if ((await app.store.read((db) => readDoseDay(db, date))).asNeeded.length > 0) offered.push(date);
+    expect(offered).toEqual(['2026-03-02', '2026-03-03', '2026-03-04']);
   });
 
   test('kept history stays named and counted, with no new doses', async () => {
