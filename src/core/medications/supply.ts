@@ -1,4 +1,4 @@
-import { addDays, dateOfDayNumber, dayNumber, type LocalDate, type Moment } from '../time';
+import { addDays, dateOfDayNumber, dayNumber, type Instant, type LocalDate, type Moment } from '../time';
 import { datesNearNow, scheduledDoses } from './doses';
 import type { DoseEntry, MedicationPlan, SupplyCount } from './model';
 import { currentVersion, planStatus } from './plan';
@@ -8,10 +8,17 @@ const FURTHEST_FORECAST_DAYS = 730;
 /** With no schedule to forecast from, a supply is low at this many usual doses. */
 const FEW_DOSES = 5;
 
+/** The doses taken since the count. */
+export interface SupplyUse {
+  unitsUsed: number;
+  lastUsedAt: Instant | null;
+}
+
 export interface Supply {
   plan: MedicationPlan;
   count: SupplyCount;
   left: number;
+  lastUsedAt: Instant | null;
   /** The day of the first dose that it doesn't cover; null when it outlasts the plan or there is no schedule. */
   runsOutOn: LocalDate | null;
   daysLeft: number | null;
@@ -44,11 +51,11 @@ function firstUncoveredDate(
   return null;
 }
 
-/** `unitsUsed` is the sum over doses taken since the count; `entries` cover the dates near now. */
+/** `entries` cover the dates near now. */
 export function supplyOf(
   plan: MedicationPlan,
   count: SupplyCount,
-  unitsUsed: number,
+  { unitsUsed, lastUsedAt }: SupplyUse,
   entries: readonly DoseEntry[],
   moment: Moment,
 ): Supply {
@@ -62,6 +69,7 @@ export function supplyOf(
     plan,
     count,
     left,
+    lastUsedAt,
     runsOutOn,
     daysLeft: runsOutOn === null ? null : Math.max(0, dayNumber(runsOutOn) - dayNumber(moment.today)),
     warnOn,

@@ -1,5 +1,15 @@
 import { isOpen, roundsOn } from '../exercises';
-import { addDays, eachDate, instantAt, MINUTE_MS, placeOfZone, wallClockAt } from '../time';
+import type { Supply } from '../medications';
+import {
+  addDays,
+  eachDate,
+  instantAt,
+  MINUTE_MS,
+  placeOfZone,
+  wallClockAt,
+  type LocalDate,
+  type Zone,
+} from '../time';
 import { countOf, joinDetails, listInWords } from '../wording';
 import { oneOff, type OneOffAlert } from './alert';
 import { reminderDates, type PlanningInput } from './facts';
@@ -41,18 +51,32 @@ export function checkInAlerts({ preferences, checkInDates, moment }: PlanningInp
     .map((date) => oneOff('checkIn', date, instantAt(date, time, moment.zone), text, { subject: date }));
 }
 
-/** One on the day the person chose, and one the day before it runs out in case the first was already past. */
+/**
+ * With a schedule: the day the person chose, and the day before it runs out in case the first was already past.
+ * As-needed doses can't be foreseen, so a low supply is announced on the morning after each use.
+ */
+function supplyAlertDates({ warnOn, runsOutOn, isLow, lastUsedAt }: Supply, zone: Zone): LocalDate[] {
+  if (warnOn !== null && runsOutOn !== null) {
+    const eve = addDays(runsOutOn, -1);
+    return warnOn < eve ? [warnOn, eve] : [eve];
+  }
+  if (!isLow || lastUsedAt === null) return [];
+  const { date, time } = wallClockAt(lastUsedAt, zone);
+  return [time < SUPPLY_TIME ? date : addDays(date, 1)];
+}
+
 export function supplyAlerts({ supplies, preferences, moment, formats }: PlanningInput): OneOffAlert[] {
   if (!preferences.supplyOn) return [];
-  return supplies.flatMap(({ plan: { medication }, warnOn, runsOutOn }) => {
-    if (warnOn === null || runsOutOn === null || medication.hidden) return [];
+  return supplies.flatMap((supply) => {
+    const { plan, runsOutOn, left } = supply;
+    const { medication } = plan;
+    if (medication.hidden) return [];
     const name = preferences.hideNames ? 'a medicine' : medication.name;
-    const text = {
-      title: 'Supply running low',
-      body: `By your count, ${name} runs out on ${formats.weekdayAndDay(runsOutOn)}.`,
-    };
-    const eve = addDays(runsOutOn, -1);
-    return (warnOn < eve ? [warnOn, eve] : [eve]).map((date) =>
+    const outlook = runsOutOn
+      ? `runs out on ${formats.weekdayAndDay(runsOutOn)}`
+      : `has ${formats.number(left)} left`;
+    const text = { title: 'Supply running low', body: `By your count, ${name} ${outlook}.` };
+    return supplyAlertDates(supply, moment.zone).map((date) =>
       oneOff('supply', `${medication.id}:${date}`, instantAt(date, SUPPLY_TIME, moment.zone), text, {
         subject: medication.id,
       }),

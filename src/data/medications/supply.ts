@@ -1,4 +1,4 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, max, sql } from 'drizzle-orm';
 import {
   datesNearNow,
   remainingVersions,
@@ -16,7 +16,11 @@ import { readCurrentPlans, requirePlan } from './plans';
 /** One for each medication whose supply is counted. Pass the plans if they are already read. */
 export async function readSupplies(db: Db, knownPlans?: MedicationPlan[]): Promise<Supply[]> {
   const counts = await db
-    .select({ count: supplyCounts, used: sql<number>`total(${doseEntries.units})` })
+    .select({
+      count: supplyCounts,
+      unitsUsed: sql<number>`total(${doseEntries.units})`,
+      lastUsedAt: max(doseEntries.takenAt),
+    })
     .from(supplyCounts)
     .leftJoin(
       doseEntries,
@@ -28,7 +32,7 @@ export async function readSupplies(db: Db, knownPlans?: MedicationPlan[]): Promi
   const entries = await readDoseEntries(db, datesNearNow(db.moment));
   return plans.flatMap((plan) => {
     const own = counts.find(({ count }) => count.id === plan.medication.id);
-    return own ? supplyOf(plan, own.count, own.used, entries, db.moment) : [];
+    return own ? supplyOf(plan, own.count, own, entries, db.moment) : [];
   });
 }
 

@@ -1,6 +1,6 @@
 import { AS_PRESCRIBED } from '@/core/exercises';
 import { addExercise, logSlot, readExerciseDay, saveProgram } from '@/data/exercises';
-import { saveSupply } from '@/data/medications';
+import { logAsNeededDose, saveSupply } from '@/data/medications';
 import { deleteRecord, saveRecord, type RecordDraft } from '@/data/records';
 import { checkIns } from '@/data/schema';
 import { allTables } from '@/data/store';
@@ -116,6 +116,19 @@ describe.each(SYSTEMS)('on %s', (system) => {
     const rings = app.runUntil('2026-04-01 00:00');
     expect(rings.map(({ date }) => date)).toEqual([at('2026-03-07 10:00'), at('2026-03-11 10:00')]);
     expect(bodies(rings)[0]).toBe('By your count, Naproxen runs out on Thu 12 Mar.');
+  });
+
+  test('an as-needed supply is announced on the morning after a dose leaves five or fewer', async () => {
+    const app = await remindingPhone(system, '2026-03-02 15:00');
+    await app.add(planOf({ asNeeded: true, dose: '250 mg', units: 2 }));
+    await app.save((tx) => saveSupply(tx, 'naproxen', { quantity: 14, warnDays: 7, uses: [] }));
+    await app.save((tx) => logAsNeededDose(tx, 'naproxen'));
+    expect(app.runUntil('2026-03-04 15:00')).toEqual([]);
+    await app.save((tx) => logAsNeededDose(tx, 'naproxen'));
+    app.close();
+    const rings = app.runUntil('2026-04-01 00:00');
+    expect(rings.map(({ date }) => date)).toEqual([at('2026-03-05 10:00')]);
+    expect(bodies(rings)).toEqual(['By your count, Naproxen has 10 left.']);
   });
 
   test('with names hidden, no kind of alert holds one, not even in its data', async () => {
