@@ -11,10 +11,13 @@ test('check 2: pain 6 with a left knee mark shows in Trends', async ({ page }) =
   await recordPainSixWithLeftKnee(page);
   await page.reload();
   await openWeekOfTrends(page);
-  const chart = page.getByRole('img', { name: 'Pain chart. 2 Mar: 6', exact: true });
+  const chart = page.getByRole('slider', { name: 'Pain chart' });
+  await expect(chart).toHaveAttribute('aria-valuetext', 'Today: 6 of 10');
+  await expect(card(page, 'Pain')).toContainText('1 of 7 days');
   await expect(chart.locator('circle')).toHaveCount(1);
   await expect(page.getByRole('img', { name: 'Front of the body: left knee marked' })).toBeVisible();
   await expect(card(page, 'Where it hurt')).toContainText('Mean 7.0, peak 7');
+  await button(page, 'Pain. Choose another score').click();
   await page.getByRole('radio', { name: 'Mood' }).click();
   await expect(card(page, 'Mood')).toContainText('0 of 7 days');
 });

@@ -24,3 +24,8 @@ export function percentText(adherence: Adherence): string {
 export function countsText({ credit, scheduled }: Adherence): string {
   return `${credit} of ${scheduled}`;
 }
+
+/** "83% · 2.5 of 3" */
+export function adherenceText(adherence: Adherence): string {
+  return adherence.scheduled === 0 ? 'Nothing due' : `${percentText(adherence)} · ${countsText(adherence)}`;
+}

@@ -9,9 +9,11 @@ import { isLocalDate, type LocalDate } from '@/core/time';
 
 export type TabName = 'Today' | 'Programs' | 'Meds' | 'Records' | 'Trends';
 
+type TabParams = Record<Exclude<TabName, 'Trends'>, undefined> & { Trends: { days?: string } | undefined };
+
 /** Each feature adds its screens here, from its `routes.ts`. Parameters come from URLs, so they are untrusted strings. */
-export interface RouteParams extends Record<TabName, undefined> {
-  Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+export interface RouteParams extends TabParams {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
 }
 
 export type RouteName = keyof RouteParams;

@@ -1,5 +1,5 @@
 import { line } from 'd3-shape';
-import { lengthInDays, type DateRange, type LocalDate } from '../time';
+import { addDays, lengthInDays, type DateRange, type LocalDate } from '../time';
 import type { DateAxis, ValueAxis } from './axes';
 import type { Bin, DatedValue } from './periods';
 
@@ -58,6 +58,23 @@ export function joinedLineOf(readings: readonly DatedValue[], dates: DateAxis, v
     total: value,
   }));
   return lineOf(bins, dates, values);
+}
+
+/** For what stays as set, such as a load: level through each stretch of days, and broken where none applied. */
+export function heldLineOf(
+  stretches: readonly (DateRange & { value: number })[],
+  dates: DateAxis,
+  values: ValueAxis,
+): Line {
+  const corners = stretches.flatMap(({ from, to, value }, index) => {
+    const [next, y] = [stretches[index + 1], values.y(value)];
+    const start = { x: dates.x(from), y };
+    return next?.from === addDays(to, 1)
+      ? [start, { x: dates.x(next.from), y }]
+      : [start, { x: dates.x(to), y }, null];
+  });
+  const starts = stretches.map(({ from, value }) => ({ date: from, value }));
+  return { ...joinedLineOf(starts, dates, values), path: pathThrough(corners) ?? '' };
 }
 
 const BAR_SHARE_OF_PERIOD = 0.7;

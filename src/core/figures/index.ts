@@ -1,4 +1,6 @@
+export * from './breakdown';
 export * from './comparison';
 export * from './figures';
+export * from './loads';
 export * from './markers';
 export * from './series';

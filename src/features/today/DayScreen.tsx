@@ -10,6 +10,7 @@ import { dateParam, type ScreenProps } from '@/state/routes';
 import { DayStepper } from '@/ui/DayStepper';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
+import { DayNotes } from './DayNotes';
 
 /** All that was logged on one day, editable. */
 export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactElement {
@@ -29,8 +30,8 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         <PainCard date={date} />
         <CheckInSummary date={date} />
         <ExercisesCard date={date} />
-
         <DayRecords date={date} />
+        <DayNotes date={date} />
         <HealthTiles date={date} />
       </Fragment>
     </Screen>

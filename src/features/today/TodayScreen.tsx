@@ -1,9 +1,7 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
 import { timeSinceStart } from '@/core/conditions';
-import { addDays } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { readConditions } from '@/data/conditions';
 import { BackupSuggestion } from '@/features/backup';
@@ -19,18 +17,22 @@ import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
+import { LookBackCard } from './LookBackCard';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
   const today = useToday();
   const formats = useFormats();
-  const condition = useRead(readConditions)?.find(({ endDate }) => !endDate || today <= endDate);
+  const [condition, another] =
+    useRead(readConditions)?.filter(({ endDate }) => !endDate || today <= endDate) ?? [];
+  const elapsed = condition && timeSinceStart(condition, today);
   return (
     <Screen
       title="Today"
       subtitle={joinDetails(
         formats.weekdayAndDay(today),
-        condition?.title,
-        condition && timeSinceStart(condition, today),
+        // One line: the title is needed only to tell conditions apart.
+        (!elapsed || another) && condition?.title,
+        elapsed,
       )}
       actions={
         <>
@@ -50,12 +52,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
       <ExercisesCard date={today} />
       <NextAppointmentCard />
       <HealthTiles date={today} />
-      <Button
-        label="Fill in an earlier day"
-        icon={CalendarDays}
-        variant="card"
-        onPress={() => navigation.navigate('Day', { date: addDays(today, -1) })}
-      />
+      <LookBackCard today={today} />
       <BackupSuggestion />
     </Screen>
   );

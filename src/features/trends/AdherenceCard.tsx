@@ -1,90 +1,96 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { countsText, percentOf, percentText, type Adherence } from '@/core/adherence';
-import { lengthInDays, type DateRange } from '@/core/time';
-import { countOf } from '@/core/wording';
-import { Button } from '@/ui/Button';
+import { useMemo, useState, type ReactElement } from 'react';
+import { adherenceText, percentOf } from '@/core/adherence';
+
+import type { DateRange } from '@/core/time';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { useFormats } from '@/ui/formats';
 import { ListRow } from '@/ui/ListRow';
+import { usePaged } from '@/ui/paged';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { radius, space, useTheme } from '@/ui/theme';
+import { useLargeText } from '@/ui/text-size';
+import type { AdherenceTrend, Part } from './adherence-trends';
+import { adherenceChart, barUnitFor } from './chart/charts';
+import { ChartView } from './chart/ChartView';
+import { LabelledBars, type CountedPeriod } from './LabelledBars';
+import { useOpenDay } from './open-day';
 
-const WEEKS_AT_FIRST = 5;
-const MORE_WEEKS = 15;
+const MOST_LABELLED_WEEKS = 6;
 
-interface AdherenceCardProps {
-  title: string;
-  aside: string;
-  total: Adherence;
-  weeks: { range: DateRange; adherence: Adherence }[];
-  parts: { id: string; name: string; adherence: Adherence }[];
-}
-
-function WeekBar({ range, adherence }: AdherenceCardProps['weeks'][number]): ReactElement {
-  const { colors } = useTheme();
-  const formats = useFormats();
-  const days = lengthInDays(range);
+function PartRow({ name, adherence, details }: Part): ReactElement {
+  const percent = percentOf(adherence);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formats.range(range)}: ${percentText(adherence)}, ${countsText(adherence)}`}
-      style={styles.week}
-    >
-      <Text variant="secondary" color="ink" strong>
-        {percentText(adherence)}
-      </Text>
-      <View style={[styles.track, { backgroundColor: colors.line }]}>
-        <View style={{ height: `${percentOf(adherence) ?? 0}%`, backgroundColor: colors.accent }} />
-      </View>
-      <Text variant="caption" centered>
-        {[countsText(adherence), formats.day(range.from), days < 7 ? countOf(days, 'day') : ' '].join('\n')}
-      </Text>
-    </View>
+    <Stack gap="keys" role="group" aria-label={name} style={{ paddingVertical: 4 }}>
+      <Row spread style={{ rowGap: 0 }}>
+        <Text variant="row">{name}</Text>
+        {percent !== null && (
+          <Text variant="secondary" color="ink">
+            {adherenceText(adherence)}
+          </Text>
+        )}
+      </Row>
+      {percent !== null && <ProgressBar label={name} value={percent / 100} />}
+      <Text variant="secondary">{details}</Text>
+    </Stack>
   );
 }
 
-export function AdherenceCard({ title, aside, total, weeks, parts }: AdherenceCardProps): ReactElement {
-  const [shown, setShown] = useState(WEEKS_AT_FIRST);
-  // A week with nothing scheduled has no bar, rather than one of 0%.
-  const counted = weeks.filter(({ adherence }) => adherence.scheduled > 0);
-  const rows = [
-    { id: 'all', name: 'All', adherence: total },
-    ...parts.filter(({ adherence }) => adherence.scheduled > 0),
-  ];
+function Breakdown({ parts }: { parts: Part[] }): ReactElement {
+  const { shown, more } = usePaged(parts);
   return (
-    <Card title={title} aside={aside}>
-      {counted.length === 0 ? (
+    <>
+      {shown.map((part) => (
+        <PartRow key={part.id} {...part} />
+      ))}
+      {more}
+    </>
+  );
+}
+
+const isDue = ({ adherence }: CountedPeriod): boolean => adherence.scheduled > 0;
+
+export function AdherenceCard({ trend, range }: { trend: AdherenceTrend; range: DateRange }): ReactElement {
+  const { name, aside, partsTitle, rule, total, within, parts } = trend;
+  const formats = useFormats();
+  const openDay = useOpenDay();
+  const [isOpen, setOpen] = useState(false);
+  const chart = useMemo(() => adherenceChart(name, within, range, formats), [name, within, range, formats]);
+  const unit = barUnitFor(range);
+  const every = chart.periods.map((period) => ({ period, adherence: within(period) }));
+  const bars = unit === 'day' ? every : every.slice(every.findIndex(isDue), every.findLastIndex(isDue) + 1);
+  const isLabelled =
+    !useLargeText() && (unit === 'day' || (unit === 'week' && bars.length <= MOST_LABELLED_WEEKS));
+
+  return (
+    <Card title={`${name} by ${unit}`} aside={aside}>
+      {total.scheduled === 0 ? (
         <Text variant="secondary">Nothing has been due in these days.</Text>
+      ) : isLabelled ? (
+        <LabelledBars chart={chart} bars={bars} isByDay={unit === 'day'} onOpenDay={openDay} />
       ) : (
-        <>
-          <Row gap="tight" style={styles.weeks}>
-            {counted.slice(-shown).map((week) => (
-              <WeekBar key={week.range.from} {...week} />
-            ))}
-          </Row>
-          {counted.length > shown && (
-            <Button
-              label="Show earlier weeks"
-              variant="neutral"
-              onPress={() => setShown(shown + MORE_WEEKS)}
-            />
-          )}
-          <Divider />
-          {rows.map(({ id, name, adherence }) => (
-            <ListRow key={id} title={name} value={`${percentText(adherence)} · ${countsText(adherence)}`} />
-          ))}
-        </>
+        <ChartView
+          chart={chart}
+          height={72}
+          caption={`Percent of those due. A ${unit} with none due has no bar.`}
+          onOpenDay={openDay}
+        />
+      )}
+      <Divider />
+      <ListRow
+        title={partsTitle}
+        value={total.scheduled > 0 ? `All ${adherenceText(total)}` : null}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={partsTitle} subtitle={formats.range(range)} onClose={() => setOpen(false)}>
+          <Breakdown parts={parts()} />
+          <Text variant="caption">{rule}</Text>
+        </Sheet>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  weeks: { justifyContent: 'space-around', alignItems: 'flex-start' },
-  week: { minWidth: 56, alignItems: 'center', gap: space.keys },
-  track: { width: 32, height: 72, borderRadius: radius.bar, overflow: 'hidden', justifyContent: 'flex-end' },
-});

@@ -1,82 +1,75 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactElement } from 'react';
-import { countsByPeriod, type Figures } from '@/core/figures';
-import { doseAdherence } from '@/core/medications';
-import { eachWeek, lastDays } from '@/core/time';
-import { readFigures, readFirstLoggedDate } from '@/data/figures';
-import type { Db } from '@/data/store';
-import { useSteadyRead } from '@/state/read';
+import Search from 'lucide-react-native/icons/search';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import type { Figures } from '@/core/figures';
+import { readTrends, shownOverlays, type Span } from '@/data/trends';
+import { useRead, useSteadyRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
+import { doseTrend, exerciseTrend } from './adherence-trends';
 import { AdherenceCard } from './AdherenceCard';
+import { ComparisonCard } from './ComparisonCard';
+import { ConditionFilter } from './ConditionFilter';
 import { HeatCard } from './HeatCard';
+import { ProgressCard } from './ProgressCard';
 import { ScoreCard } from './ScoreCard';
-
-type Span = number | 'all';
 
 const SPANS: { value: Span; label: string }[] = [
   ...[7, 30, 90].map((days) => ({ value: days, label: `${days} days` })),
   { value: 'all', label: 'All' },
 ];
 
-/** Null until something has been logged. */
-async function readTrends(db: Db, span: Span): Promise<Figures | null> {
-  const { today } = db.moment;
-  const first = await readFirstLoggedDate(db);
-  if (!first) return null;
-  return readFigures(db, span === 'all' ? { from: first, to: today } : lastDays(span, today), null);
-}
-
-function Charts({ figures }: { figures: Figures }): ReactElement {
-  const { exercises, doses, range } = figures;
-  const weeks = countsByPeriod(figures, eachWeek(range, useFormats().firstWeekday));
+/** Kept as it is while another range is being read. */
+const Cards = memo(function Cards({ figures }: { figures: Figures }): ReactElement | null {
+  const formats = useFormats();
+  const overlays = useRead(shownOverlays.read);
+  const adherence = useMemo(
+    () => [exerciseTrend(figures.exercises, formats), doseTrend(figures.doses)],
+    [figures, formats],
+  );
+  if (!overlays) return null;
   return (
     <>
-      <ScoreCard figures={figures} />
-      <AdherenceCard
-        title="Exercises by week"
-        aside="Partial = half"
-        total={exercises.total}
-        weeks={weeks.map((week) => ({ range: week, adherence: week.exercises }))}
-        parts={exercises.exercises.map(({ plan, tally }) => ({
-          id: plan.exercise.id,
-          name: plan.exercise.name,
-          adherence: tally,
-        }))}
-      />
-      <AdherenceCard
-        title="Doses by week"
-        aside="Scheduled only"
-        total={doseAdherence(doses.total)}
-        weeks={weeks.map((week) => ({ range: week, adherence: doseAdherence(week.doses) }))}
-        parts={doses.medications.map(({ plan, counts }) => ({
-          id: plan.medication.id,
-          name: plan.medication.name,
-          adherence: doseAdherence(counts),
-        }))}
-      />
+      <ScoreCard figures={figures} shown={overlays} />
+      {adherence.map(
+        (trend) => trend && <AdherenceCard key={trend.name} trend={trend} range={figures.range} />,
+      )}
       <HeatCard figures={figures} />
+      <ComparisonCard figures={figures} />
+      <ProgressCard figures={figures} />
     </>
   );
-}
+});
 
-export function TrendsScreen({ navigation }: ScreenProps<'Trends'>): ReactElement {
+export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): ReactElement {
   const formats = useFormats();
-  const [span, setSpan] = useState<Span>(30);
-  const figures = useSteadyRead(readTrends, span);
+  const span = SPANS.find(({ value }) => String(value) === route.params?.days)?.value ?? 30;
+  const setSpan = (days: Span): void => navigation.setParams({ days: String(days) });
+  const [conditionId, setConditionId] = useState<string | null>(null);
+  const trends = useSteadyRead(readTrends, span, conditionId);
   return (
     <Screen
       title="Trends"
-      subtitle={figures ? formats.range(figures.range) : undefined}
-      actions={<Button label="Report" icon={FileText} onPress={() => navigation.navigate('Report')} />}
-      toolbar={figures && <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />}
+      subtitle={trends ? formats.range(trends.figures.range) : undefined}
+      actions={
+        <>
+          <Button label="Report" icon={FileText} onPress={() => navigation.navigate('Report')} />
+          <Button
+            label="Search notes"
+            icon={Search}
+            iconOnly
+            onPress={() => navigation.navigate('NoteSearch')}
+          />
+        </>
+      }
+      toolbar={trends && <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />}
     >
-      {figures === null && (
+      {trends === null && (
         <EmptyState
           icon={ChartLine}
           title="No trends yet"
@@ -84,7 +77,14 @@ export function TrendsScreen({ navigation }: ScreenProps<'Trends'>): ReactElemen
           action={{ label: 'Check in', onPress: () => navigation.navigate('CheckIn') }}
         />
       )}
-      {figures && <Charts figures={figures} />}
+      {trends && trends.conditions.length > 1 && (
+        <ConditionFilter
+          conditions={trends.conditions}
+          chosen={trends.figures.condition}
+          onChoose={setConditionId}
+        />
+      )}
+      {trends && <Cards figures={trends.figures} />}
     </Screen>
   );
 }

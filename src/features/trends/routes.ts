@@ -1,3 +1,12 @@
 import { defineRoutes } from '@/state/routes';
 
-export const trendsRoutes = defineRoutes({ Trends: 'trends' }, () => import('./screens'));
+declare module '@/state/routes' {
+  interface RouteParams {
+    NoteSearch: undefined;
+  }
+}
+
+export const trendsRoutes = defineRoutes(
+  { Trends: 'trends', NoteSearch: 'notes' },
+  () => import('./screens'),
+);

@@ -1,1 +1,2 @@
+export { NoteSearchScreen } from './NoteSearchScreen';
 export { TrendsScreen } from './TrendsScreen';

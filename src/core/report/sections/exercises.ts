@@ -7,6 +7,7 @@ import {
   SESSION_REASONS,
   type ExerciseFigures,
 } from '../../exercises';
+import { lowestFirst } from '../../figures';
 import type { DateRange, Formats } from '../../time';
 import { countOf, joinDetails } from '../../wording';
 import type { Draft } from '../content';
@@ -22,13 +23,6 @@ const COLUMNS: Column[] = [
   { head: '%', width: 41, isNumeric: true },
   { head: 'Pain during', width: 98 },
 ];
-
-/** Lowest first, since that is the one to talk about. Exercises with nothing scheduled come last. */
-function byCompletion(a: ExerciseFigures, b: ExerciseFigures): number {
-  const share = ({ tally }: ExerciseFigures): number =>
-    tally.scheduled === 0 ? 2 : tally.credit / tally.scheduled;
-  return share(a) - share(b);
-}
 
 function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Formats): Text[] {
   const { plan, prescription, tally, painDuring, pausedDays } = figures;
@@ -71,8 +65,6 @@ export function exercisesSection({ figures, formats, width }: Draft): Section {
   }
   const title =
     total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
-  const rows = [...exercises]
-    .sort(byCompletion)
-    .map((exercise) => exerciseRow(exercise, figures.range, formats));
+  const rows = lowestFirst(exercises).map((exercise) => exerciseRow(exercise, figures.range, formats));
   return table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width);
 }

@@ -1,13 +1,11 @@
 import { countsText, percentText } from '../../adherence';
+import { medicinesInUse, type MedicineInUse } from '../../figures';
 import {
   asNeededInWords,
   dateOfPlanTime,
   doseAdherence,
   doseSplitInWords,
-  doseStepsIn,
   regimenInWords,
-  type DoseStep,
-  type MedicationTally,
 } from '../../medications';
 import { includesDate, type DateRange, type Formats } from '../../time';
 import { countOf, joinDetails } from '../../wording';
@@ -16,17 +14,6 @@ import { paragraph, table, titled, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
 
 const NAME_WIDTH = 180;
-
-interface MedicineInUse {
-  tally: MedicationTally;
-  steps: DoseStep[];
-}
-
-function medicinesInUse({ figures: { doses, range } }: Draft): MedicineInUse[] {
-  return doses.medications
-    .map((tally) => ({ tally, steps: doseStepsIn(tally.plan, range) }))
-    .filter(({ tally, steps }) => steps.length > 0 || Object.values(tally.counts).some((count) => count > 0));
-}
 
 /** The dose printed is the last one in the range, so whatever makes it untrue of other days is said beside it. */
 function regimenText({ tally: { plan }, steps }: MedicineInUse, range: DateRange, formats: Formats): string {
@@ -64,9 +51,7 @@ function countsCell({ tally, steps }: MedicineInUse): Text {
 
 export function medicinesSection(draft: Draft): Section {
   const { figures, formats, width } = draft;
-  const hasEnded = ({ steps }: MedicineInUse): number =>
-    Number((steps.at(-1)?.to ?? figures.range.to) < figures.range.to);
-  const medicines = medicinesInUse(draft).sort((a, b) => hasEnded(a) - hasEnded(b));
+  const medicines = medicinesInUse(figures.doses);
   if (medicines.length === 0) {
     return titled('Medicines', null, [paragraph('No medicines were entered for this period.', width)], width);
   }
@@ -85,7 +70,7 @@ export function medicinesSection(draft: Draft): Section {
 /** Each step of every medicine whose dose changed, such as a taper. */
 export function doseStepsSection(draft: Draft): Section | null {
   const { formats, width } = draft;
-  const rows = medicinesInUse(draft)
+  const rows = medicinesInUse(draft.figures.doses)
     .filter(({ steps }) => steps.length > 1)
     .flatMap(({ tally, steps }) =>
       steps.map(({ from, to, version }): Text[] => [

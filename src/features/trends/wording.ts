@@ -1,0 +1,8 @@
+import { periodUnitFor } from '@/core/charts';
+import type { DateRange } from '@/core/time';
+
+/** How to read a score's chart. `gap` is what a day without a dot means. */
+export function dotsInWords(range: DateRange, gap: string): string {
+  const unit = periodUnitFor(range);
+  return unit === 'day' ? gap : `A dot is a ${unit}’s mean, and its stroke runs from lowest to highest.`;
+}
