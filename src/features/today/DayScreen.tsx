@@ -4,6 +4,7 @@ import { CheckInSummary, PainCard } from '@/features/check-in';
 import { HealthTiles } from '@/features/health';
 import { DosesCard } from '@/features/meds';
 import { ExercisesCard } from '@/features/programs';
+import { DayProgress } from '@/features/progress';
 import { DayRecords } from '@/features/records';
 import { useToday } from '@/state/moment';
 import { dateParam, type ScreenProps } from '@/state/routes';
@@ -30,6 +31,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         <PainCard date={date} />
         <CheckInSummary date={date} />
         <ExercisesCard date={date} />
+        <DayProgress date={date} />
         <DayRecords date={date} />
         <DayNotes date={date} />
         <HealthTiles date={date} />

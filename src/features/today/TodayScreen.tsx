@@ -30,8 +30,8 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
       title="Today"
       subtitle={joinDetails(
         formats.weekdayAndDay(today),
-        // One line: the title is needed only to tell conditions apart.
-        (!elapsed || another) && condition?.title,
+        // "8 weeks since surgery" needs no title unless there is another condition, and so stays on one line.
+        (!elapsed || !condition.startKind || another) && condition?.title,
         elapsed,
       )}
       actions={

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { adherenceText, countsText, percentOf, percentText, type Adherence } from '@/core/adherence';
+import { countsText, percentOf, percentText, type Adherence } from '@/core/adherence';
 import { lengthInDays, weekdayOf, type DateRange, type LocalDate } from '@/core/time';
-import { countOf, joinDetails } from '@/core/wording';
+import { countOf } from '@/core/wording';
 import { useFormats } from '@/ui/formats';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -31,12 +31,14 @@ export function LabelledBars({ chart, bars, isByDay, onOpenDay }: LabelledBarsPr
     <View style={styles.bars}>
       {bars.map(({ period, adherence }) => {
         const partWeek = !isByDay && lengthInDays(period) < 7 && countOf(lengthInDays(period), 'day');
-        const spoken = joinDetails(chart.name, formats.range(period), partWeek, adherenceText(adherence));
+
         const name = isByDay ? formats.weekday(weekdayOf(period.from)) : formats.day(period.from);
+        const counts = adherence.scheduled > 0 && countsText(adherence);
+        const spoken = [percentText(adherence), name, counts, partWeek].filter(Boolean).join(', ');
         return (
           <Tappable
             key={period.from}
-            aria-label={`${spoken}. ${isByDay ? 'Open day' : 'Show days'}`}
+            aria-label={`${chart.name}: ${spoken}.  ${isByDay ? 'Open day' : 'Show days'}`}
             onPress={() => (isByDay ? onOpenDay(period.from) : setOpened(period))}
             style={styles.bar}
           >
@@ -50,9 +52,9 @@ export function LabelledBars({ chart, bars, isByDay, onOpenDay }: LabelledBarsPr
               <Text variant="caption" centered>
                 {name}
               </Text>
-              {adherence.scheduled > 0 && (
+              {counts && (
                 <Text variant="caption" color="ink" centered>
-                  {countsText(adherence)}
+                  {counts}
                 </Text>
               )}
               {partWeek && (

@@ -31,7 +31,7 @@ export function Readout({ chartName, period, text, action, onOpen, onStep }: Rea
         onPress={() => onStep(-1)}
       />
       <Tappable
-        aria-label={`${period}, ${chartName}: ${text}. ${action}`}
+        aria-label={`${chartName}: ${text} ${period} · ${action}`}
         onPress={onOpen}
         style={styles.middle}
       >
