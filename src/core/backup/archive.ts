@@ -42,7 +42,7 @@ function unpack(zip: Uint8Array): [name: string, content: Uint8Array][] {
       return unzipSync(zip, { filter });
     } catch (cause) {
       if (cause instanceof Refusal) throw cause;
-      throw new Refusal('This zip file is cut off or damaged. Copy it again.', { cause });
+      throw new Refusal('This zip file is cut off or damaged, or has a password. Copy it again.', { cause });
     }
   };
   // The sizes are added up before anything is unpacked. No entry can unpack past the size that it states.

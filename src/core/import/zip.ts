@@ -16,6 +16,7 @@ const DEFLATED = 8;
 const HAS_PASSWORD = 1;
 /** The entry's checksum and length come after its data. */
 const IS_STREAMED = 8;
+const LENGTH_GIVEN_ELSEWHERE = 0xffffffff;
 const SEARCH_BYTES = 65_536;
 /** Small, because a piece can inflate a thousandfold. */
 const PIECE_BYTES = 16_384;
@@ -123,12 +124,13 @@ export async function* zipEntries(stream: ByteStream): AsyncGenerator<ZipEntry> 
     const name = new TextDecoder().decode((await stream.peek(nameEnd)).subarray(FILE_HEADER_BYTES));
     const dataStart = nameEnd + field(28);
     const isStreamed = (flags & IS_STREAMED) !== 0;
-    const unpacker = (): Unpack =>
-      method === STORED ? storedBytes(field(18) + 65_536 * field(20)) : inflater();
+    const length = field(18) + 65_536 * field(20);
+    const hasLength = !isStreamed && length !== LENGTH_GIVEN_ELSEWHERE;
+    const unpacker = (): Unpack => (method === STORED ? storedBytes(length) : inflater());
     yield {
       name,
       // Nothing marks the end of a stored entry whose length is not given first.
-      isReadable: (flags & HAS_PASSWORD) === 0 && (method === DEFLATED || (method === STORED && !isStreamed)),
+      isReadable: (flags & HAS_PASSWORD) === 0 && (method === DEFLATED || (method === STORED && hasLength)),
       preview: () => firstOutput(stream, dataStart, unpacker()),
       content: () => unpacked(stream, dataStart, unpacker(), isStreamed ? null : header.slice(14, 18)),
     };

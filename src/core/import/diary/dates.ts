@@ -1,4 +1,4 @@
-import { addDays, isLocalDate, type LocalDate } from '../../time';
+import { addDays, isLocalDate, weekdayOf, type LocalDate } from '../../time';
 
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 /** The date that a cell means under each order. Most spellings mean the same under all three. */
@@ -14,7 +14,10 @@ const MONTHS = 'january february march april may june july august september octo
   ' ',
 );
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b/g;
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const TIME = /(\s+at\s+|[\s,]+|t)\d\d?(:\d\d|\s?[ap]m\b).*$/;
+/** A date cell that lost its format holds a count of days; these reach from 1982 to 2064. */
+const DAY_COUNT = /^[345]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 function dateOf(year: string, month: string | number, day: string): LocalDate | null {
@@ -34,29 +37,50 @@ function monthNamed(word: string): number {
 function readParts(first: string, second: string, third: string): DateReadings {
   if (monthNamed(first)) return underEveryOrder(dateOf(third, monthNamed(first), second));
   if (first.length === 4) return underEveryOrder(dateOf(first, monthNamed(second) || second, third));
-  if (monthNamed(second)) return underEveryOrder(dateOf(third, monthNamed(second), first));
+  const month = monthNamed(second);
   return {
-    'day-first': dateOf(third, second, first),
-    'month-first': dateOf(third, first, second),
-    'year-first': third.length <= 2 ? dateOf(first, second, third) : null,
+    'day-first': dateOf(third, month || second, first),
+    'month-first': month ? dateOf(third, month, first) : dateOf(third, first, second),
+    'year-first': third.length <= 2 ? dateOf(first, month || second, third) : null,
   };
+}
+
+/** "Mon 02/03/26" can only be the reading that is a Monday. A weekday that fits none is taken for a slip. */
+function onWeekday(readings: DateReadings, name = ''): DateReadings {
+  const fitting = Object.entries(readings).map(([order, date]) => [
+    order,
+    date && WEEKDAYS[weekdayOf(date)] === name.slice(0, 3) ? date : null,
+  ]);
+  return fitting.some(([, date]) => date) ? (Object.fromEntries(fitting) as DateReadings) : readings;
+}
+
+function partsOf(written: string): string[] {
+  const bare = written
+    .replace(TIME, '')
+    .replace(WEEKDAY, '')
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  return bare.match(/\d+|[a-z]+/g) ?? [];
+}
+
+export function isDayCount(cell: string): boolean {
+  return DAY_COUNT.test(cell);
+}
+
+/** Such as "02-Mar", which is how a spreadsheet shows a date typed without its year, and saves it. */
+export function isDayAndMonth(cell: string): boolean {
+  const parts = partsOf(cell.toLowerCase());
+  return parts.length === 2 && parts.some(monthNamed) && parts.some((part) => /^\d\d?$/.test(part));
 }
 
 /** Null when the cell is no date under any order. A time of day is ignored: the date as written counts. */
 export function readDate(cell: string): DateReadings | null {
   const written = cell.normalize('NFKC').toLowerCase().trim();
-  const parts = written
-    .replace(TIME, '')
-    .replace(WEEKDAY, '')
-    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
-    .match(/\d+|[a-z]+/g);
-  const [first = '', second = '', third = ''] = parts ?? [];
-  // A date cell that lost its format holds a count of days; these reach from 1982 to 2064.
-  const readings = /^[345]\d{4}([.,]\d+)?$/.test(written)
-    ? underEveryOrder(addDays(SPREADSHEET_DAY_ZERO, parseInt(written, 10)))
-    : parts?.length === 3 && readParts(first, second, third);
-  return readings && Object.values(readings).some(Boolean) ? readings : null;
+  if (isDayCount(written)) return underEveryOrder(addDays(SPREADSHEET_DAY_ZERO, parseInt(written, 10)));
+  const [first = '', second = '', third, ...more] = partsOf(written);
+  if (!third || more.length > 0) return null;
+  const readings = onWeekday(readParts(first, second, third), written.match(WEEKDAY)?.[0]);
+  return Object.values(readings).some(Boolean) ? readings : null;
 }
 
 export interface DateCell {
@@ -91,7 +115,11 @@ export function findDateOrder(column: DateCell[], today: LocalDate): DateOrder |
 
   const readable = cells.filter(({ readings }) => possible.some((order) => readings[order]));
   const fitting = possible.filter((order) => readable.every(({ readings }) => readings[order]));
-  const orders = fitting.length > 0 ? fitting : possible;
+  const isAlike = (a: DateOrder, b: DateOrder): boolean =>
+    readable.every(({ readings }) => readings[a] === readings[b]);
+  const orders = (fitting.length > 0 ? fitting : possible).filter(
+    (order, _, all) => all.find((other) => isAlike(order, other)) === order,
+  );
   const differing = readable.filter(
     ({ readings }) => new Set(orders.map((order) => readings[order])).size > 1,
   );

@@ -26,6 +26,9 @@ const FILLER =
 /** "Sleep hours" and "Pain meds" are about something else than the score. */
 const ANOTHER_MEASURE =
   /^(h|hrs?|hours?|mins?|minutes|duration|time|length|k?cal|kj|med\w*|pills?|tablets?|killers?|relief|free|drinks?|location|areas?|site|where|type|kind|side|change|%)$/;
+/** "Low mood" and "Sleep disturbance" may rise as the score falls. */
+const REVERSED = /^(low|lack|loss|poor|no|disturb\w*|trouble|problems?|difficulty|interference|swings?)$/;
+const UNIT = /^[([]?\s*([01]\s*(-|–|to)\s*\d+|(\/|out of)\s*\d+|h|hrs?|hours|mins?|minutes|%)\s*[)\]]?$/i;
 
 export interface HeadingMatch {
   field: DiaryField;
@@ -47,7 +50,15 @@ export function matchHeading(heading: string): HeadingMatch | null {
   if (!field) return null;
   const isScore = SCORE_KEYS.some((key) => key === field);
   if (isScore && (namesAnotherScale(text) || words.some((word) => ANOTHER_MEASURE.test(word)))) return null;
+  // "0 = no pain" and "0 low" only word the ends of the scale.
+  const nameWords: string[] = text.split(/[(\d]/, 1)[0]?.match(/[a-z]+/g) ?? [];
+  if (isScore && nameWords.some((word) => REVERSED.test(word))) return null;
   return { field, isExact: words.length === 1 };
+}
+
+/** Such as "hours" or "(1-5)", in a second row of headings. */
+export function isUnit(cell: string): boolean {
+  return UNIT.test(cell);
 }
 
 /** How many different fields a row would name, were it the headings. */

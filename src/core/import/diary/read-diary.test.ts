@@ -95,6 +95,18 @@ describe('dates', () => {
     expect(datesOf(text, { order: 'year-first' })).toEqual(['2026-03-02', '2026-03-03']);
   });
 
+  it('asks the same when the month is a name', () => {
+    const text = withDates('26-Mar-02', '26-Mar-03');
+    expect(read(text).orderQuestion?.text).toContain('dates, the day or the year?');
+    expect(datesOf(text, { order: 'year-first' })).toEqual(['2026-03-02', '2026-03-03']);
+  });
+
+  it('lets a weekday settle the order', () => {
+    expect(datesOf(withDates('Mon 02/03/26'))).toEqual(['2026-03-02']);
+    expect(datesOf(withDates('Tue 02/03/26'))).toEqual(['2026-02-03']);
+    expect(read(withDates('Wed 02/03/26')).orderQuestion).not.toBeNull();
+  });
+
   it('are read right or asked about, in any numeric spelling', () => {
     const days = fc.uniqueArray(fc.nat(900), { minLength: 1, maxLength: 8 });
     const spelling = fc.constantFrom('d/m/Y', 'm/d/Y', 'd.m.y', 'm-d-y', 'Y.m.d');
@@ -123,6 +135,33 @@ describe('columns', () => {
     const diary = read(lines('Date,Pain,Pain meds,Sleep (hrs),Mood (1-5),Fatigue', '2026-03-02,6,2,7,3,8'));
     expect(diary.entries).toEqual([entry('2026-03-02', { pain: 6 })]);
     expect(diary.unusedColumns).toEqual(['Pain meds', 'Sleep (hrs)', 'Mood (1-5)', 'Fatigue']);
+  });
+
+  it('that run the other way are not taken for a score', () => {
+    const diary = read(
+      lines('Date,Pain (0 = no pain),Sleep disturbance,Low mood,Lack of energy', '2026-03-02,6,7,8,9'),
+    );
+    expect(diary.entries).toEqual([entry('2026-03-02', { pain: 6 })]);
+  });
+
+  it.each(['Date,Pain,Sleep,Mood\n,0-10,hours,1-5', ',Pain,Sleep,Mood\nDate,(0-10),(hrs),/5'])(
+    'take their units from a second row of headings',
+    (headings) => {
+      expect(read(lines(headings, '2026-03-02,6,7,3'))).toMatchObject({
+        entries: [entry('2026-03-02', { pain: 6 })],
+        problems: [],
+      });
+    },
+  );
+
+  it('are asked about when sleep looks like hours', () => {
+    const text = lines('Date,Pain,Sleep', '2026-03-02,6,8', '2026-03-03,5,7.5', '2026-03-04,5,6:30');
+    expect(read(text).columnQuestion).toContain('“7.5”, which looks like hours');
+    expect(read(text, { columns: { sleep: null } }).entries).toHaveLength(3);
+  });
+
+  it('of step counts are not taken for dates', () => {
+    expect(read(lines('Day,Steps,Pain', 'Mon,35000,6')).columnQuestion).toBe('Which column holds the date?');
   });
 
   it('are asked about when two fit', () => {
@@ -161,7 +200,7 @@ it('lists each row that it leaves out with its line and reason, and rounds nothi
     '5 Pain “11” is not a whole number from 0 to 10.',
     '6 “2026-04-28” is in the future.',
     expect.stringMatching(/^7 .*not a real date/),
-    expect.stringMatching(/^8 .*a year/),
+    expect.stringMatching(/^8 .*has no year/),
     '9 This row has no date.',
     expect.stringMatching(/^10 .*more cells/),
     expect.stringMatching(/^11 Line 2 has the same date/),
@@ -185,6 +224,7 @@ it('does not take a 10 that was cut off for a 1', () => {
 it.each([
   ['a quotation that is never closed', 'date,note\n2026-03-01,a\n2026-03-02,"sore', 'line 3'],
   ['a second table', lines('date,pain,mood', '2026-03-01,1,9', 'date,mood,pain', '2026-03-02,9,1'), 'Line 3'],
+  ['dates along a row', lines('Date,14/3/26,15/3/26,16/3/26', 'Pain,6,5,4'), 'along line 1'],
   ['headings alone', 'date,pain\n', 'no rows'],
 ])('refuses %s', (_, text, message) => {
   expect(() => read(text)).toThrow(message);

@@ -6,7 +6,14 @@ import { Refusal } from '../../wording';
 import type { Problem } from '../problem';
 import { quoted, readFlare, readNote, readScore } from './cells';
 import { columnName, findColumns, sampleCells, type Columns } from './columns';
-import { findDateOrder, readDate, type DateCell, type DateOrder, type OrderQuestion } from './dates';
+import {
+  findDateOrder,
+  isDayAndMonth,
+  readDate,
+  type DateCell,
+  type DateOrder,
+  type OrderQuestion,
+} from './dates';
 import { countNamedFields, fieldName, type DiaryField } from './headings';
 import { clashingAnswers, givenAnswers, type DiaryEntry } from './merge';
 import type { DiaryTable, Row } from './table';
@@ -40,8 +47,10 @@ function answersOf(cellOf: CellOf): CheckInAnswers | string {
   const answers = { ...NO_ANSWERS, note: readNote(cellOf('note')) };
   for (const key of SCORE_KEYS) {
     const score = readScore(cellOf(key));
-    if (score === undefined)
-      return `${fieldName(key)} ${quoted(cellOf(key))} is not a whole number from 0 to 10.`;
+    if (score === undefined) {
+      const hint = isDayAndMonth(cellOf(key)) ? ' Spreadsheets turn a score such as 6/10 into a date.' : '';
+      return `${fieldName(key)} ${quoted(cellOf(key))} is not a whole number from 0 to 10.${hint}`;
+    }
     answers[key] = score;
   }
   const flare = readFlare(cellOf('flare'));
@@ -51,12 +60,18 @@ function answersOf(cellOf: CellOf): CheckInAnswers | string {
 }
 
 function isRepeatedHeading({ headings }: DiaryTable, { line, cells }: Row): boolean {
-  if (cells.every((cell, column) => cell.toLowerCase() === (headings[column] ?? '').toLowerCase()))
-    return true;
+  const bare = (text = ''): string => text.toLowerCase().replace(/\s/g, '');
+  if (cells.every((cell, column) => bare(cell) === bare(headings[column]))) return true;
   if (countNamedFields(cells) < 2 || countNamedFields(cells) < cells.filter(Boolean).length - 1) return false;
   throw new Refusal(
     `Line ${line} starts a second table with other headings. Save each table as its own file.`,
   );
+}
+
+function whyNoDate(cell: string): string {
+  return isDayAndMonth(cell)
+    ? `${quoted(cell)} has no year. Format the column to show whole dates, and save it again.`
+    : `${quoted(cell)} is not a real date, written like 2026-03-02 or 2 Mar 2026.`;
 }
 
 function entryOf(
@@ -75,7 +90,7 @@ function entryOf(
   const isBlank = typeof answers !== 'string' && !hasAnswer(answers);
   if (isBlank && (date || !cellOf('date'))) return null;
   if (!cellOf('date')) return 'This row has no date.';
-  if (!date) return `${quoted(cellOf('date'))} is not a real date with a day, a month and a year.`;
+  if (!date) return whyNoDate(cellOf('date'));
   if (date > today) return `${quoted(cellOf('date'))} is in the future.`;
   return typeof answers === 'string' ? answers : { date, ...answers };
 }

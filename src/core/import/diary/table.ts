@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../wording';
+import { readScore } from './cells';
 import { readDate } from './dates';
-import { countNamedFields } from './headings';
+import { countNamedFields, isUnit } from './headings';
 
 export interface Row {
   /** Where the row starts in the file, from 1. */
@@ -79,6 +80,19 @@ function layoutWith(text: string, separator: string): Layout[] {
   ];
 }
 
+function holdsUnits({ cells }: Row): boolean {
+  return cells.some(isUnit) && !cells.some((cell) => readDate(cell) || typeof readScore(cell) === 'number');
+}
+
+function refuseDatesAcross(rows: Row[]): void {
+  const [only, other] = rows.slice(0, ROWS_SAMPLED).filter(({ cells }) => cells.some(readDate));
+  if (only && !other && only.cells.filter(readDate).length > 2) {
+    throw new Refusal(
+      `The dates run along line ${only.line}. Give each day its own row (in a spreadsheet, paste with “Transpose”).`,
+    );
+  }
+}
+
 /** Finds the separator, the headings and the rows under them. */
 export function readDiaryTable(fileText: string): DiaryTable {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -96,8 +110,13 @@ export function readDiaryTable(fileText: string): DiaryTable {
     );
   }
 
-  const headings = heading?.cells ?? firstDated.cells.map(() => '');
+  refuseDatesAcross(parsed.rows);
+
   const rows = parsed.rows.filter(({ line }) => line > (heading?.line ?? 0));
+  const units = heading && rows[0] && holdsUnits(rows[0]) ? rows.shift()?.cells : [];
+  const headings = (heading?.cells ?? firstDated.cells.map(() => '')).map((name, column) =>
+    `${name} ${units?.[column] ?? ''}`.replace(/\s+/g, ' ').trim(),
+  );
   if (rows.length === 0) throw new Refusal('This file has headings but no rows under them.');
   const firstShort = rows.findIndex(({ cells }) => cells.length < headings.length);
   return {
