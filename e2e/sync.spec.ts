@@ -17,16 +17,19 @@ async function onVisit(page: Page, work: () => Promise<void>) {
   await openTab(page, 'Today');
 }
 
-function editVisit(page: Page, label: RegExp, text: string) {
-  return onVisit(page, async () => {
-    await button(page, 'Edit').click();
-    await page.getByRole('textbox', { name: label }).fill(text);
-    await button(page, 'Save').click();
-    await expect(heading(page, 'Appointment')).toBeVisible();
-  });
+const score = (page: Page, name: string) => page.getByRole('slider', { name });
+
+/** From Today and back. */
+async function checkIn(page: Page, scale: string, value: number, note: string) {
+  await button(page, 'Full check-in').click();
+  await score(page, scale).press('Home');
+  for (let step = 0; step < value; step++) await score(page, scale).press('ArrowRight');
+  await page.getByRole('textbox', { name: /^Note/ }).fill(note);
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Today')).toBeVisible();
 }
 
-test('two profiles keep both offline edits and an attachment, and the server can read nothing', async ({
+test('two profiles keep both offline edits of one day and an attachment, and the server can read nothing', async ({
   page,
   otherDevice,
   server,
@@ -50,16 +53,19 @@ test('two profiles keep both offline edits and an attachment, and the server can
 
   const devices = [page, otherDevice];
   for (const device of devices) await device.context().setOffline(true);
-  await editVisit(page, /^Provider or place/, 'Riverside Clinic');
-  await editVisit(otherDevice, /^Notes/, 'Bring the brace');
+  await checkIn(page, 'Pain', 6, 'Sore after Riverside');
+  await checkIn(otherDevice, 'Mood', 7, 'Wore the brace');
   for (const device of devices) await device.context().setOffline(false);
   for (const device of [...devices, page]) await syncNow(device);
   for (const device of devices) {
-    await onVisit(device, async () => {
-      for (const text of ['Riverside Clinic', 'Bring the brace']) {
-        await expect(device.getByText(text, { exact: true })).toBeVisible();
-      }
-    });
+    // Or one device's choice of note could reach the other first.
+    await device.context().setOffline(true);
+    await button(device, 'Full check-in').click();
+    await expect(score(device, 'Pain')).toHaveAttribute('aria-valuenow', '6');
+    await expect(score(device, 'Mood')).toHaveAttribute('aria-valuenow', '7');
+    await button(device, 'Keep both').click();
+    const note = device.getByRole('textbox', { name: /^Note/ });
+    for (const text of [/Sore after Riverside/, /Wore the brace/]) await expect(note).toHaveValue(text);
   }
 
   const stored = [...server.stored()];

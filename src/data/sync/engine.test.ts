@@ -1,9 +1,13 @@
 import { gzipSync, strToU8 } from 'fflate';
 import { newRecoveryCode } from '@/core/sync/recovery-code';
 import { syncStatus } from '@/core/sync/status';
+import { pdfOf, sha256 } from '@test/backup/device';
 import { memoryCloud } from '@test/sync/cloud';
 import { connectedDevice, CREDENTIALS, syncingDevice, type Device } from '@test/sync/device';
-import { attachments, checkIns, questions, records } from '../schema';
+import { attach, removeUnusedFiles, storeFile } from '../attachments';
+import { seedDemo } from '../demo';
+import { deleteExercise, deleteProgram } from '../exercises';
+import { attachments, checkIns, exercises, questions, records } from '../schema';
 import { readRivals } from '../store';
 import { checkServer, acceptFolder, stopSyncing } from './choices';
 import { DAMAGE_SETTLES_MS } from './damaged-files';
@@ -141,6 +145,27 @@ describe.each(['webdav', 'icloud'] as const)('on %s', (kind) => {
     await b.sync();
     expect(await b.asked()).toHaveLength(edits);
   });
+});
+
+test('the photo of a deleted exercise or program leaves the folder, and each device at its next start', async () => {
+  const { cloud, a, b } = await pair('webdav');
+  await seedDemo(a.store);
+  const [first, second] = await a.store.read((db) => db.select().from(exercises));
+  for (const { id } of [first, second]) {
+    const photo = await storeFile(pdfOf(id), a.files, sha256);
+    await a.store.write((tx) => attach(tx, id, photo));
+  }
+  async function copies() {
+    for (const device of [a, b])
+      await device.sync().then(() => removeUnusedFiles(device.store, device.files));
+    const held = await Promise.all([a, b].map(({ files }) => files.list('attachments')));
+    return [cloud.namesLike('attachment'), ...held].map(({ length }) => length);
+  }
+  expect(await copies()).toEqual([2, 2, 2]);
+  await a.store.write((tx) => deleteExercise(tx, first.id));
+  expect(await copies()).toEqual([1, 1, 1]);
+  await a.store.write((tx) => deleteProgram(tx, second.programId));
+  expect(await copies()).toEqual([0, 0, 0]);
 });
 
 test('a long history travels in batches, with progress', async () => {

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import type { Question } from '@/core/records';
 import type { LocalDate } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { readOpenQuestions, readQuestionsAskedOn } from '@/data/records';
+import { questions as questionTable } from '@/data/schema';
+import { RivalValue } from '@/features/sync';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { Button } from '@/ui/Button';
@@ -32,24 +34,28 @@ export function QuestionList({ title, questions, open }: QuestionListProps): Rea
         <Text variant="secondary">Open questions go at the top of your report.</Text>
       )}
       {questions.map((question) => (
-        <ListRow
-          key={question.id}
-          title={question.text}
-          leading={question.askedOn && <StatusMark status="done" />}
-          detail={
-            question.askedOn && joinDetails(formats.relativeDay(question.askedOn, today), question.answer)
-          }
-          onPress={() => setEditing(question)}
-          trailing={
-            question.askedOn ? undefined : (
-              <Button
-                label="Asked"
-                spokenLabel={`Mark as asked: ${question.text}`}
-                onPress={() => setEditing({ ...question, askedOn: today })}
-              />
-            )
-          }
-        />
+        <Fragment key={question.id}>
+          <ListRow
+            title={question.text}
+            leading={question.askedOn && <StatusMark status="done" />}
+            detail={
+              question.askedOn && joinDetails(formats.relativeDay(question.askedOn, today), question.answer)
+            }
+            onPress={() => setEditing(question)}
+            trailing={
+              question.askedOn ? undefined : (
+                <Button
+                  label="Asked"
+                  spokenLabel={`Mark as asked: ${question.text}`}
+                  onPress={() => setEditing({ ...question, askedOn: today })}
+                />
+              )
+            }
+          />
+          {question.askedOn && (
+            <RivalValue table={questionTable} rowId={question.id} field="answer" label="answer" />
+          )}
+        </Fragment>
       ))}
       {open && (
         <Button
