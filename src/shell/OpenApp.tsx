@@ -14,6 +14,7 @@ import { openDemoServices, SessionContext, useServices, type Services } from '@/
 import { DemoFrame } from './DemoFrame';
 import { homePath, isDemoPath } from './linking';
 import { Navigation } from './Navigation';
+import { answerPolicyRequests } from './policy-requests';
 
 /** Serves the real data whatever is showing: a dose is still due while someone looks at the demo. */
 function useBackgroundWork(real: Services): void {
@@ -66,6 +67,7 @@ export function OpenApp({ real }: { real: Services }): ReactElement {
   const showDemo = useCallback((shown: boolean) => void (loadPath(homePath(shown)) || setDemo(shown)), []);
   const session = useMemo(() => ({ ...real, showDemo }), [real, showDemo]);
   useBackgroundWork(real);
+  useEffect(() => answerPolicyRequests(), []);
   return (
     <SessionContext value={session}>
       <LockGate>{isDemo ? <Demo /> : <OwnData />}</LockGate>
