@@ -17,7 +17,7 @@ export const ProgramSchema = v.object({
   /** Set when counting begins later than the start date. */
   trackFrom: v.nullable(LocalDateSchema),
   remindersOn: v.boolean(),
-  /** The handout that was last pasted. */
+  /** The pasted handouts and messages, newest first. */
   sourceText: optionalText(SOURCE_TEXT_LIMIT),
 });
 export type Program = v.InferOutput<typeof ProgramSchema>;

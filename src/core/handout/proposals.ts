@@ -1,0 +1,159 @@
+import { deepEqual } from 'fast-equals';
+import { versionOn, type ExerciseDraft, type ExercisePlan, type ExerciseValue } from '@/core/exercises';
+import type { LocalDate } from '@/core/time';
+import { calendarOf, datesOf, type Calendar } from './dates';
+import { planNamed, planResembling, type Mention } from './matching';
+import { withAnswers, type Asked, type Choice } from './questions';
+import type { Handout } from './read';
+import type { HandoutExercise } from './sheet/exercises';
+
+/** What the person has said about one item of the preview. */
+export interface Decision {
+  /** By the question's prompt. */
+  answers?: Record<string, Choice>;
+  /** By the place of the version in the draft. */
+  edits?: Record<number, ExerciseValue>;
+  isLeftOut?: boolean;
+  /** The exercise of the program that the text means, or null for none of them. */
+  meantId?: string | null;
+}
+
+/** One item of the preview: what saving would do. */
+export interface Proposal {
+  key: string;
+  /** `over` if its weeks have passed, and `absent` if it is to end an exercise that the program lacks. */
+  action: 'add' | 'update' | 'keep' | 'end' | 'over' | 'absent';
+  written: string;
+  /** Its versions are empty unless there is something to prescribe. */
+  draft: ExerciseDraft;
+  plan: ExercisePlan | null;
+  /** Set where the text's name is not exactly the program's. Undecided while no exercise resembles it. */
+  match: 'exact' | 'chosen' | 'undecided';
+  /** The text gave a hold no unit. */
+  holdUnitAssumed: boolean;
+  asked: Asked[];
+  isLeftOut: boolean;
+}
+
+export interface Target {
+  /** The day from which the text applies. */
+  start: LocalDate;
+  weekOne: LocalDate;
+  /** The current exercises of the program to change. None for a new program. */
+  plans: ExercisePlan[];
+}
+
+type Matched = Pick<Proposal, 'plan' | 'match'>;
+
+/** A name that differs is looked for only where the text says that it changes an exercise. */
+function matched(
+  mention: Mention,
+  isChange: boolean,
+  { meantId }: Decision,
+  { plans, start }: Target,
+): Matched {
+  const named = planNamed(mention, plans, start);
+  if (named || !isChange || plans.length === 0) return { plan: named, match: 'exact' };
+  if (meantId !== undefined)
+    return { plan: plans.find(({ exercise }) => exercise.id === meantId) ?? null, match: 'chosen' };
+  const plan = planResembling(mention, plans);
+  return { plan, match: plan ? 'chosen' : 'undecided' };
+}
+
+function actionOf(
+  { name, videoLink, until, versions }: ExerciseDraft,
+  plan: ExercisePlan | null,
+): Proposal['action'] {
+  if (versions.length === 0) return 'over';
+  if (!plan) return 'add';
+  const isSame = versions.every(({ effectiveFrom, prescription }) =>
+    deepEqual(prescription, versionOn(plan, effectiveFrom).prescription),
+  );
+  const { exercise } = plan;
+  return isSame && deepEqual([name, videoLink, until], [exercise.name, exercise.videoLink, exercise.until])
+    ? 'keep'
+    : 'update';
+}
+
+function prescribed(
+  read: HandoutExercise,
+  plan: ExercisePlan | null,
+  { answers = {}, edits = {} }: Decision,
+  calendar: Calendar,
+): Omit<Proposal, keyof Matched | 'key' | 'isLeftOut'> {
+  const { exercise, asked } = withAnswers(read, answers, plan !== null);
+  const dated = datesOf(exercise, calendar, plan ? versionOn(plan, calendar.start).prescription : undefined);
+  const { name, videoLink } = Object.values(edits)[0] ??
+    plan?.exercise ?? { name: read.name, videoLink: null };
+  const draft = {
+    name,
+    videoLink,
+    until: dated.until ?? plan?.exercise.until ?? null,
+    versions: dated.versions.map((version, index) => ({
+      ...version,
+      prescription: edits[index]?.prescription ?? version.prescription,
+    })),
+  };
+  // The form shows every value, so saving it settles whatever the text left open.
+  const isSettled = draft.versions.every((_, index) => edits[index]);
+  return {
+    action: actionOf(draft, plan),
+    written: read.written,
+    draft,
+    holdUnitAssumed: !isSettled && exercise.stages.some(({ facts }) => facts.holdUnitAssumed),
+    asked: isSettled ? [] : asked,
+  };
+}
+
+/** What saving a text would do, given what the person has decided so far. Each exercise is changed at most once. */
+export function proposalsOf(
+  handout: Handout,
+  target: Target,
+  decisions: Record<string, Decision>,
+): Proposal[] {
+  const calendar = calendarOf(handout.exercises, target.start, target.weekOne);
+  const taken = new Set<ExercisePlan | null>();
+  const claim = (
+    key: string,
+    mention: Mention,
+    isChange: boolean,
+  ): Matched & Pick<Proposal, 'key' | 'isLeftOut'> => {
+    const decision = decisions[key] ?? {};
+    const found = matched(mention, isChange, decision, {
+      ...target,
+      plans: target.plans.filter((plan) => !taken.has(plan)),
+    });
+    if (!decision.isLeftOut) taken.add(found.plan);
+    return { ...found, key, isLeftOut: decision.isLeftOut ?? false };
+  };
+
+  const endings = handout.ended.map(({ name, written }, index): Proposal => {
+    const claimed = claim(`ended-${index}`, { name }, true);
+    const draft = { name: claimed.plan?.exercise.name ?? name, videoLink: null, until: null, versions: [] };
+    return {
+      ...claimed,
+      action: claimed.plan ? 'end' : 'absent',
+      written,
+      draft,
+      holdUnitAssumed: false,
+      asked: [],
+    };
+  });
+  const prescriptions = handout.exercises.map((read, index): Proposal => {
+    const claimed = claim(
+      `exercise-${index}`,
+      { name: read.name, side: read.stages[0].facts.side },
+      read.change === 'update',
+    );
+    return { ...claimed, ...prescribed(read, claimed.plan, decisions[claimed.key] ?? {}, calendar) };
+  });
+  return [...endings, ...prescriptions];
+}
+
+export function needsAnswer({ isLeftOut, match, asked }: Proposal): boolean {
+  return !isLeftOut && (match === 'undecided' || asked.some(({ answer }) => answer === null));
+}
+
+export function changesProgram({ isLeftOut, action }: Proposal): boolean {
+  return !isLeftOut && (action === 'add' || action === 'update' || action === 'end');
+}

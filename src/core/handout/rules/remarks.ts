@@ -1,0 +1,43 @@
+import { notedRule, rule, type Match, type Rule } from './pattern';
+import type { Facts } from '../facts';
+
+const QUANTITY = 'TIME|WEIGHT|MEASURE|FRACTION';
+const A_DAY = 'x|times|session? a|per|/|each|in? the|a? day|daily';
+const MONTH = `jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december`;
+const WEEKDAY =
+  'mon|monday|tue|tues|tuesday|wed|wednesday|thu|thur|thurs|thursday|fri|friday|sat|saturday|sun|sunday';
+
+function dailyMaximum({ first }: Match): Facts {
+  return { maxPerDay: first.max ?? first.min };
+}
+
+/** Limits, dates and asides. Their numbers are no dose, so they are taken before any dose is looked for. */
+export const REMARK_RULES: Rule[] = [
+  notedRule(`max of|:? N ${A_DAY}`, dailyMaximum),
+  notedRule(`up to N ${A_DAY}`, dailyMaximum),
+  notedRule(`no|not more than N ${A_DAY}`, dailyMaximum),
+  notedRule(`N ${A_DAY} at? max|most END`, dailyMaximum),
+  notedRule('max of|:? N x|times|day|session? a|per|/|each? week|weekly'),
+  notedRule('up to N x|times|day|session? a|per|/|each? week|weekly'),
+  notedRule(`no|not word than ${QUANTITY}`),
+  notedRule(`max of|:? ${QUANTITY}|N rep|times|set?`),
+  notedRule(`${QUANTITY} max END`),
+  notedRule('hold? for? up to TIME'),
+  notedRule('over|within|after|in|before TIME'),
+  notedRule('TIME before|after|later|ago|apart', ({ before }) =>
+    before === 'for' || before === 'hold' ? null : {},
+  ),
+  notedRule('if|as|where possible|able|tolerated|comfortable END|N|x|daily'),
+  notedRule('if you can END'),
+  notedRule(`${WEEKDAY}? ,? the? N|MEASURE of? ${MONTH} N?`),
+  notedRule(`${WEEKDAY}? ,? ${MONTH} N|MEASURE x! ,? N?`),
+  notedRule(`${WEEKDAY} ,? the? SERIES|MEASURE|FRACTION`),
+  notedRule('day N'),
+  rule('week N onwards|on|onward|and END', ({ first }) => ({ weeks: { first: first.min, last: null } })),
+  rule('from week N', ({ first }) => ({ weeks: { first: first.min, last: first.max } })),
+  rule('in|for|during? week N x|set|rep|times!', ({ first, before }) =>
+    /^(a|per|\/|each|every|x|this|next)$/.test(before) || first.min > 104 || !Number.isInteger(first.min)
+      ? null
+      : { weeks: { first: first.min, last: first.max ?? first.min } },
+  ),
+];
