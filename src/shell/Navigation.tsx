@@ -9,8 +9,9 @@ import { useLiveReading } from '@/state/read';
 import { navigationRef } from '@/state/routes';
 import { useServices } from '@/state/services';
 import { useReducedMotion } from '@/ui/reduced-motion';
-import { TabBar, useTabBarPosition } from '@/ui/TabBar';
+import { TabBar } from '@/ui/TabBar';
 import { useTheme } from '@/ui/theme';
+import { useHasRail } from '@/ui/window-size';
 import { ErrorBoundary } from './ErrorBoundary';
 import { preloadScreens, SCREENS } from './lazy-screens';
 import { linkingFor } from './linking';
@@ -34,7 +35,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false, tabBarPosition: useTabBarPosition() }}
+      screenOptions={{ headerShown: false, tabBarPosition: useHasRail() ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={({ state, navigation }) => (
         <TabBar
@@ -77,7 +78,8 @@ export function Navigation(): ReactElement | null {
       documentTitle={{ formatter: () => (isDemo ? 'Recovery Tracker (demo)' : 'Recovery Tracker') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
+        // From iOS 26 a swipe anywhere on the page goes back, which would take over the sliders' drags.
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation }) => (
           <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
             {children}

@@ -1,13 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { evenWidths } from './even-rows';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { useMeasured } from './measured';
 import { useRestingFill } from './placement';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, size, useTheme } from './theme';
+import { radius, size, space, useTheme } from './theme';
 
 export interface Option<Value> {
   value: Value;
@@ -24,12 +26,22 @@ type ChipsProps<Value> = Omit<FieldProps, 'optional'> & {
     | { multiple?: false; optional?: false; value: Value | null; onChange(value: Value): void }
   );
 
+const PADDING = 9;
+const BORDER = 2;
+
 /** One choice, or with `multiple` several. An optional single choice is cleared by a second tap. */
 export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
   const { label, hideLabel, optional, hint, error, options, multiple } = props;
   const { colors } = useTheme();
   const resting = colors[useRestingFill()];
   const chosen: readonly (Value | null)[] = props.multiple ? props.value : [props.value];
+
+  const { width: room, onLayout } = useMeasured();
+  const [labelWidths, setLabelWidths] = useState<Record<string, number>>({});
+  const widths = options.map((option) =>
+    Math.max(size.control, (labelWidths[option.label] ?? 0) + 2 * (PADDING + BORDER)),
+  );
+  const evened = room > 0 ? evenWidths(widths, room, space.keys) : [];
 
   function toggle(value: Value): void {
     const wasChosen = chosen.includes(value);
@@ -41,9 +53,10 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
 
   return (
     <Field label={label} hideLabel={hideLabel} optional={optional} hint={hint} error={error}>
-      <Row gap="keys" role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
-        {options.map((option) => {
+      <Row gap="keys" role={multiple ? 'group' : 'radiogroup'} aria-label={label} onLayout={onLayout}>
+        {options.map((option, index) => {
           const isChosen = chosen.includes(option.value);
+          const width = evened[index];
           return (
             <Tappable
               key={String(option.value)}
@@ -53,13 +66,25 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
               onPress={() => toggle(option.value)}
               style={[
                 styles.chip,
+                // A little short, so that rounding never pushes the last of a row onto the next.
+                width !== undefined && { flexGrow: 0, width: width - 0.25 },
                 isChosen
-                  ? { backgroundColor: colors.tint, borderColor: colors.accent, paddingHorizontal: 2 }
+                  ? { backgroundColor: colors.tint, borderColor: colors.accent, paddingHorizontal: 0 }
                   : { backgroundColor: resting, borderColor: resting },
               ]}
             >
               {isChosen && <Icon icon={Check} size={14} strokeWidth={2.5} />}
-              <Text variant="secondary" color={isChosen ? 'accent' : 'ink'} style={styles.label}>
+              <Text
+                variant="secondary"
+                centered
+                color={isChosen ? 'accent' : 'ink'}
+                style={styles.label}
+                onLayout={({ nativeEvent: { layout } }) => {
+                  // Only the widest counts, or a label that wrapped in its cell would change the rows again.
+                  if (layout.width > (labelWidths[option.label] ?? 0))
+                    setLabelWidths((known) => ({ ...known, [option.label]: layout.width }));
+                }}
+              >
                 {option.label}
               </Text>
             </Tappable>
@@ -77,9 +102,9 @@ const styles = StyleSheet.create({
     minWidth: size.control,
     maxWidth: '100%',
     flexGrow: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: PADDING,
     borderRadius: radius.control,
-    borderWidth: 2,
+    borderWidth: BORDER,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,10 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { radius, size, space } from './theme';
+import { useIsNarrow } from './window-size';
 
 interface ListRowProps {
   title: string;
@@ -31,22 +33,32 @@ export function ListRow({
   onPress,
   spokenLabel,
 }: ListRowProps): ReactElement {
-  const isStacked = useLargeText();
+  // Large text needs the whole line, so the title's colour stands in for the chevron.
+  const isLarge = useLargeText();
+  const isNarrow = useIsNarrow();
+  const isValueBelow = isLarge || (isNarrow && Boolean(icon ?? leading));
   const valueText = value ? (
-    <Text variant="secondary" style={!isStacked && styles.value}>
+    <Text variant="secondary" style={!isValueBelow && styles.value}>
       {value}
     </Text>
   ) : null;
   const content = (
     <>
-      {icon ? <Icon icon={icon} /> : leading}
-      <View style={styles.words}>
-        <Text variant="row">{title}</Text>
+      {icon ? !isLarge && <Icon icon={icon} /> : !(isLarge && value) && leading}
+      <View style={isLarge ? styles.largeWords : styles.words}>
+        <Text variant="row" color={isLarge && onPress ? 'accent' : 'ink'}>
+          {title}
+        </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
-        {isStacked && valueText}
+        {isValueBelow && valueText && (
+          <Row wrap={false}>
+            {isLarge && leading}
+            {valueText}
+          </Row>
+        )}
       </View>
-      {!isStacked && valueText}
-      {onPress && !trailing && <Icon icon={ChevronRight} color="ink2" size={20} />}
+      {!isValueBelow && valueText}
+      {onPress && !trailing && !isLarge && <Icon icon={ChevronRight} color="ink2" size={20} />}
     </>
   );
   return (
@@ -55,12 +67,12 @@ export function ListRow({
         <Tappable
           onPress={onPress}
           aria-label={spokenLabel}
-          style={[styles.main, isStacked && styles.wholeLine]}
+          style={[styles.main, isLarge && styles.wholeLine]}
         >
           {content}
         </Tappable>
       ) : (
-        <View style={[styles.main, isStacked && styles.wholeLine]}>{content}</View>
+        <View style={[styles.main, isLarge && styles.wholeLine]}>{content}</View>
       )}
       {trailing}
     </View>
@@ -80,7 +92,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.cards,
   },
-  wholeLine: { flexBasis: '100%' },
+  wholeLine: { flexBasis: '100%', flexWrap: 'wrap', rowGap: space.tight, paddingVertical: space.buttons },
   words: { flex: 1 },
+  largeWords: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -50,7 +50,9 @@ export function LogRow({ title, detail, logged, onPress, spokenLabel, children }
       ) : (
         <View style={mainStyle}>{content}</View>
       )}
-      {!logged && children ? <View style={[styles.end, styles.buttons]}>{children}</View> : null}
+      {!logged && children ? (
+        <View style={[styles.end, styles.buttons, isStacked && styles.fullWidth]}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     maxWidth: '100%',
   },
+  fullWidth: { flexBasis: '100%', flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   buttons: { flexWrap: 'wrap', gap: space.buttons },
 });

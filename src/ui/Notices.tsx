@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from './Button';
 import type { FeedbackState } from './feedback-state';
 import { Icon } from './Icon';
@@ -16,10 +16,7 @@ interface NoticesProps {
 }
 
 /** The current problem and toast, floating at one edge of their outlet. */
-export function Notices({
-  state: { toast, problem, announcement, dismiss },
-  edge,
-}: NoticesProps): ReactElement {
+export function Notices({ state: { toast, problem, dismiss }, edge }: NoticesProps): ReactElement {
   const { colors } = useTheme();
   return (
     <PlacementContext value="card">
@@ -41,7 +38,14 @@ export function Notices({
             key={toast.id}
             style={[styles.notice, { backgroundColor: colors.ink, borderColor: colors.ink }]}
           >
-            <Text role="alert" variant="secondary" color="bg" style={styles.message}>
+            {/* A tap meant for something under the toast clears it away. */}
+            <Text
+              role="alert"
+              variant="secondary"
+              color="bg"
+              onPress={() => dismiss('toast')}
+              style={styles.message}
+            >
               {toast.message}
             </Text>
             {toast.undo && (
@@ -53,11 +57,6 @@ export function Notices({
                 }}
               />
             )}
-          </View>
-        )}
-        {Platform.OS === 'web' && (
-          <View role="status" style={styles.unseen}>
-            {announcement && <Text key={announcement.id}>{announcement.message}</Text>}
           </View>
         )}
       </View>
@@ -88,5 +87,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   message: { flex: 1, paddingVertical: space.keys },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

@@ -7,7 +7,7 @@ import { Field, useInputBox, type FieldProps } from './Field';
 import { useFormats } from './formats';
 import { Row } from './Row';
 import { Stack } from './Stack';
-import { fontOf } from './text-size';
+import { fontOf, useLargeText } from './text-size';
 import { useTheme } from './theme';
 
 /** Only an optional field can be cleared, so only it reports null. */
@@ -21,6 +21,9 @@ export type PickerProps<Value> = Omit<FieldProps, 'optional'> & {
 
 type PickerFieldProps = PickerProps<string> & { mode: 'date' | 'time'; min?: LocalDate; max?: LocalDate };
 
+/** A date cannot wrap, so it grows only as far as the narrowest screen shows it whole. */
+const MAX_DATE_SCALE = 1.8;
+
 /** What DateField and TimeField share. */
 export function PickerField(props: PickerFieldProps): ReactElement {
   const { mode, label, hideLabel, optional, hint, value = null, min, max } = props;
@@ -29,17 +32,18 @@ export function PickerField(props: PickerFieldProps): ReactElement {
   const [wasIncomplete, setIncomplete] = useState(false);
   const error = wasIncomplete ? `That was not a whole ${mode}, so nothing changed.` : props.error;
   const box = useInputBox(Boolean(error));
+  const isLarge = useLargeText();
   const clear = props.optional ? () => props.onChange(null) : undefined;
 
   return (
     <Field label={label} hideLabel={hideLabel} optional={optional} hint={hint} error={error}>
-      <Row wrap={false} style={{ alignItems: 'flex-start' }}>
-        <Stack grow>
+      <Row wrap={isLarge} style={{ alignItems: 'flex-start', justifyContent: 'flex-end' }}>
+        <Stack style={isLarge ? { width: '100%' } : { flex: 1 }}>
           <DateTimeInput
             {...{ mode, label, value, min, max, formats }}
             look={{
               box,
-              text: { ...fontOf('body'), color: value ? colors.ink : colors.ink2 },
+              text: { ...fontOf('body', MAX_DATE_SCALE), color: value ? colors.ink : colors.ink2 },
               accent: colors.accent,
               isDark,
             }}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SKIPPED_BY_TAB } from '@/platform/focus';
 import { useRestingFill } from './placement';
 import { SCORES, useScoreColors, type ScoreInputProps } from './score-scale';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { radius, size, space, useTheme } from './theme';
+import { useIsNarrow } from './window-size';
 
 /** 0 to 10 as keys. The label is for screen readers: put the pad in a Card or a Field to show one. */
 export function ScorePad({
@@ -18,7 +20,8 @@ export function ScorePad({
   const resting = useTheme().colors[useRestingFill()];
   const colorsOf = useScoreColors(tenIsBest);
   const isLarge = useLargeText();
-  const cell = [styles.cell, { width: isLarge ? '33.33%' : '16.66%' } as const];
+  const isNarrow = useIsNarrow();
+  const cell = [styles.cell, { width: isLarge ? '33.33%' : isNarrow ? '25%' : '16.66%' } as const];
   const endsFitACell = !isLarge && ends.every((end) => end.length <= 5);
   const wordsFor: Record<number, string> = { 0: `, ${ends[0]}`, 10: `, ${ends[1]}` };
 
@@ -27,12 +30,16 @@ export function ScorePad({
       {SCORES.map((score) => {
         const chosen = score === value ? colorsOf(score) : null;
         return (
-          <View key={score} style={cell}>
-            <Tappable
-              role="radio"
-              aria-checked={chosen !== null}
-              aria-label={`${label} ${score} of 10${wordsFor[score] ?? ''}`}
-              onPress={() => onChange(chosen ? null : score)}
+          <Tappable
+            key={score}
+            role="radio"
+            {...(score !== (value ?? 0) && SKIPPED_BY_TAB)}
+            aria-checked={chosen !== null}
+            aria-label={`${label} ${score} of 10${wordsFor[score] ?? ''}`}
+            onPress={() => onChange(chosen ? null : score)}
+            style={cell}
+          >
+            <View
               style={[
                 styles.key,
                 { backgroundColor: chosen?.fill ?? resting, borderColor: chosen?.ring ?? resting },
@@ -41,8 +48,8 @@ export function ScorePad({
               <Text variant="section" style={chosen ? { color: chosen.numeral } : styles.numeral}>
                 {score}
               </Text>
-            </Tappable>
-          </View>
+            </View>
+          </Tappable>
         );
       })}
       <View aria-hidden style={endsFitACell ? [cell, styles.ends] : styles.endsLine}>
@@ -56,7 +63,8 @@ export function ScorePad({
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.keys / 2 },
-  cell: { padding: space.keys / 2 },
+  // The gaps between keys belong to the keys, for an unsteady thumb.
+  cell: { padding: space.keys / 2, borderRadius: radius.control + space.keys / 2, outlineOffset: 0 },
   key: {
     minHeight: size.control,
     borderRadius: radius.control,

@@ -16,7 +16,8 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const isLarge = useLargeText();
+  // Equal segments would break a long word.
+  const areEqual = !useLargeText() && options.every((option) => option.label.length * options.length <= 30);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.line }]}>
       {options.map((option) => {
@@ -28,7 +29,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             aria-checked={isChosen}
             aria-label={option.spokenLabel}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !isLarge && styles.equal]}
+            style={[styles.segment, areEqual && styles.equal]}
           >
             <View
               style={[styles.face, isChosen && { backgroundColor: colors.card, borderColor: colors.edge }]}

@@ -1,5 +1,4 @@
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
@@ -7,30 +6,28 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
+  type HostInstance,
+  type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './Button';
+import { holdFocus, rememberFocus } from '@/platform/focus';
 import { PlacementContext } from './placement';
 import { useReducedMotion } from './reduced-motion';
-import { Row } from './Row';
-import { Stack } from './Stack';
-import { Text } from './Text';
+import { Scroller } from './Scroller';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useLargeText } from './text-size';
 import { radius, size, space, useTheme } from './theme';
+import { useIsRoomy } from './window-size';
 
-export interface SheetFrameProps {
-  title: string;
-  subtitle?: string;
-  /** Called by the close button, a tap outside, Escape and Android's Back. */
-  onClose(): void;
-  /** A button beside the title, such as Remove. */
-  action?: ReactNode;
+export interface SheetFrameProps extends SheetHeaderProps {
   /** The main action, pinned under the content. */
   footer?: ReactNode;
   /** Leaves the page behind undimmed, for a sheet that edits something on show there. */
   undimmed?: boolean;
+  /** For a page that makes room above the sheet. */
+  onPanelLayout?: ViewProps['onLayout'];
   children?: ReactNode;
 }
 
@@ -41,17 +38,19 @@ const RISE = {
   useNativeDriver: Platform.OS !== 'web',
 };
 
-/** What Sheet and the question dialog share. The Modal traps focus and gives it back. */
+/** How far down the screen a toast may reach. */
+const NOTICE_REACH = 180;
+
+/** What Sheet and the question dialog share. The Modal traps focus. */
 export function SheetFrame({
-  title,
-  subtitle,
-  onClose,
-  action,
   footer,
   undimmed,
+  onPanelLayout,
   children,
-  overlay,
-}: SheetFrameProps & { overlay?: ReactNode }): ReactElement {
+  notices,
+  ...heading
+}: SheetFrameProps & { notices?: ReactNode }): ReactElement {
+  const { title, onClose } = heading;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isStill = useReducedMotion();
@@ -61,6 +60,19 @@ export function SheetFrame({
     drop.setValue(32);
     Animated.timing(drop, RISE).start();
   }, [drop, isStill]);
+
+  // A dialog in the middle would cover what an undimmed sheet is there to leave on show.
+  const isDialog = useIsRoomy() && !undimmed;
+  const [isTall, setTall] = useState(false);
+  const panel = useRef<HostInstance>(null);
+  // Read before a field in the sheet can take the focus.
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
+  useEffect(() => holdFocus(panel.current), []);
+
+  // Large text would leave a pinned header little sheet to show.
+  const isHeaderPinned = !useLargeText();
+  const header = <SheetHeader {...heading} />;
 
   return (
     <Modal
@@ -73,36 +85,32 @@ export function SheetFrame({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.layer, { paddingTop: insets.top + space.section }]}
+        style={[styles.layer, isDialog && styles.centred, { paddingTop: insets.top + space.section }]}
       >
         <Animated.View
+          ref={panel}
+          onLayout={(event) => {
+            setTall(event.nativeEvent.layout.y < NOTICE_REACH);
+            onPanelLayout?.(event);
+          }}
           tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
+            isDialog && styles.dialog,
             {
               backgroundColor: colors.card,
-              paddingBottom: Math.max(insets.bottom, space.page),
+              paddingBottom: Math.max(isDialog ? 0 : insets.bottom, space.page),
               transform: [{ translateY: drop }],
             },
           ]}
         >
           <PlacementContext value="card">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Row wrap={false} style={styles.header}>
-                <Row style={styles.titleAndAction}>
-                  <Stack gap="none" style={styles.title}>
-                    <Text variant={title.length > 22 ? 'section' : 'figure'} heading={2}>
-                      {title}
-                    </Text>
-                    {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-                  </Stack>
-                  {action}
-                </Row>
-                <Button label="Close" icon={X} iconOnly variant="neutral" onPress={onClose} />
-              </Row>
+            {isHeaderPinned && <View style={styles.pinned}>{header}</View>}
+            <Scroller contentContainerStyle={styles.content}>
+              {!isHeaderPinned && header}
               {children}
-            </ScrollView>
+            </Scroller>
           </PlacementContext>
           {footer ? (
             <PlacementContext value="sheetFooter">
@@ -116,7 +124,14 @@ export function SheetFrame({
           onPress={onClose}
           style={[StyleSheet.absoluteFill, !undimmed && { backgroundColor: colors.scrim }]}
         />
-        {overlay}
+        <View
+          style={[
+            styles.notices,
+            { top: insets.top + space.buttons, maxWidth: isDialog ? size.dialog : size.page },
+          ]}
+        >
+          <View style={[styles.passThrough, isTall && styles.clearOfClose]}>{notices}</View>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -124,20 +139,29 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   layer: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centred: { justifyContent: 'center' },
   panel: {
     zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: size.page,
+    paddingTop: space.cards,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: '0 -6px 28px rgba(0, 0, 0, 0.16)',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  content: { padding: space.page, paddingBottom: 4, gap: space.cards },
-  header: { alignItems: 'flex-start' },
-  titleAndAction: { flex: 1, minHeight: size.control, alignContent: 'center' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  dialog: {
+    maxWidth: size.dialog,
+    marginBottom: space.section,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  notices: { position: 'absolute', zIndex: 2, width: '100%', pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
+  clearOfClose: { marginRight: size.control + space.buttons },
+  pinned: { paddingHorizontal: space.page, paddingTop: 4, paddingBottom: space.buttons },
+  content: { paddingHorizontal: space.page, paddingVertical: 4, gap: space.cards },
   footer: { paddingHorizontal: space.page, paddingTop: space.buttons, gap: space.buttons },
 });

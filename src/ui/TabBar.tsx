@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconShape } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, size, space, useTheme } from './theme';
-
-const RAIL_FROM_WIDTH = 768;
+import { useHasRail } from './window-size';
 
 interface TabBarProps<Key extends string> {
   tabs: readonly { key: Key; label: string; icon: IconShape }[];
@@ -14,15 +13,11 @@ interface TabBarProps<Key extends string> {
   onSelect(key: Key): void;
 }
 
-/** Where the navigator must put the TabBar: a rail at the side on wide screens. */
-export function useTabBarPosition(): 'left' | 'bottom' {
-  return useWindowDimensions().width >= RAIL_FROM_WIDTH ? 'left' : 'bottom';
-}
-
+/** Along the bottom, or a rail at the side of a wide screen. */
 export function TabBar<Key extends string>({ tabs, activeKey, onSelect }: TabBarProps<Key>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isRail = useTabBarPosition() === 'left';
+  const isRail = useHasRail();
   return (
     <View
       role="tablist"

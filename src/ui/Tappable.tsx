@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { moveFocusInGroup } from '@/platform/focus';
 import { useTheme } from './theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -8,7 +9,7 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onP
   children?: ReactNode;
 }
 
-/** The base of everything that can be pressed: pressed and disabled looks, a focus ring and the space bar. */
+/** The base of everything that can be pressed: pressed and disabled looks, a focus ring and the keys. */
 export function Tappable({
   role = 'button',
   style,
@@ -23,6 +24,7 @@ export function Tappable({
       disabled={disabled}
       onPress={() => onPress()}
       onKeyDown={(event) => {
+        if (moveFocusInGroup(event.nativeEvent.key)) return event.preventDefault();
         // The browser gives the space bar to buttons only.
         if (role === 'button' || disabled || event.nativeEvent.key !== ' ') return;
         event.preventDefault();

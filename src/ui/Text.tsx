@@ -34,7 +34,7 @@ export function Text({
       {...rest}
       style={[
         fontOf(variant, maxScale),
-        { color: colors[color ?? (quiet ? 'ink2' : 'ink')], flexShrink: 1 },
+        { color: colors[color ?? (quiet ? 'ink2' : 'ink')], flexShrink: 1, maxWidth: '100%' },
         variant === 'timer' && { fontVariant: ['tabular-nums'] },
         strong && { fontWeight: '600' },
         centered && { textAlign: 'center' },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useLargeText } from './text-size';
 import { radius, size, space } from './theme';
 
 export interface ToggleProps {
@@ -30,6 +31,8 @@ export function ToggleRow({
   onChange,
   disabled,
 }: ToggleRowProps): ReactElement {
+  // A switch moves under words that need the whole line.
+  const mayWrap = useLargeText() && role === 'switch';
   return (
     <Tappable
       role={role}
@@ -37,10 +40,10 @@ export function ToggleRow({
       aria-label={spokenLabel}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, mayWrap && styles.wrapping]}
     >
       {role === 'checkbox' && mark}
-      <Stack grow gap="none">
+      <Stack gap="none" style={styles.words}>
         <Text variant={role === 'switch' ? 'row' : 'body'}>{label}</Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
       </Stack>
@@ -58,4 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.cards,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: space.tight, paddingVertical: space.buttons },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { Announcer } from './Announcer';
 import {
   AddOutletContext,
   FeedbackStateContext,
@@ -116,13 +117,16 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     dismiss: (notice) => (notice === 'toast' ? setToast : setProblem)(null),
   };
 
+  const isInSheet = state.frontOutlet?.kind === 'sheet';
+
   return (
     <FeedbackContext value={feedback}>
       <AddOutletContext value={addOutlet}>
         <FeedbackStateContext value={state}>{children}</FeedbackStateContext>
       </AddOutletContext>
       {!state.frontOutlet && <Notices state={state} edge={{ bottom: 2 * size.action }} />}
-      {state.question && state.frontOutlet?.kind !== 'sheet' && <QuestionSheet question={state.question} />}
+      <Announcer notice={isInSheet ? null : announcement} />
+      {state.question && !isInSheet && <QuestionSheet question={state.question} />}
     </FeedbackContext>
   );
 }

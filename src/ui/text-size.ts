@@ -9,6 +9,7 @@ export const MAX_TEXT_SCALE: Partial<Record<TextVariant, number>> = {
   timer: 1.2,
   title: 1.4,
   figure: 1.5,
+  section: 1.7,
   tab: 1.1,
 };
 

@@ -83,7 +83,7 @@ export const radius = {
   round: 999,
 } as const;
 
-export const size = { control: 48, action: 56, page: 640 } as const;
+export const size = { control: 48, action: 56, dialog: 520, page: 640, widePage: 1000 } as const;
 
 export const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, Helvetica, Arial, sans-serif',
