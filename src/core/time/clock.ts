@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
 import * as v from 'valibot';
 import { DAY_MS, dayNumber, type LocalDate } from './calendar';
 
@@ -25,13 +24,30 @@ export interface Moment {
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 
+const DAY_AND_TIME: Intl.DateTimeFormatOptions = {
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hourCycle: 'h23',
+};
+
+const zoneClocks = new Map<Zone, Intl.DateTimeFormat>();
 const offsetsAtUtcMidnight = new Map<string, number>();
 
+/**
+ * Reads the zone's clock from digits alone. Date libraries use `formatToParts`, which mislabels the parts on iOS as
+ * soon as one is empty or has two words. iOS may also keep to its owner's 12-hour setting.
+ */
 function lookUpOffset(instant: Instant, zone: Zone): number {
-  return (
-    Temporal.Instant.fromEpochMilliseconds(Math.floor(instant)).toZonedDateTimeISO(zone).offsetNanoseconds /
-    1e6
-  );
+  const clock = zoneClocks.get(zone) ?? new Intl.DateTimeFormat('en-US', { ...DAY_AND_TIME, timeZone: zone });
+  zoneClocks.set(zone, clock);
+  const utc = new Date(instant);
+  const shown = clock.format(utc);
+  const [day, hour = NaN, minute = NaN, second = NaN] = (shown.match(/\d+/g) ?? []).map(Number);
+  const hours = /[AP]M/.test(shown) ? (hour % 12) + (shown.includes('PM') ? 12 : 0) : hour;
+  const ahead = new Date(utc).setUTCHours(hours, minute, second) - utc.getTime();
+  return day === utc.getUTCDate() ? ahead : ahead - Math.sign(ahead) * DAY_MS;
 }
 
 function offsetAtUtcMidnight(day: number, zone: Zone): number {
@@ -64,9 +80,10 @@ export function wallTimeOfMinutes(minutes: number): WallTime {
 /** A time that the clocks skip moves forward by the gap; one that they repeat is the first. */
 export function instantAt(date: LocalDate, time: WallTime, zone: Zone): Instant {
   const wall = dayNumber(date) * DAY_MS + minutesIntoDay(time) * MINUTE_MS;
-  const offset = offsetAt(wall - DAY_MS, zone);
-  if (offset === offsetAt(wall + DAY_MS, zone)) return wall - offset;
-  return Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(zone).epochMilliseconds;
+  const before = offsetAt(wall - DAY_MS, zone);
+  const after = offsetAt(wall + DAY_MS, zone);
+  if (before === after || offsetAt(wall - before, zone) === before) return wall - before;
+  return wall - (offsetAt(wall - after, zone) === after ? after : before);
 }
 
 export function momentAt(now: Instant, zone: Zone): Moment {

@@ -80,6 +80,40 @@ test('remembered offsets give the same answers as a full zone look-up', () => {
   );
 });
 
+test('every quarter of an hour around a clock change agrees with Temporal', () => {
+  for (const zone of [
+    'America/Santiago',
+    'America/St_Johns',
+    'Australia/Lord_Howe',
+    'Pacific/Chatham',
+    LONDON,
+  ]) {
+    let change = Temporal.Instant.from('2026-01-01T00:00Z').toZonedDateTimeISO(zone);
+    for (let each = 0; each < 2; each++) {
+      change = change.getTimeZoneTransition('next')!;
+      for (let minutes = -180; minutes <= 180; minutes += 15) {
+        const wall = change.toPlainDateTime().add({ minutes });
+        const [date, time] = wall.toString({ smallestUnit: 'minute' }).split('T');
+        expect(instantAt(date, time, zone)).toBe(wall.toZonedDateTime(zone).epochMilliseconds);
+      }
+    }
+  }
+});
+
+test('a zone is read rightly on a phone that keeps to the 12-hour clock', () => {
+  const { DateTimeFormat } = Intl;
+  const twelveHours = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((tag, options) => new DateTimeFormat(tag, { ...options, hourCycle: 'h12' }));
+  const instant = Date.parse('2026-01-15T00:00Z');
+  expect(['Pacific/Fiji', 'America/Lima', 'Africa/Accra'].map((zone) => wallClockAt(instant, zone))).toEqual([
+    { date: '2026-01-15', time: '12:00' },
+    { date: '2026-01-14', time: '19:00' },
+    { date: '2026-01-15', time: '00:00' },
+  ]);
+  twelveHours.mockRestore();
+});
+
 test('dates, times and the first weekday follow the locale', () => {
   const american = createFormats({ tag: 'en-US', hour12: true, firstWeekday: 0 });
   expect([british.day('2026-04-27'), british.time('00:05'), british.weekday(british.weekdays[0])]).toEqual([
