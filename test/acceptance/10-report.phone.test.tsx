@@ -36,7 +36,7 @@ test('check 10: a report of 30 days reaches the share sheet as a PDF, and can be
   );
   expect(shared).toMatchObject({
     name: 'Recovery report 2026-03-02 to 2026-03-31 Sam Example.pdf',
-    options: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    options: { mimeType: 'application/pdf' },
   });
   // Today's ankle pumps are not logged yet, so they are not counted yet.
   expect(shared.text).toMatch(

@@ -5,6 +5,7 @@ import DateTimePicker, {
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, Text, View } from 'react-native';
 import { wallClockAt } from '@/core/time';
+import { deviceZone } from '../locale';
 import type { DateTimeInputProps } from './contract';
 
 type PickerOptions = BaseProps & Pick<DateTimeInputProps, 'mode'>;
@@ -12,6 +13,17 @@ type PickerOptions = BaseProps & Pick<DateTimeInputProps, 'mode'>;
 // The picker works in UTC, so that no zone or clock change can shift the date or time that was picked.
 const atNoon = (date: string): Date => new Date(`${date}T12:00:00Z`);
 const atTime = (time: string): Date => new Date(`2000-01-01T${time}:00Z`);
+/** Given only a latest date, Android's picker would refuse everything before 1970, such as a date of birth. */
+const EARLIEST = '1900-01-01';
+
+function boundsOf(min = EARLIEST, max?: string): Pick<BaseProps, 'minimumDate' | 'maximumDate'> {
+  // The library throws on bounds that cross. The form's own check says what is wrong.
+  if (max && min > max) return {};
+  return {
+    minimumDate: new Date(`${min}T00:00:00Z`),
+    maximumDate: max ? new Date(`${max}T23:59:59Z`) : undefined,
+  };
+}
 
 export function DateTimeInput({
   mode,
@@ -31,14 +43,13 @@ export function DateTimeInput({
     mode,
     value: mode === 'date' ? atNoon(start) : atTime(start),
     timeZoneName: 'UTC',
-    minimumDate: min ? new Date(`${min}T00:00:00Z`) : undefined,
-    maximumDate: max ? new Date(`${max}T23:59:59Z`) : undefined,
+    ...(mode === 'date' && boundsOf(min, max)),
     onValueChange: (_: unknown, picked: Date) => onChange(wallClockAt(picked.getTime(), 'UTC')[mode]),
   });
 
   function open(): void {
     Keyboard.dismiss();
-    const now = wallClockAt(Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone)[mode];
+    const now = wallClockAt(Date.now(), deviceZone())[mode];
     const start = value ?? (min && now < min ? min : max && now > max ? max : now);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({

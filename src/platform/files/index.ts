@@ -1,17 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage, OutgoingFile } from '@/core/storage';
-import { randomId } from '../random';
+import { clearCache, discard, temporaryFile, temporaryFolder } from './cache';
 
 // Found afresh on each use, because the app's folder moves when the app is updated.
 const stored = (path: string): File => new File(Paths.document, 'files', path);
 
-function discard(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
-
 async function writeToCache(name: string, bytes: Uint8Array): Promise<File> {
-  const file = new File(Paths.cache, 'temporary', randomId(), name);
-  file.create({ intermediates: true });
+  const file = temporaryFile(name);
+  file.create();
   await file.write(bytes);
   return file;
 }
@@ -33,8 +29,7 @@ export const deviceFiles: FileStorage = {
   remove: async (path) => discard(stored(path)),
   clear: async () => {
     discard(new Directory(Paths.document, 'files'));
-    // The pickers and the printer leave their own copies in the cache.
-    if (Paths.cache.exists) Paths.cache.list().forEach(discard);
+    clearCache();
   },
 };
 
@@ -49,7 +44,7 @@ export async function temporaryCopy({
 
 /** Another app may still be reading a shared copy after its sheet closes, so those wait for the next start. */
 export function discardTemporaryCopies(): void {
-  discard(new Directory(Paths.cache, 'temporary'));
+  discard(temporaryFolder());
 }
 
 /** Phones never evict an app's documents. */

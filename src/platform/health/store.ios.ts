@@ -1,7 +1,7 @@
 import {
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
-  isProtectedDataAvailable,
+  isProtectedDataAvailableAsync,
   queryCategorySamples,
   queryStatisticsCollectionForQuantity,
   requestAuthorization,
@@ -92,7 +92,8 @@ export const healthStore: HealthStore = {
   },
 
   async read(range, { zone }) {
-    if (!isProtectedDataAvailable())
+    // Only the async form asks on the main thread, as iOS requires.
+    if (!(await isProtectedDataAvailableAsync()))
       throw new Refusal('Apple Health cannot be read while the phone is locked.');
     const [steps, activeMin, restingHr, walkingSpeed, sleepHours] = await Promise.all([
       readDaily('steps', range, zone),

@@ -9,14 +9,17 @@ import {
 } from 'expo-image-picker';
 import type { PickedFile } from '@/core/storage';
 import { Refusal } from '@/core/wording';
+import { temporaryFile } from '../files/cache';
 
 const CHUNK_BYTES = 256 * 1024;
 
 export const hasCamera = true;
 
 /** The size comes from our own copy: what pickers report may be missing, or describe the original. */
-function fromCopy(uri: string, name: string): PickedFile {
-  const file = new File(uri);
+async function fromCopy(uri: string, name: string): Promise<PickedFile> {
+  const file = temporaryFile('picked');
+  // Left where the picker put it, the copy would outlast the record that it was picked for.
+  await new File(uri).move(file);
   return {
     name,
     size: file.size,
@@ -37,7 +40,7 @@ function fromCopy(uri: string, name: string): PickedFile {
   };
 }
 
-function fromPhoto(result: ImagePickerResult): PickedFile | null {
+async function fromPhoto(result: ImagePickerResult): Promise<PickedFile | null> {
   const [photo] = result.assets ?? [];
   return photo ? fromCopy(photo.uri, photo.fileName ?? 'Photo') : null;
 }
@@ -52,7 +55,7 @@ export async function pickFile(): Promise<PickedFile | null> {
       destination: 'cachesDirectory',
     });
     if (copy.status !== 'success') throw new Error(copy.copyError);
-    return fromCopy(copy.localUri, name ?? 'File');
+    return await fromCopy(copy.localUri, name ?? 'File');
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;

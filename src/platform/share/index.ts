@@ -1,21 +1,17 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { OutgoingFile } from '@/core/storage';
 import { temporaryCopy } from '../files';
 
-const APPLE_TYPES: Record<string, string> = {
-  'application/pdf': 'com.adobe.pdf',
-  'application/json': 'public.json',
-  'application/zip': 'public.zip-archive',
-  'image/heic': 'public.heic',
-  'image/jpeg': 'public.jpeg',
-  'image/png': 'public.png',
-  'text/csv': 'public.comma-separated-values-text',
-  'text/calendar': 'com.apple.ical.ics',
-};
+const SHEET_CLOSES_MS = 200;
 
-function shareUrl(url: string, { name, mime }: OutgoingFile): Promise<void> {
-  return shareAsync(url, { mimeType: mime, UTI: APPLE_TYPES[mime], dialogTitle: name });
+async function shareUrl(url: string, { name, mime }: OutgoingFile): Promise<void> {
+  if (Platform.OS === 'android') return shareAsync(url, { dialogTitle: name, mimeType: mime });
+  // If Share was chosen in a sheet that is still closing, iOS would close the share sheet in its place.
+  await new Promise((resolve) => setTimeout(resolve, SHEET_CLOSES_MS));
+  // The library adds the type's usual ending to a name without it, which would give "scan.jpg.jpeg".
+  return shareAsync(url, { dialogTitle: name, mimeType: name.endsWith('.jpg') ? undefined : mime });
 }
 
 /** Opens the share sheet; in a browser, downloads. It resolves alike whether or not the person goes through with it. */

@@ -48,7 +48,7 @@ async function query(type: string, filter): Promise<Sample[]> {
 }
 
 export const isHealthDataAvailable = () => healthKit.available;
-export const isProtectedDataAvailable = () => !healthKit.locked;
+export const isProtectedDataAvailableAsync = async () => !healthKit.locked;
 
 export async function requestAuthorization({ toRead, toShare = [] }) {
   if (toShare.length > 0) throw new Error('The app must never ask to write.');

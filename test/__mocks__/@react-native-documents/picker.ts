@@ -1,5 +1,6 @@
 // Cancelling rejects; a provider may give no name, type or size; a failed copy resolves with a status.
 import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
 
 let next: { name: string | null; bytes: Uint8Array; copyError?: string } | null = null;
 
@@ -23,7 +24,7 @@ export async function keepLocalCopy({ files: [{ uri, fileName }] }) {
   const { bytes, copyError } = next;
   next = null;
   if (copyError) return [{ status: 'error', sourceUri: uri, copyError }];
-  const copy = new File(Paths.cache, crypto.randomUUID(), fileName);
+  const copy = new File(Paths.cache, randomUUID(), fileName);
   copy.create({ intermediates: true });
   await copy.write(bytes);
   return [{ status: 'success', sourceUri: uri, localUri: copy.uri }];
