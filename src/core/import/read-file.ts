@@ -52,7 +52,9 @@ function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal(`This file is not an Apple Health export, a backup or UTF-8 text. ${SAVE_AS_CSV}`);
+    throw new Refusal(
+      `This file is not an Apple Health export, a backup or UTF-8 text. If it is a diary, save it from your spreadsheet as “CSV UTF-8”.`,
+    );
   }
 }
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { openBackup, type OpenedBackup } from '@/core/backup';
 import type { PickedFile } from '@/core/storage';
 import { wallClockAt } from '@/core/time';
-import { countOf } from '@/core/wording';
+import { causeOf } from '@/core/wording';
 import { previewRestore, restore, type RestorePreview } from '@/data/backup/restore';
 import { cipher } from '@/platform/cipher';
 import { pickFile } from '@/platform/pickers';
@@ -14,27 +14,14 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useFeedback } from '@/ui/feedback';
 import { useFormats } from '@/ui/formats';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { DeletedSinceCard } from './DeletedSinceCard';
 import { takeHandedFile } from './handed-file';
 import { useJob } from './job';
-
-const NOT_RESTORED = 'Nothing was restored.';
-
-function linesOf(counts: Record<string, number>): string[] {
-  return Object.entries(counts).map(([noun, count]) => countOf(count, noun));
-}
-
-function effectsOf({ added, updated, removed, files }: RestorePreview): { title: string; lines: string[] }[] {
-  const missedFiles = files.added > 0 && !added['attached file'] ? { 'attached file': files.added } : null;
-  return [
-    { title: 'Adds', lines: linesOf({ ...added, ...missedFiles }) },
-    { title: 'Updates, as the backup is newer', lines: linesOf(updated) },
-    { title: 'Removes, as they were deleted before the backup', lines: linesOf(removed) },
-  ].filter(({ lines }) => lines.length > 0);
-}
+import { JobProgress } from './JobProgress';
+import { effectsOf, RestorePreviewCards } from './RestorePreviewCards';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const { store, files, clock } = useServices();
@@ -43,17 +30,19 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
   const attempt = useAttempt();
   const { running, run } = useJob();
   const [opened, setOpened] = useState<{ backup: OpenedBackup; preview: RestorePreview } | null>(null);
+  const [refused, setRefused] = useState<{ name: string; reason: string } | null>(null);
   const [bringBack, setBringBack] = useState<string[]>([]);
 
   const read = useCallback(
     (file: PickedFile) =>
-      run('Checking the file', NOT_RESTORED, async (onProgress) => {
+      run('Checking the file', async (onProgress) => {
         setOpened(null);
+        setRefused(null);
         const backup = await openBackup(file, cipher.sha256, (done) => onProgress(0.7 * done));
         const preview = await previewRestore(store, files, backup, (done) => onProgress(0.7 + 0.3 * done));
         setBringBack([]);
         setOpened({ backup, preview });
-      }),
+      }).catch((error: unknown) => setRefused({ name: file.name, reason: causeOf(error) })),
     [files, run, store],
   );
 
@@ -67,17 +56,18 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     if (file) await read(file);
   }
 
-  const apply = (backup: OpenedBackup): Promise<void> =>
-    run('Restoring', NOT_RESTORED, async (onProgress) => {
-      await restore(store, files, backup, bringBack, onProgress);
-      feedback.toast({ message: 'Backup restored' });
-      if (navigation.isFocused()) navigation.goBack();
-    });
+  async function apply(backup: OpenedBackup): Promise<void> {
+    const restored = await attempt('Nothing was restored.', () =>
+      run('Restoring', (onProgress) => restore(store, files, backup, bringBack, onProgress)),
+    );
+    if (!restored) return;
+    feedback.toast({ message: 'Backup restored' });
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
-  const effects = opened ? effectsOf(opened.preview) : [];
   const made = opened && wallClockAt(opened.backup.exportedAt, clock.zone());
   const action =
-    opened && effects.length + bringBack.length > 0 ? (
+    opened && effectsOf(opened.preview).length + bringBack.length > 0 ? (
       <Button label="Restore" onPress={() => apply(opened.backup)} />
     ) : (
       <Button label={opened ? 'Choose another file' : 'Choose a backup'} onPress={choose} />
@@ -86,34 +76,25 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
   return (
     <Screen
       title="Restore"
-      subtitle={made ? `Backup of ${formats.fullDate(made.date)} ${formats.time(made.time)}` : undefined}
+      subtitle={made ? `Backup of ${formats.fullDate(made.date)}, ${formats.time(made.time)}` : undefined}
       onBack={navigation.goBack}
-      footer={running ? <ProgressBar label={running.label} value={running.done} /> : action}
+      footer={running ? <JobProgress {...running} /> : action}
     >
+      {refused && (
+        <Stack role="alert">
+          <Banner title={`${refused.name} was not restored`} message={refused.reason} />
+        </Stack>
+      )}
       {!opened && (
-        <Card>
-          <Text>
-            Choose a backup (.zip) or a JSON export from this app. You will see what it holds before anything
-            changes.
-          </Text>
+        <Card title="Bring your entries back">
+          <Text>Choose a backup (.zip) or a JSON export from this app.</Text>
           <Text variant="secondary">
-            It is merged with what is here. Newer entries are never overwritten.
+            You see what it holds before anything changes. It is merged with what is here, and never
+            overwrites a newer entry.
           </Text>
         </Card>
       )}
-      {opened && effects.length === 0 && (
-        <Banner title="Nothing new" message="This device already has these entries, or newer ones." />
-      )}
-      {effects.map(({ title, lines }) => (
-        <Card key={title} title={title}>
-          <Text>{lines.join('\n')}</Text>
-        </Card>
-      ))}
-      {opened && opened.preview.files.absent > 0 && (
-        <Banner
-          message={`This file lists ${countOf(opened.preview.files.absent, 'attachment')} without the content. A full backup (.zip) or sync brings that.`}
-        />
-      )}
+      {opened && <RestorePreviewCards preview={opened.preview} />}
       {opened && opened.preview.deletedSince.length > 0 && (
         <DeletedSinceCard rows={opened.preview.deletedSince} chosen={bringBack} onChange={setBringBack} />
       )}

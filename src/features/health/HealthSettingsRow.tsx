@@ -13,7 +13,7 @@ export function HealthSettingsRow(): ReactElement {
     <ListRow
       icon={Heart}
       title="Health data"
-      value={link && linkText(link)}
+      detail={link && linkText(link)}
       onPress={() => navigator.navigate('HealthSettings')}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { LocalDate } from '@/core/time';
 import { countOf } from '@/core/wording';
+import { CountRow } from '@/ui/CountRow';
 import { useFormats } from '@/ui/formats';
-import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
 /** Numbers of days under their labels. Zeros are left out. */
@@ -10,13 +10,7 @@ export function Counts({ days }: { days: Record<string, number> }): ReactElement
   return (
     <>
       {Object.entries(days).map(
-        ([label, count]) =>
-          count > 0 && (
-            <Row key={label} spread accessible>
-              <Text>{label}</Text>
-              <Text variant="row">{countOf(count, 'day')}</Text>
-            </Row>
-          ),
+        ([label, count]) => count > 0 && <CountRow key={label} label={label} count={countOf(count, 'day')} />,
       )}
     </>
   );

@@ -104,7 +104,7 @@ export function DiaryPreview({
     !changes || entries.length === 0 ? 'waiting' : changes.length > 0 ? 'ready' : 'nothing-new';
   return (
     <PreviewScreen {...screen} state={isSaving ? 'saving' : readiness} onImport={run}>
-      {columnQuestion && <Banner title="Choose the columns" message={columnQuestion} />}
+      {columnQuestion && <Banner title="Choose a column below" message={columnQuestion} />}
       {orderQuestion && (
         <Card>
           <Chips

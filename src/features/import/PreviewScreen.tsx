@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Problem } from '@/core/import';
 import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 
 export const IMPORT_TITLE = 'Import a file';
@@ -29,10 +30,10 @@ export function PreviewScreen({
     state === 'nothing-new' ? (
       <Button label="Close" onPress={onCancel} />
     ) : (
-      <>
+      <Row equal>
         <Button label="Cancel" variant="card" disabled={state === 'saving'} onPress={onCancel} />
         <Button label="Import" disabled={state === 'waiting'} busy={state === 'saving'} onPress={onImport} />
-      </>
+      </Row>
     );
   return (
     <Screen title={IMPORT_TITLE} subtitle={fileName} onBack={onCancel} footer={footer}>

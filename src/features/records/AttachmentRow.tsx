@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { attachmentFileName, attachmentPath } from '@/core/records';
 import { sizeInWords, type OutgoingFile } from '@/core/storage';
 import type { StoredFile } from '@/data/attachments';
+import { useIsSyncOn } from '@/features/sync';
 import { openFile, shareFile } from '@/platform/share';
 import { useAttempt } from '@/state/save';
 import { useServices } from '@/state/services';
@@ -31,6 +32,10 @@ export function AttachmentRow({ file, onRemove }: { file: StoredFile; onRemove()
   const feedback = useFeedback();
   const path = attachmentPath(file.hash);
   const isPresent = useIsPresent(path);
+  const whyAbsent =
+    useIsSyncOn() === false
+      ? 'Not on this device. Restore a full backup, or turn on sync.'
+      : 'Waiting for file';
 
   const handTo = (receiver: (file: OutgoingFile) => Promise<void>): void =>
     void attempt('The file could not be opened.', async () =>
@@ -50,8 +55,8 @@ export function AttachmentRow({ file, onRemove }: { file: StoredFile; onRemove()
     <ListRow
       leading={<Thumbnail file={file} isPresent={isPresent === true} />}
       title={file.name}
-      detail={isPresent === false ? 'Waiting for file' : sizeInWords(file.bytes)}
-      spokenLabel={`Open ${file.name}`}
+      detail={isPresent === false ? whyAbsent : sizeInWords(file.bytes)}
+      spokenLabel={isPresent ? `Open ${file.name}` : undefined}
       onPress={isPresent ? () => handTo(openFile) : undefined}
       trailing={
         <Button

@@ -7,7 +7,13 @@ import { useFormats } from '@/ui/formats';
 import { ListRow } from '@/ui/ListRow';
 import { DateBadge } from './DateBadge';
 
-export function RecordRow({ record, extra }: { record: CareRecord; extra?: string | false }): ReactElement {
+interface RecordRowProps {
+  record: CareRecord;
+  extra?: string | false;
+  withoutTime?: boolean;
+}
+
+export function RecordRow({ record, extra, withoutTime }: RecordRowProps): ReactElement {
   const navigator = useNavigator();
   const moment = useMoment();
   const formats = useFormats();
@@ -15,7 +21,11 @@ export function RecordRow({ record, extra }: { record: CareRecord; extra?: strin
     <ListRow
       leading={<DateBadge date={record.date} upcoming={isUpcoming(record, moment)} />}
       title={record.title}
-      detail={joinDetails(whenInWords(record, moment, formats), record.place, extra)}
+      detail={joinDetails(
+        whenInWords(withoutTime ? { ...record, time: null } : record, moment, formats),
+        record.place,
+        extra,
+      )}
       onPress={() => navigator.navigate('Record', { id: record.id })}
     />
   );

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { RECORD_KIND_NAMES, RECORD_KINDS, type CareRecord, type RecordKind } from '@/core/records';
 import { readOpenQuestions, readRecordList } from '@/data/records';
+import { useToday } from '@/state/moment';
 import { useRead, useSteadyRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
@@ -34,13 +35,19 @@ function RecordGroup({
   records: CareRecord[];
   showKind: boolean;
 }): ReactElement | null {
+  const today = useToday();
   const [shown, setShown] = useState(PAGE);
   if (records.length === 0) return null;
   return (
     <>
       <Card list title={title}>
         {records.slice(0, shown).map((record) => (
-          <RecordRow key={record.id} record={record} extra={showKind && RECORD_KIND_NAMES[record.kind].one} />
+          <RecordRow
+            key={record.id}
+            record={record}
+            withoutTime={record.date < today}
+            extra={showKind && RECORD_KIND_NAMES[record.kind].one}
+          />
         ))}
       </Card>
       {records.length > shown && (

@@ -1,8 +1,10 @@
 import { chooseDocument } from '@react-native-documents/picker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { newLink } from '@/core/sync/link';
+import { syncLink } from '@/data/sync/link';
 import { PATIENCE, press, see, startFresh } from '@test/phone/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -14,8 +16,9 @@ jest.mock('expo-image-picker', () => ({
 
 const bytesOf = (text: string) => new TextEncoder().encode(text);
 
+let services;
 beforeEach(async () => {
-  await startFresh();
+  services = await startFresh();
   await press('Records', 'tab');
   await press('Add a record');
   await fireEvent.changeText(await screen.findByLabelText('Title', {}, PATIENCE), 'MRI');
@@ -41,6 +44,20 @@ test('an attached PDF still opens after the app’s folder has moved', async () 
   await press('Open scan.pdf');
   await waitFor(() => expect(preview).toHaveBeenCalled(), PATIENCE);
   expect(await preview.mock.contexts[0].text()).toBe('%PDF-1.4 scan');
+});
+
+test('a file that is not here is waited for while sync is on, and otherwise says how to get it', async () => {
+  chooseDocument({ name: 'scan.pdf', bytes: bytesOf('%PDF-1.4 scan') });
+  await press('Attach a file');
+  await see('scan.pdf');
+  const { store, files } = services;
+  const setSync = (isOn: boolean) =>
+    act(() => store.write((tx) => syncLink.write(tx, newLink('webdav', isOn))));
+  await act(() => files.clear());
+  await setSync(true);
+  await see('Waiting for file');
+  await setSync(false);
+  await see(/Not on this device. Restore a full backup/);
 });
 
 test('a HEIC photo that the picker calls a JPEG is shared as what it is', async () => {

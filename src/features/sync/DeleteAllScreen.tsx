@@ -18,7 +18,7 @@ const CONFIRMATION = 'DELETE';
 
 function fateOfCloudCopy({ target, link }: SyncFacts): string {
   if (!target || !link.member) {
-    return 'This device isn’t syncing, so no cloud copy is touched. To erase one too, turn sync on first.';
+    return 'This device isn’t syncing. If you have a cloud copy, it stays unless you turn sync on first.';
   }
   const place = target === 'icloud' ? 'in iCloud' : 'on your server';
   return `The copy ${place} is erased too, now or when it can next be reached. Your other devices will ask before erasing their own.`;
