@@ -26,13 +26,27 @@ export interface FoldedRow {
 }
 
 /**
- * Per field, the highest change shows. A value that the field's rule refuses is passed over. So a required field
- * outlives the null that a delete wrote, and a row that another device's later edit brings back still has its name.
+ * Newest first, without the deletes that another device's later edit overruled. Such a row comes back whole: with the
+ * delete's blanks, a week's course of tablets would have no last day. Only a row that was made again keeps them.
  */
+function changesInForce(history: readonly Change[], { required }: RowRules): Change[] {
+  let isOverruled = false;
+  let isMadeAgain = false;
+  return [...history]
+    .sort((a, b) => compareChanges(b, a))
+    .filter(({ fields }) => {
+      if (fields.deleted === true) return !isOverruled || isMadeAgain;
+      isOverruled ||= fields.deleted === false;
+      isMadeAgain ||= required.every((field) => field in fields);
+      return true;
+    });
+}
+
+/** Per field, the highest change shows. A value that the field's rule refuses is passed over. */
 export function foldRow(history: readonly Change[], rules: RowRules): FoldedRow {
   const values: Fields = {};
   const sources: Record<string, Change> = {};
-  const newestFirst = history.length > 1 ? [...history].sort((a, b) => compareChanges(b, a)) : history;
+  const newestFirst = history.length > 1 ? changesInForce(history, rules) : history;
   for (const change of newestFirst) {
     if (!sources.deleted && typeof change.fields.deleted === 'boolean') sources.deleted = change;
     for (const field in rules.fields) {
