@@ -41,6 +41,10 @@ function startOfNextMonth(date: LocalDate): LocalDate {
   return `${addDays(`${date.slice(0, 8)}28`, 4).slice(0, 8)}01`;
 }
 
+export function isWholeMonth({ from, to }: DateRange): boolean {
+  return from.endsWith('-01') && addDays(to, 1) === startOfNextMonth(from);
+}
+
 function eachMonth(range: DateRange): DateRange[] {
   const months: DateRange[] = [];
   for (let from = range.from; from <= range.to; from = startOfNextMonth(from)) {

@@ -30,6 +30,10 @@ export interface SmallChart {
   startsAtZero?: boolean;
 }
 
+function captionOf({ name, caption }: SmallChart, width: number): Block {
+  return paragraph([{ bold: name }, ' ', ...[caption].flat()], width);
+}
+
 function smallChart(chart: SmallChart, { figures: { range }, formats }: Draft, width: number): Block {
   const numbers = chart.values.map(({ value }) => value);
   const values = chart.scoreTicks
@@ -46,14 +50,19 @@ function smallChart(chart: SmallChart, { figures: { range }, formats }: Draft, w
   const content = markup`${grid(plot, values, write)}${dateLabels(plot, dates, formats)}${lineMarkup(line, plot, hasValueLabels ? formats.number : undefined)}`;
   return stack(
     gap(3),
-    paragraph([{ bold: chart.name }, ' ', ...[chart.caption].flat()], width),
+    captionOf(chart, width),
     drawing(width, PLOT.bottom + DATE_LABELS_HEIGHT + 3, `Chart of ${chart.name}`, content),
   );
 }
 
-/** Two charts to a row. */
+/** Two charts to a row. A single entry needs no chart, so its caption follows them as a line. */
 export function chartRows(charts: SmallChart[], draft: Draft): Block[] {
   const width = (draft.width - GAP) / 2;
-  const cells = charts.map((chart): [Block, number] => [smallChart(chart, draft, width), width]);
-  return cells.flatMap((_, index) => (index % 2 === 0 ? sideBySide(...cells.slice(index, index + 2)) : []));
+  const cells = charts
+    .filter(({ values }) => values.length > 1)
+    .map((chart): [Block, number] => [smallChart(chart, draft, width), width]);
+  return [
+    ...cells.flatMap((_, index) => (index % 2 === 0 ? sideBySide(...cells.slice(index, index + 2)) : [])),
+    ...charts.filter(({ values }) => values.length <= 1).map((chart) => captionOf(chart, draft.width)),
+  ];
 }

@@ -5,12 +5,16 @@ import { LINE_HEIGHT, linesOf, passagesOf, textMarkup, type Text } from './text'
 export interface Block {
   markup: Markup;
   height: number;
+  /** What page 1 calls this row when it has no room for it. */
+  name?: string;
 }
 
 /** Rows that may be spread over pages, and the heading and frame that each page's share of them gets. */
 export interface Section {
   rows: Block[];
   frame(rows: Block[], isContinued: boolean): Block;
+  /** A shorter form for a crowded page 1. The whole section then follows later. */
+  brief?: Section;
 }
 
 export interface Column {
@@ -87,9 +91,11 @@ export interface Table {
   rows: Text[][];
   /** Under the rows, on the table's first page. */
   note?: string;
+  /** One for each row: see `Block`. */
+  names?: string[];
 }
 
-export function table({ title, columns, rows, note }: Table, width: number): Section {
+export function table({ title, columns, rows, note, names }: Table, width: number): Section {
   const rest = columns.reduce((left, column) => left - (column.width ?? 0), width);
   const widths = columns.map((column) => column.width ?? rest);
   const spanOf = (cells: readonly unknown[], index: number): number =>
@@ -106,7 +112,7 @@ export function table({ title, columns, rows, note }: Table, width: number): Sec
     return Array.from({ length: Math.max(...passages.map(({ length }) => length)) }, (_, part) => {
       const shown = passages.map((ofCell) => ofCell[part] ?? { text: '', lines: 1 });
       return {
-        markup: markup`<tr>${shown.map(({ text }, index) => markup`<td${attributes(cells, index)}>${textMarkup(text)}</td>`)}</tr>`,
+        markup: markup`<tr${part > 0 && markup` class="more"`}>${shown.map(({ text }, index) => markup`<td${attributes(cells, index)}>${textMarkup(text)}</td>`)}</tr>`,
         height: Math.max(...shown.map(({ lines }) => lines)) * LINE_HEIGHT + ROW_CHROME,
       };
     });
@@ -115,7 +121,9 @@ export function table({ title, columns, rows, note }: Table, width: number): Sec
   const heads = columns.some(({ head }) => head) ? columns.map(({ head = '' }) => head) : [''];
   const headLines = Math.max(...heads.map((head, index) => linesOf(head, roomIn(heads, index))));
   return {
-    rows: rows.flatMap(rowBlocks),
+    rows: rows.flatMap((cells, index) =>
+      rowBlocks(cells).map((block) => ({ ...block, name: names?.[index] })),
+    ),
     frame: (pageRows, isContinued) => {
       const shown = note && !isContinued ? [...pageRows, ...rowBlocks([note])] : pageRows;
       const caption = heading(continued(title, isContinued), null, roomIn(heads, 0));

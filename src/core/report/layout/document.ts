@@ -50,9 +50,10 @@ p, td { white-space: pre-line }
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
 th, td { padding: ${SPACE.cell}pt ${SPACE.gutter}pt ${SPACE.cell}pt 0; text-align: left; vertical-align: top }
 th { font-weight: 400; vertical-align: bottom }
-th h2 { padding: 0 }
+th h2, .box h2 { padding: 0 }
 .numeric + :not(.numeric) { padding-left: ${SPACE.gutter}pt; padding-right: 0 }
 td { border-top: ${SPACE.rule}pt solid #b4b4b4 }
+.more td { border-color: transparent }
 .columns { display: flex; justify-content: space-between }
 .box { border: 1pt solid #000; border-radius: 5pt }
 svg { display: block; overflow: visible; font-size: ${FONT_SIZE}px }

@@ -43,6 +43,29 @@ test('a long list cannot push a short one off page 1', () => {
   expect(stack(...first!).markup.source).toMatch(/\d+ more on the following pages/);
 });
 
+test('a crowded page 1 takes a section’s brief form, and the whole of it follows', () => {
+  const full = { ...section('full', Array(12).fill(60)), brief: section('brief', Array(12).fill(16)) };
+  const [first, ...later] = paginate(
+    { summary: [full, section('short', [16])], detail: [], ifRoom: null },
+    ROOM,
+  );
+  expect(rowsOn(first!)).toEqual([...rowsOn(full.brief.rows), '[short.0]']);
+  expect(later.flatMap(rowsOn)).toEqual(rowsOn(full.rows));
+});
+
+test('page 1 names the few rows that it has no room for', () => {
+  const medicines = section('m', [300, 300, 300]);
+  medicines.rows[2]!.name = 'Codeine';
+  const [first] = paginate({ summary: [medicines], detail: [], ifRoom: null }, ROOM);
+  expect(stack(...first!).markup.source).toContain('1 more on the following pages</b>: Codeine');
+});
+
+test('a short table moves to the next page whole', () => {
+  const detail = [section('a', [500]), section('b', Array(15).fill(16))];
+  const pages = paginate({ summary: [section('s', [600])], detail, ifRoom: null }, ROOM);
+  expect(pages.map((page) => rowsOn(page).length)).toEqual([1, 1, 15]);
+});
+
 test('a wide script needs more lines than as many Latin letters, and a newline starts one', () => {
   expect(linesOf('knee '.repeat(8), 260)).toBe(1);
   expect(linesOf('膝'.repeat(40), 260)).toBe(2);

@@ -1,4 +1,5 @@
 import { heightOf, paragraph, stack, type Block, type Section } from './blocks';
+import { linesOf } from './text';
 
 export interface Outline {
   /** What a reader must find on page 1. Long lists are cut short there and go on later. */
@@ -21,14 +22,21 @@ interface Remainder {
   from: number;
 }
 
+const MOST_NAMED = 6;
+
 const whole = (section: Section): Block => section.frame(section.rows, false);
 
 function opening(section: Section, rows: number, width: number): Block {
   const shown = section.frame(section.rows.slice(0, rows), false);
-  const left = section.rows.length - rows;
-  if (left === 0) return shown;
-  const pointer = paragraph({ bold: `${left} more on the following pages` }, width);
-  return stack(shown, pointer);
+  const left = section.rows.slice(rows);
+  if (left.length === 0) return shown;
+  const count = { bold: `${left.length} more on the following pages` };
+  const names = left.slice(0, MOST_NAMED).flatMap(({ name }) => name ?? []);
+  const named = [count, ': ', { quoted: names.join(', ') }];
+  return stack(
+    shown,
+    paragraph(names.length === left.length && linesOf(named, width) === 1 ? named : count, width),
+  );
 }
 
 /** Sections take a row each in turn, so that thirty exercises cannot push the medicines off page 1. */
@@ -49,6 +57,8 @@ function shareFirstPage(sections: Section[], { firstPage, width }: Room): Remain
 
 /** A section that does not fit breaks between rows, but never leaves a scrap of itself at the foot of a page. */
 const SMALLEST_OPENING = 90;
+/** One this short moves to the next page whole. */
+const TALLEST_KEPT_WHOLE = 280;
 
 function flow(remainders: Remainder[], pageHeight: number): Block[][] {
   const pages: Block[][] = [];
@@ -63,7 +73,9 @@ function flow(remainders: Remainder[], pageHeight: number): Block[][] {
         fitting.push(row);
       }
       const isLast = from + fitting.length === section.rows.length;
-      if (isLast || page.length === 0 || heightOf(fitting) >= SMALLEST_OPENING) {
+      const isWorthBreaking =
+        heightOf(fitting) >= SMALLEST_OPENING && heightOf(section.rows.slice(from)) > TALLEST_KEPT_WHOLE;
+      if (isLast || page.length === 0 || isWorthBreaking) {
         page.push(section.frame(fitting, from > 0));
         from += fitting.length;
       }
@@ -90,11 +102,18 @@ export function paginate({ summary, ifRoom, detail }: Outline, room: Room): Bloc
   if (fitsFirstPage([...fuller, ...detail])) return [[...fuller, ...detail].map(whole)];
   if (fitsFirstPage(fuller)) return [fuller.map(whole), ...flow(detail.map(fromStart), room.laterPages)];
 
-  const shares = fitsFirstPage(summary)
-    ? summary.map((section) => ({ section, from: section.rows.length }))
-    : shareFirstPage(summary, room);
+  const later = [...extra, ...detail].map(fromStart);
+  if (fitsFirstPage(summary)) return [summary.map(whole), ...flow(later, room.laterPages)];
+
+  const briefs = summary.map((section) => section.brief ?? section);
+  const shares = fitsFirstPage(briefs)
+    ? briefs.map((section) => ({ section, from: section.rows.length }))
+    : shareFirstPage(briefs, room);
+  const rest = summary.flatMap((section, index) =>
+    section.brief ? fromStart(section) : (shares[index] ?? []),
+  );
   return [
     shares.map(({ section, from }) => opening(section, from, room.width)),
-    ...flow([...shares, ...[...extra, ...detail].map(fromStart)], room.laterPages),
+    ...flow([...rest, ...later], room.laterPages),
   ];
 }

@@ -1,6 +1,6 @@
 import { regionName } from '../../body';
 import { periodUnitFor } from '../../charts';
-import { changeText, SCALES, SCORE_KEYS } from '../../check-ins';
+import { changeText, directionText, SCALES, SCORE_KEYS } from '../../check-ins';
 import { coverageText, healthSeries, TOO_FEW_TO_COMPARE } from '../../figures';
 import { HEALTH_METRICS, HEALTH_WORDING, healthAverage, type HealthMetric } from '../../health';
 import { firstToLast, measureTitle } from '../../progress';
@@ -9,12 +9,15 @@ import type { Draft } from '../content';
 import { PIN_LETTERS } from '../drawings/body-map';
 import { scoreTickLabel } from '../drawings/plot';
 import { chartRows, type SmallChart } from '../drawings/small-charts';
-import { paragraph, titled, type Block, type Section } from '../layout/blocks';
+import { gap, paragraph, titled, type Block, type Section } from '../layout/blocks';
 
 const GOAL_TICKS: Record<number, string> = { 0: 'Unable 0', 10: 'Able 10' };
 
 function chartGrid(title: string, remark: string | null, charts: SmallChart[], draft: Draft): Section | null {
-  return charts.length > 0 ? titled(title, remark, chartRows(charts, draft), draft.width) : null;
+  const hasLine = charts.some(({ values }) => values.length > 1);
+  return charts.length > 0
+    ? titled(title, hasLine ? remark : null, chartRows(charts, draft), draft.width)
+    : null;
 }
 
 function howToRead({ figures }: Draft): string {
@@ -37,8 +40,10 @@ export function otherScoresSection(draft: Draft): Section | null {
     return {
       name: SCALES[key].name,
       caption: [
-        `mean ${write(mean)}, ${coverageText(values.length, figures.range)}`,
-        figures.weeks && `\n${capitalised(change)}`,
+        values.length > 1
+          ? `mean ${write(mean)}, ${coverageText(values.length, figures.range)}`
+          : `${mean} on ${values.map(({ date }) => formats.day(date))} (${directionText(key)})`,
+        figures.weeks && values.length > 1 && `\n${capitalised(change)}`,
       ],
       values,
       scoreTicks: scoreTickLabel(key),
@@ -63,7 +68,11 @@ export function regionLinesSection(draft: Draft): Section | null {
 export function measuresSection(draft: Draft): Section | null {
   const charts = draft.figures.progress.series.map((series) => ({
     name: measureTitle(series.measure),
-    caption: `\n${firstToLast(series, draft.formats)}`,
+    caption: [
+      series.measure.kind === 'goal' && 'own goal (10 = able)',
+      series.readings.length > 1 ? '\n' : ' ',
+      firstToLast(series, draft.formats),
+    ],
     values: series.readings,
     isOccasional: true,
     scoreTicks:
@@ -94,6 +103,7 @@ export function activitySection(draft: Draft): Section | null {
       charts.push({ name, caption, values: healthSeries(figures, metric), startsAtZero: true });
     else otherMeans.push(paragraph([{ bold: name }, ` ${caption}`], width));
   }
-  const rows = [...chartRows(charts, draft), ...otherMeans];
-  return rows.length > 0 ? titled('Activity', 'From a phone, a watch or their export.', rows, width) : null;
+  const rows = [...chartRows(charts, draft), gap(charts.length > 0 ? 2 : 0), ...otherMeans];
+  if (charts.length + otherMeans.length === 0) return null;
+  return titled('Activity', 'From a phone, a watch or their export.', rows, width);
 }

@@ -41,6 +41,7 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
   };
 
   const rows: Text[][] = [];
+  const names: string[] = [];
   if (includes('symptoms')) {
     for (const key of ['pain', 'stiffness'] as const) {
       rows.push(...meanRow(`${SCALES[key].name}, mean (${directionText(key)})`, scores[key].values));
@@ -59,6 +60,7 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
   }
   for (const series of includes('progress') ? progress.series : []) {
     if (!series.readings.some(({ date }) => periods.some((period) => includesDate(period, date)))) continue;
+    names[rows.length] = measureTitle(series.measure);
     rows.push([
       [measureTitle(series.measure), series.measure.kind === 'goal' && ', own goal (10 = able)'],
       ...periods.map((period) => readingText(series, period, period === weeks?.first, formats)),
@@ -71,7 +73,7 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
     width: (2 * COLUMN_WIDTH) / periods.length,
   }));
   return table(
-    { title: weeks ? 'First and last week' : 'At a glance', columns: [{}, ...columns], rows },
+    { title: weeks ? 'First and last week' : 'At a glance', columns: [{}, ...columns], rows, names },
     width,
   );
 }

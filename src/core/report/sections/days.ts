@@ -1,19 +1,22 @@
 import { countsText, percentText, type Adherence } from '../../adherence';
-import { periodsOf, periodUnitFor } from '../../charts';
+import { isWholeMonth, periodsOf, periodUnitFor } from '../../charts';
 import { SCALES, SCORE_KEYS } from '../../check-ins';
 import { countsByPeriod, type PeriodCounts } from '../../figures';
 import { doseAdherence } from '../../medications';
-import { addDays, eachDate, earlierOf, lengthInDays, type DateRange } from '../../time';
+import { eachDate, lengthInDays, type DateRange, type Formats } from '../../time';
 import type { Draft } from '../content';
-import { box, drawing, label, rule } from '../drawings/svg';
-import { stack, table, titled, type Block, type Column, type Section } from '../layout/blocks';
-import { markup, type Markup } from '../layout/markup';
+import { painCalendar } from '../drawings/pain-calendar';
+import { table, titled, type Column, type Section } from '../layout/blocks';
+
 import type { Text } from '../layout/text';
 import { meanText } from './comparison';
+import { rangeWithYear } from './header';
+import { hasPainChart } from './pain';
 
 const MOST_DAYS_LISTED = 31;
+const DIRECTIONS = '10 is the worst pain or stiffness, the best sleep or mood, and the most energy.';
 const NOTHING = '–';
-const CALENDAR = { gutter: 56, rowHeight: 15 };
+const DAY_WIDTH = 105;
 
 interface CountColumn extends Column {
   write(counts: PeriodCounts): Text;
@@ -40,15 +43,23 @@ function countColumns(
   return columns;
 }
 
-/** The days from the first with anything to show, so that a new user's tables do not open with empty rows. */
+/** From the first day with anything to show to the last, so that no table opens or ends with empty rows. */
 function loggedRange({ figures }: Draft): DateRange {
-  const { range, scores, exercises, doses } = figures;
-  const firstCounted = exercises.days.findIndex(
-    ({ scheduled }, day) => scheduled > 0 || Object.values(doses.days[day] ?? {}).some((count) => count > 0),
+  const { range, scores, exercises, doses, flareDates } = figures;
+  const answered = new Set(Object.values(scores).flatMap(({ values }) => values.map(({ date }) => date)));
+  const logged = eachDate(range).filter(
+    (date, day) =>
+      answered.has(date) ||
+      flareDates.includes(date) ||
+      Boolean(exercises.days[day]?.scheduled) ||
+      Object.values(doses.days[day] ?? {}).some((count) => count > 0),
   );
-  const firstDates = Object.values(scores).flatMap(({ values }) => values[0]?.date ?? []);
-  if (firstCounted >= 0) firstDates.push(addDays(range.from, firstCounted));
-  return { from: firstDates.reduce(earlierOf, range.to), to: range.to };
+  return { from: logged[0] ?? range.to, to: logged.at(-1) ?? range.to };
+}
+
+function periodName(period: DateRange, unit: 'week' | 'month', formats: Formats): string {
+  if (unit === 'week') return `${formats.range(period)}${lengthInDays(period) < 7 ? ' (part)' : ''}`;
+  return isWholeMonth(period) ? formats.monthAndYear(period.from) : rangeWithYear(period, formats);
 }
 
 /** The same calendar weeks as Trends, or months past 90 days. */
@@ -66,7 +77,7 @@ export function periodsSection(draft: Draft): Section | null {
   }
   if (columns.length === 0 || lengthInDays(range) <= 7) return null;
   const rows = countsByPeriod(figures, periodsOf(range, formats.firstWeekday, unit)).map((period) => [
-    [formats.range(period), unit === 'week' && lengthInDays(period) < 7 && ' (part)'],
+    periodName(period, unit, formats),
     ...columns.map(({ write }) => write(period)),
   ]);
   return table(
@@ -92,41 +103,18 @@ function dayTable(draft: Draft, range: DateRange): Section | null {
     ],
     ...columns.map(({ write }) => write(day)),
   ]);
-  return table({ title: 'Day by day', columns: [{}, ...columns], rows }, width);
-}
-
-/** A year of pain scores in twelve lines. */
-function painCalendar({ figures, formats, includes, width }: Draft, range: DateRange): Section | null {
-  const pain = new Map(figures.scores.pain.values.map(({ date, value }) => [date, value]));
-  if (!includes('symptoms') || pain.size === 0) return null;
-  const { gutter, rowHeight } = CALENDAR;
-  const cell = (width - gutter) / 31;
-  const xOf = (day: number): number => gutter + (day - 0.5) * cell;
-  const row = (description: string, content: Markup): Block =>
-    drawing(width, rowHeight, description, content);
-
-  const dayNumbers = Array.from({ length: 31 }, (_, index) =>
-    label(String(index + 1), xOf(index + 1), 11, { colour: '#555' }),
+  // The last column takes the spare width, so that a lone one stays beside its dates.
+  const heads = columns.map(({ head, width: points }, index) =>
+    index < columns.length - 1 ? { head, width: points } : { head },
   );
-  const months = periodsOf(range, formats.firstWeekday, 'month').map((month) => {
-    const name = formats.monthAndYear(month.from);
-    const cells = eachDate(month).map((date) => {
-      const x = xOf(+date.slice(8));
-      return [
-        figures.flareDates.includes(date) && box(x - cell / 2, 1.5, cell, rowHeight - 3, 'none', 2),
-        label(String(pain.get(date) ?? '·'), x, 11),
-      ];
-    });
-    const spoken = `${name}: ${eachDate(month)
-      .map((date) => pain.get(date) ?? 'no entry')
-      .join(', ')}`;
-    return row(spoken, markup`${rule(0, width, 0)}${label(name, 0, 11, { anchor: 'start' })}${cells}`);
-  });
-  const calendar = stack(row('Days of the month', markup`${dayNumbers}`), ...months);
-  return titled('Pain day by day', '10 = worst. A dot is no entry, and a box a flare.', [calendar], width);
+  const note = scoreColumns.length > 0 ? DIRECTIONS : undefined;
+  return table({ title: 'Day by day', columns: [{ width: DAY_WIDTH }, ...heads], rows, note }, width);
 }
 
 export function daysSection(draft: Draft): Section | null {
   const range = loggedRange(draft);
-  return lengthInDays(range) <= MOST_DAYS_LISTED ? dayTable(draft, range) : painCalendar(draft, range);
+  if (lengthInDays(range) <= MOST_DAYS_LISTED) return dayTable(draft, range);
+  if (!hasPainChart(draft)) return null;
+  const key = '10 = worst. A dot is no entry. Flares are underlined.';
+  return titled('Pain day by day', key, [painCalendar(draft, range)], draft.width);
 }

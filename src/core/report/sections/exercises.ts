@@ -5,7 +5,9 @@ import {
   REASON_WORDS,
   scheduleText,
   SESSION_REASONS,
+  SIDE_WORDS,
   type ExerciseFigures,
+  type SessionTally,
 } from '../../exercises';
 import { lowestFirst } from '../../figures';
 import type { DateRange, Formats } from '../../time';
@@ -24,6 +26,13 @@ const COLUMNS: Column[] = [
   { head: 'Pain during', width: 98 },
 ];
 
+function countCells(tally: SessionTally): Text[] {
+  return [
+    ...[tally.done, tally.partial, tally.skipped, tally.noEntry].map(String),
+    { bold: percentText(tally) },
+  ];
+}
+
 function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Formats): Text[] {
   const { plan, prescription, tally, painDuring, pausedDays } = figures;
   const { trackFrom, startDate } = plan.program;
@@ -41,9 +50,25 @@ function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Format
     : 'not rated';
   return [
     [{ bold: plan.exercise.name }, ` ${prescriptionText(prescription)}\n`, details],
-    ...[tally.done, tally.partial, tally.skipped, tally.noEntry].map(String),
-    { bold: percentText(tally) },
+    ...countCells(tally),
     pain,
+  ];
+}
+
+/** One line, without the prescription. */
+function briefRow(
+  { plan, prescription, tally, painDuring, pausedDays }: ExerciseFigures,
+  formats: Formats,
+): Text[] {
+  const { side } = prescription;
+  const details = joinDetails(
+    side && SIDE_WORDS[side],
+    pausedDays > 0 && `${countOf(pausedDays, 'day')} paused`,
+  );
+  return [
+    [{ bold: plan.exercise.name }, ` ${details}`],
+    ...countCells(tally),
+    painDuring ? `${formats.number(painDuring.mean, 1)}, peak ${painDuring.peak}` : 'not rated',
   ];
 }
 
@@ -65,6 +90,21 @@ export function exercisesSection({ figures, formats, width }: Draft): Section {
   }
   const title =
     total.scheduled === 0 ? 'Exercises' : `Exercises: ${percentText(total)} (${countsText(total)})`;
-  const rows = lowestFirst(exercises).map((exercise) => exerciseRow(exercise, figures.range, formats));
-  return table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width);
+  const listed = lowestFirst(exercises);
+  const names = listed.map(({ plan, tally }) => `${plan.exercise.name} ${percentText(tally)}`);
+  const rows = listed.map((exercise) => exerciseRow(exercise, figures.range, formats));
+  const briefRows = listed.map((exercise) => briefRow(exercise, formats));
+  return {
+    ...table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width),
+    brief: table(
+      {
+        title,
+        columns: COLUMNS,
+        rows: briefRows,
+        names,
+        note: 'Prescriptions and reasons for skipping are on the following pages.',
+      },
+      width,
+    ),
+  };
 }

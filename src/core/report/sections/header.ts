@@ -64,7 +64,7 @@ function conditionLine(condition: Condition, { figures: { range, today }, format
     elapsed && ' · ',
     elapsed && { bold: elapsed },
     startDate && ` (${formats.fullDate(startDate)})`,
-    elapsed && range.to < today && ' by the end of this period',
+    elapsed && range.to < today && ` on ${formats.day(range.to)}`,
     endDate && ` · ended ${formats.fullDate(endDate)}`,
   ];
   return {

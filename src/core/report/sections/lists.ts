@@ -1,8 +1,8 @@
 import { RECORD_KIND_NAMES } from '../../records';
 import type { Draft } from '../content';
-import { table, type Section } from '../layout/blocks';
+import { paragraph, table, titled, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
-import { flagKey, hasPainChart } from './pain';
+import { flagKey, hasPainChart, oneLinePerDate } from './pain';
 
 const DATE_WIDTH = 80;
 
@@ -14,7 +14,7 @@ function datedList(title: string, rows: Text[][], { width }: Draft): Section | n
 export function eventsSection(draft: Draft): Section | null {
   if (hasPainChart(draft) && flagKey(draft)) return null;
   const rows = draft.flags.flatMap(({ number, markers }) =>
-    markers.map(({ date, text }): Text[] => [
+    oneLinePerDate(markers).map(({ date, text }): Text[] => [
       draft.formats.fullDate(date),
       [hasPainChart(draft) && { bold: `${number}\u00a0 ` }, text],
     ]),
@@ -22,7 +22,7 @@ export function eventsSection(draft: Draft): Section | null {
   return datedList('Changes and events', rows, draft);
 }
 
-export function recordsSection(draft: Draft): Section | null {
+export function recordsSection(draft: Draft): Section {
   const rows = draft.records.map(({ date, kind, title, place, notes }): Text[] => [
     draft.formats.fullDate(date),
     [
@@ -33,7 +33,10 @@ export function recordsSection(draft: Draft): Section | null {
       ...(draft.includes('notes') && notes ? ['\n', { quoted: notes }] : []),
     ],
   ]);
-  return datedList('Records', rows.length > 0 ? rows : [['No records were entered for this period.']], draft);
+  return (
+    datedList('Records', rows, draft) ??
+    titled('Records', null, [paragraph('No records were entered for this period.', draft.width)], draft.width)
+  );
 }
 
 export function notesSection(draft: Draft): Section | null {

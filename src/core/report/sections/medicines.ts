@@ -13,7 +13,7 @@ import type { Draft } from '../content';
 import { paragraph, table, titled, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
 
-const NAME_WIDTH = 180;
+const NAME_WIDTH = 205;
 
 /** The dose printed is the last one in the range, so whatever makes it untrue of other days is said beside it. */
 function regimenText({ tally: { plan }, steps }: MedicineInUse, range: DateRange, formats: Formats): string {
@@ -64,7 +64,8 @@ export function medicinesSection(draft: Draft): Section {
     [{ bold: medicine.tally.plan.medication.name }, ' ', regimenText(medicine, figures.range, formats)],
     countsCell(medicine),
   ]);
-  return table({ title, columns: [{ width: NAME_WIDTH }, {}], rows }, width);
+  const names = medicines.map(({ tally }) => tally.plan.medication.name);
+  return table({ title, columns: [{ width: NAME_WIDTH }, {}], rows, names }, width);
 }
 
 /** Each step of every medicine whose dose changed, such as a taper. */

@@ -1,7 +1,7 @@
 import { FEWEST_ENTRIES_TO_COMPARE } from '../../figures';
 import { doseAdherence } from '../../medications';
 import type { Draft } from '../content';
-import { paragraph, titled, type Section } from '../layout/blocks';
+import { gap, paragraph, stack, titled, type Section } from '../layout/blocks';
 
 /** Explains only the figures that the report holds. */
 export function methodSection({ figures, formats, includes, width }: Draft): Section {
@@ -39,7 +39,7 @@ export function methodSection({ figures, formats, includes, width }: Draft): Sec
     ],
   ];
   const rows = entries.flatMap(([applies, subject, rule]) =>
-    applies ? paragraph([{ bold: subject }, ` ${rule}`], width) : [],
+    applies ? stack(gap(2), paragraph([{ bold: subject }, ` ${rule}`], width)) : [],
   );
   return titled('How the figures are counted', null, rows, width);
 }

@@ -1,6 +1,7 @@
-import { placeName, type RegionHeat } from '../../body';
+import { placeName, regionName, type RegionHeat } from '../../body';
 import { flagsOf, periodUnitFor, type Flag } from '../../charts';
 import { coverageText, markersOf, type Marker, type MarkerKind } from '../../figures';
+import type { LocalDate } from '../../time';
 import { countOf, joinDetails } from '../../wording';
 import type { ReportPart } from '../choices';
 import type { Draft } from '../content';
@@ -22,6 +23,8 @@ import { linesOf, type Text } from '../layout/text';
 const GAP = 12;
 const FLAG_SPACING = 19;
 const MOST_LINES_OF_FLAGS = 2;
+/** More would bury the changes. They are all listed under Records. */
+const MOST_APPOINTMENTS_FLAGGED = 6;
 const FLAGS_ELSEWHERE = 'The numbers above the chart are listed under “Changes and events”.';
 
 const PART_OF_MARKER: Record<MarkerKind, ReportPart> = {
@@ -42,8 +45,9 @@ const chartWidth = (draft: Unflagged): number => draft.width - (hasBodyMap(draft
 
 /** A part that is left out leaves no marker either: a dose change would name the medicine. */
 export function flagsFor(draft: Unflagged): Flag<Marker>[] {
-  const markers = markersOf(draft.figures, draft.formats).filter(({ kind }) =>
-    draft.includes(PART_OF_MARKER[kind]),
+  const hasManyVisits = draft.figures.appointments.length > MOST_APPOINTMENTS_FLAGGED;
+  const markers = markersOf(draft.figures, draft.formats).filter(
+    ({ kind }) => draft.includes(PART_OF_MARKER[kind]) && !(hasManyVisits && kind === 'appointment'),
   );
   return flagsOf(markers, painChartAxis(draft.figures.range, chartWidth(draft)), FLAG_SPACING);
 }
@@ -58,12 +62,20 @@ function chartColumn(draft: Draft, width: number): Block {
   return stack(heading(title, remark, width), painChart(draft, width, `${title}. ${remark}.`));
 }
 
+export function oneLinePerDate(markers: readonly Marker[]): Pick<Marker, 'date' | 'text'>[] {
+  const texts = new Map<LocalDate, string[]>();
+  for (const { date, text } of markers) texts.set(date, [...(texts.get(date) ?? []), text]);
+  return Array.from(texts, ([date, ofDate]) => ({ date, text: ofDate.join('; ') }));
+}
+
 /** What the chart's numbers stand for, or null when that is too long for page 1. */
 export function flagKey({ flags, formats, width }: Draft): Text | null {
   const key: Text = flags.flatMap(({ number, markers }) => [
     number > 1 && ' · ',
     { bold: `${number}\u00a0` },
-    markers.map(({ date, text }) => `${text}, ${formats.day(date)}`).join('; '),
+    oneLinePerDate(markers)
+      .map(({ date, text }) => `${text}, ${formats.day(date)}`)
+      .join('; '),
   ]);
   return linesOf(key, width) <= MOST_LINES_OF_FLAGS ? key : null;
 }
@@ -103,7 +115,10 @@ export function painSection(draft: Draft): Section | null {
   const drawings = stack(sideBySide(...columns), gap(3), ...key, ...absences);
   const regions = hasBodyMap(draft) ? figures.heat : [];
   return {
-    rows: regions.map((region, rank) => regionLine(region, PIN_LETTERS[rank], draft)),
+    rows: regions.map((area, rank) => ({
+      ...regionLine(area, PIN_LETTERS[rank], draft),
+      name: regionName(area.region),
+    })),
     frame: (rows, isContinued) =>
       isContinued
         ? titled('Where', null, rows, width).frame(rows, true)

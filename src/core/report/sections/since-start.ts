@@ -1,10 +1,12 @@
 import { binsOf, fixedAxis } from '../../charts';
 import { startLabel } from '../../conditions';
 import { addDays, earlierOf, lengthInDays } from '../../time';
+import { capitalised } from '../../wording';
 import { coveredConditions, type Draft } from '../content';
 import { box, drawing, label, rule } from '../drawings/svg';
 import { heading, paragraph, sideBySide, stack, underRule, type Section } from '../layout/blocks';
 import { markup } from '../layout/markup';
+import { widthOf } from '../layout/text';
 
 const KEY_WIDTH = 140;
 const MOST_BARS = 12;
@@ -39,13 +41,16 @@ export function sinceStartSection({
   }));
   const bins = binsOf(painSinceStart, periods);
   if (bins.at(-1)?.count === 0) bins.pop();
+  // With every bar inside the report, the pain chart already says it all.
+  if (bins.every(({ to }) => to >= range.from)) return null;
 
   const chartWidth = width - KEY_WIDTH;
   const axis = fixedAxis([0, 10], BAR);
+  const isRoomy = widthOf(`Week ${bins.length * step.units}`) + 4 <= chartWidth / bins.length;
   const bars = bins.map(({ mean, to }, index) => {
     const x = (chartWidth * (index + 0.5)) / bins.length;
-    const number = String((index + 1) * step.units);
-    const under = label(number, x, HEIGHT - 2);
+    const number = (index + 1) * step.units;
+    const under = label(isRoomy ? `${capitalised(step.unit)} ${number}` : String(number), x, HEIGHT - 2);
     if (mean === null) return [label('–', x, BAR.bottom - 3), under];
     const y = axis.y(mean);
     return [

@@ -1,4 +1,4 @@
-import type { Bar, DateAxis, Line, Plot, ValueAxis } from '@/core/charts';
+import { isWholeMonth, type Bar, type DateAxis, type Line, type Plot, type ValueAxis } from '@/core/charts';
 import type { DateRange, Formats, LocalDate } from '@/core/time';
 
 /** One day, week or month of a series. With no entry its value is null, and its text says so. */
@@ -37,7 +37,7 @@ export function isOneDay({ from, to }: DateRange): boolean {
 export function periodName(period: DateRange, today: LocalDate, formats: Formats): string {
   const { from, to } = period;
   if (from === to) return formats.relativeDay(from, today);
-  if (from.endsWith('-01') && to.slice(8) >= '28') return formats.monthAndYear(from);
+  if (isWholeMonth(period)) return formats.monthAndYear(from);
   return from.slice(0, 4) === today.slice(0, 4)
     ? formats.range(period)
     : `${formats.day(from)} – ${formats.fullDate(to)}`;
