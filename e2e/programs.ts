@@ -24,6 +24,11 @@ export async function addProgram(page: Page, exercises: Record<string, Record<st
   await expect(heading(page, 'Today')).toBeVisible();
 }
 
+export async function pasteText(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Handout or message' }).fill(text);
+  await button(page, 'Read it').click();
+}
+
 /** Undo ignores the second half of a double tap, so the clock moves on first. */
 export async function undo(page: Page, scope: Pick<Page, 'getByRole'> = page) {
   await expect(button(scope, 'Undo')).toBeVisible();

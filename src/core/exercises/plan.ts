@@ -1,3 +1,4 @@
+import type { Attachment } from '@/core/records';
 import { eachDate, earlierOf, laterOf, type DateRange, type LocalDate } from '@/core/time';
 import type { Prescription } from './prescription';
 import {
@@ -24,11 +25,15 @@ export interface DatedPrescription {
   prescription: Prescription;
 }
 
+/** A stored file that is attached once its exercise is saved. */
+export type DraftPhoto = Pick<Attachment, 'name' | 'mime' | 'bytes' | 'hash'>;
+
 /** What the exercise form edits. */
 export interface ExerciseValue {
   name: string;
   videoLink: string | null;
   prescription: Prescription;
+  photos?: DraftPhoto[];
 }
 
 /** An exercise before it is stored. It starts with its first version. */
@@ -37,6 +42,7 @@ export interface ExerciseDraft {
   videoLink: string | null;
   until: LocalDate | null;
   versions: DatedPrescription[];
+  photos?: DraftPhoto[];
 }
 
 export type ProgramStatus = 'upcoming' | 'active' | 'paused' | 'ended' | 'archived';

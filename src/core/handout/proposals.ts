@@ -10,7 +10,7 @@ import type { HandoutExercise } from './sheet/exercises';
 /** What the person has said about one item of the preview. */
 export interface Decision {
   /** By the question's prompt. */
-  answers?: Record<string, Choice>;
+  answers?: Record<string, Choice | undefined>;
   /** By the place of the version in the draft. */
   edits?: Record<number, ExerciseValue>;
   isLeftOut?: boolean;
@@ -61,11 +61,12 @@ function matched(
 }
 
 function actionOf(
-  { name, videoLink, until, versions }: ExerciseDraft,
+  { name, videoLink, until, versions, photos }: ExerciseDraft,
   plan: ExercisePlan | null,
 ): Proposal['action'] {
   if (versions.length === 0) return 'over';
   if (!plan) return 'add';
+  if (photos?.length) return 'update';
   const isSame = versions.every(({ effectiveFrom, prescription }) =>
     deepEqual(prescription, versionOn(plan, effectiveFrom).prescription),
   );
@@ -83,11 +84,12 @@ function prescribed(
 ): Omit<Proposal, keyof Matched | 'key' | 'isLeftOut'> {
   const { exercise, asked } = withAnswers(read, answers, plan !== null);
   const dated = datesOf(exercise, calendar, plan ? versionOn(plan, calendar.start).prescription : undefined);
-  const { name, videoLink } = Object.values(edits)[0] ??
-    plan?.exercise ?? { name: read.name, videoLink: null };
+  const [edit] = Object.values(edits);
+  const { name, videoLink } = edit ?? plan?.exercise ?? { name: read.name, videoLink: null };
   const draft = {
     name,
     videoLink,
+    photos: edit?.photos,
     until: dated.until ?? plan?.exercise.until ?? null,
     versions: dated.versions.map((version, index) => ({
       ...version,
@@ -150,8 +152,31 @@ export function proposalsOf(
   return [...endings, ...prescriptions];
 }
 
-export function needsAnswer({ isLeftOut, match, asked }: Proposal): boolean {
-  return !isLeftOut && (match === 'undecided' || asked.some(({ answer }) => answer === null));
+export function needsAnswer({ isLeftOut, action, match, asked }: Proposal): boolean {
+  return (
+    !isLeftOut && action !== 'over' && (match === 'undecided' || asked.some(({ answer }) => answer === null))
+  );
+}
+
+/** The decisions that would give one exercise's answers to the others that were asked the same. */
+export function sharedAnswers(
+  from: Proposal,
+  all: Proposal[],
+  decisions: Record<string, Decision>,
+): Record<string, Decision> {
+  const given = new Map(
+    from.asked.flatMap(({ question, answer }) => (answer ? [[question.prompt, answer]] : [])),
+  );
+  const shared: Record<string, Decision> = {};
+  for (const { key, asked, isLeftOut } of given.size > 0 ? all : []) {
+    const prompts = asked
+      .filter(({ question, answer }) => !answer && given.has(question.prompt))
+      .map(({ question }) => question.prompt);
+    const answers = Object.fromEntries(prompts.map((prompt) => [prompt, given.get(prompt)]));
+    if (prompts.length > 0 && !isLeftOut)
+      shared[key] = { ...decisions[key], answers: { ...decisions[key]?.answers, ...answers } };
+  }
+  return shared;
 }
 
 export function changesProgram({ isLeftOut, action }: Proposal): boolean {

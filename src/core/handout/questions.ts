@@ -31,7 +31,7 @@ const USUAL_FREQUENCIES: Choice[] = [
 export const USUAL_HOURS = { first: '08:00', last: '20:00' };
 const HOURS_QUESTION: Question = {
   topic: 'hours',
-  prompt: 'Between which times, and do the rounds count?',
+  prompt: 'Do these rounds count in your percentage?',
   choices: [
     { label: 'Count every round', facts: { hours: USUAL_HOURS } },
     { label: 'Reminder only, not counted', facts: { hours: USUAL_HOURS, reminderOnly: true } },
@@ -147,7 +147,7 @@ export interface Asked {
 /** One answer can raise the next question: "3x" meant sets, so how often? `answers` are by prompt. */
 export function withAnswers(
   exercise: HandoutExercise,
-  answers: Record<string, Choice>,
+  answers: Record<string, Choice | undefined>,
   keepsSchedule: boolean,
   asked: Asked[] = [],
 ): { exercise: HandoutExercise; asked: Asked[] } {

@@ -14,6 +14,6 @@ export {
   updateExerciseFrom,
 } from './prescribing';
 export * from './overview';
-export { savePasted } from './pasting';
+export * from './pasting';
 export * from './programs';
 export * from './sessions';

@@ -1,15 +1,46 @@
-import { SOURCE_TEXT_LIMIT } from '@/core/exercises';
+import { inArray } from 'drizzle-orm';
+import { programStatusOn, SOURCE_TEXT_LIMIT, type ExercisePlan, type Program } from '@/core/exercises';
 import type { Proposal } from '@/core/handout';
 import type { LocalDate } from '@/core/time';
 import { Refusal } from '@/core/wording';
-import { exercises } from '../schema';
-import type { Tx } from '../store';
+import { attach } from '../attachments';
+import { exercises, programPauses, programs } from '../schema';
+import type { Db, Tx } from '../store';
+import { readPlansWhere } from './plans';
 import { addExercise, endExerciseFrom, updateExerciseFrom } from './prescribing';
-import { readProgram, saveProgram } from './programs';
+import { readProgram, readPrograms, saveProgram } from './programs';
 
 const BETWEEN_TEXTS = '\n\n———\n\n';
 
-export interface Pasted {
+export interface OpenPrograms {
+  programs: Program[];
+  plans: ExercisePlan[];
+}
+
+/** The programs that a text could change: the one given, or else all that are neither ended nor archived. */
+export async function readOpenPrograms(db: Db, today: LocalDate, onlyId?: string): Promise<OpenPrograms> {
+  const pauses = await db.select().from(programPauses);
+  const open = (await readPrograms(db)).filter((program) => {
+    const status = programStatusOn(
+      program,
+      pauses.filter(({ programId }) => programId === program.id),
+      today,
+    );
+    return onlyId ? program.id === onlyId : status !== 'ended' && status !== 'archived';
+  });
+  return {
+    programs: open,
+    plans: await readPlansWhere(
+      db,
+      inArray(
+        programs.id,
+        open.map(({ id }) => id),
+      ),
+    ),
+  };
+}
+
+interface Pasted {
   text: string;
   start: LocalDate;
   /** Only those that change the program. */
@@ -27,7 +58,8 @@ async function carryOut(
   if (!plan) return addExercise(tx, programId, draft);
   const { id } = plan.exercise;
   if (action === 'end') return endExerciseFrom(tx, id, start);
-  const { versions, ...described } = draft;
+  const { versions, photos = [], ...described } = draft;
+  for (const photo of photos) await attach(tx, id, photo);
   for (const { effectiveFrom, prescription } of versions)
     await updateExerciseFrom(tx, id, effectiveFrom, prescription);
   return tx.put(exercises, { id, ...described });

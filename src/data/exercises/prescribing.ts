@@ -10,6 +10,7 @@ import {
 } from '@/core/exercises';
 import { addDays, laterOf, type LocalDate } from '@/core/time';
 import { Refusal } from '@/core/wording';
+import { attach } from '../attachments';
 import { attachments, exercises, exerciseVersions, sessionEntries } from '../schema';
 import { isAmong, type Db, type Tx } from '../store';
 import { readExercisePlan } from './plans';
@@ -57,6 +58,7 @@ export async function addExercise(
   const { name, videoLink, until } = draft;
   await tx.put(exercises, { id, programId, name, videoLink, position, from, until });
   await tx.putAll(exerciseVersions, versions);
+  for (const photo of draft.photos ?? []) await attach(tx, id, photo);
   return id;
 }
 

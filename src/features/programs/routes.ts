@@ -4,6 +4,8 @@ declare module '@/state/routes' {
   interface RouteParams {
     Program: { id: string };
     ProgramForm: { id?: string } | undefined;
+    /** With `programId`, the text changes that program. */
+    PasteProgram: { programId?: string } | undefined;
     Exercise: { id: string };
     /** With `version`, the date of the version to correct. */
     ExerciseUpdate: { id: string; version?: string };
@@ -17,6 +19,7 @@ export const programsRoutes = defineRoutes(
     Programs: 'programs',
     Program: 'program/:id',
     ProgramForm: 'program-form',
+    PasteProgram: 'paste-program',
     Exercise: 'exercise/:id',
     ExerciseUpdate: 'exercise/:id/update',
     SessionLog: 'sessions/:date',

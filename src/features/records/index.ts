@@ -1,4 +1,5 @@
 export { Attachments } from './Attachments';
+export { AttachmentsCard } from './AttachmentsCard';
 export { DayRecords } from './DayRecords';
 export { NextAppointmentCard } from './NextAppointmentCard';
 export { recordsRoutes } from './routes';

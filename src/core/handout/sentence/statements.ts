@@ -42,7 +42,10 @@ function bracketOfName({ head, clauses: [first, second] }: Group): Clause | unde
 }
 
 function withoutLastBreaks(pieces: Piece[]): Piece[] {
-  return pieces.slice(0, pieces.findLastIndex(({ key }) => !/^[,;|(-]$/.test(key)) + 1 || undefined);
+  return pieces.slice(
+    0,
+    pieces.findLastIndex(({ key }) => !/^([,;|(-]|and|then)$/.test(key)) + 1 || undefined,
+  );
 }
 
 function statementOf(group: Group, pieces: Piece[], line: Line): Statement {

@@ -1,11 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { ExerciseValue } from '@/core/exercises';
+import type { DraftPhoto, ExerciseValue } from '@/core/exercises';
 import { exerciseFieldsOf } from '@/core/exercises/exercise-form';
+import { AttachmentsCard } from '@/features/records';
 import { useCloseGuard } from '@/state/leave-guard';
 import { Button } from '@/ui/Button';
 import { useFeedback } from '@/ui/feedback';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { Stack } from '@/ui/Stack';
+import { space } from '@/ui/theme';
 import { blankExerciseAfter, useExerciseForm } from './exercise-form';
 import { ExerciseFieldset } from './ExerciseFieldset';
 
@@ -36,10 +39,13 @@ export function ExerciseEditor({
   const form = useExerciseForm(value);
   const { isDirty, isSubmitting } = form.formState;
   const [added, setAdded] = useState<string[]>([]);
-  const close = useCloseGuard(isDirty, onClose);
+  const [photos, setPhotos] = useState(value.photos ?? []);
+  const close = useCloseGuard(isDirty || photos.length !== (value.photos?.length ?? 0), onClose);
+  const without = (photo: DraftPhoto): DraftPhoto[] => photos.filter(({ hash }) => hash !== photo.hash);
 
   const saveAndAdd = form.handleSubmit(async (saved) => {
-    if (!(await onSaveAndAdd?.(saved))) return;
+    if (!(await onSaveAndAdd?.({ ...saved, photos }))) return;
+    setPhotos([]);
     form.reset(exerciseFieldsOf(blankExerciseAfter(saved.prescription)));
     setAdded([...added, saved.name]);
     feedback.announce(`${saved.name} added`);
@@ -60,13 +66,21 @@ export function ExerciseEditor({
             label="Save exercise"
             grow
             busy={isSubmitting}
-            onPress={form.handleSubmit((saved) => onSave(saved))}
+            onPress={form.handleSubmit((saved) => onSave({ ...saved, photos }))}
           />
         </Row>
       }
     >
       <ExerciseFieldset key={added.length} form={form} />
       {children}
+      <Stack style={{ marginHorizontal: -space.page }}>
+        <AttachmentsCard
+          title="Photos"
+          attached={photos}
+          onAdd={(photo) => setPhotos([...without(photo), photo])}
+          onRemove={(photo) => setPhotos(without(photo))}
+        />
+      </Stack>
     </Sheet>
   );
 }

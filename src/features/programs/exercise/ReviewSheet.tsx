@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { prescriptionDifferences, versionOn, type ExercisePlan, type Prescription } from '@/core/exercises';
+import { versionOn, type ExercisePlan, type Prescription } from '@/core/exercises';
 import { laterOf, type LocalDate } from '@/core/time';
 import { readEffectOfVersion } from '@/data/exercises';
 import { useToday } from '@/state/moment';
@@ -8,10 +8,9 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/DateField';
 import { useFormats } from '@/ui/formats';
-import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { PrescriptionChanges } from '../PrescriptionChanges';
 import { figureText, fromDayText } from '../wording';
 
 interface ReviewSheetProps {
@@ -41,7 +40,6 @@ export function ReviewSheet({
     { effectiveFrom: from, prescription },
     today,
   );
-  const differences = prescriptionDifferences(versionOn(plan, from).prescription, prescription, formats);
   const nextChange = plan.versions.find(({ effectiveFrom }) => effectiveFrom > from);
   const changesFigure = effect && figureText(effect.before) !== figureText(effect.after);
 
@@ -58,18 +56,7 @@ export function ReviewSheet({
         />
       }
     >
-      {differences.map(({ aspect, before, after }) => (
-        <Row key={aspect} equal>
-          <Stack gap="none">
-            <Text variant="caption">{`${aspect} before`}</Text>
-            <Text color="ink2">{before ?? 'None'}</Text>
-          </Stack>
-          <Stack gap="none">
-            <Text variant="caption">{`${aspect} after`}</Text>
-            <Text strong>{after ?? 'None'}</Text>
-          </Stack>
-        </Row>
-      ))}
+      <PrescriptionChanges before={versionOn(plan, from).prescription} after={prescription} />
       {!corrected && (
         <DateField
           label="First day"

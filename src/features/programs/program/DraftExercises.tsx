@@ -11,13 +11,19 @@ import { ExerciseEditor } from '../editor/ExerciseEditor';
 import { prescriptionLines } from '../wording';
 
 interface DraftExercisesProps {
+  title?: string;
   exercises: ExerciseValue[];
   onChange(exercises: ExerciseValue[]): void;
   error?: string;
 }
 
 /** The exercises of a program that has not been saved yet. */
-export function DraftExercises({ exercises, onChange, error }: DraftExercisesProps): ReactElement {
+export function DraftExercises({
+  title = 'Exercises',
+  exercises,
+  onChange,
+  error,
+}: DraftExercisesProps): ReactElement {
   const formats = useFormats();
   const [editing, setEditing] = useState<ExerciseValue | 'new' | null>(null);
   const finish = (changed: ExerciseValue[]): void => {
@@ -26,7 +32,7 @@ export function DraftExercises({ exercises, onChange, error }: DraftExercisesPro
   };
 
   return (
-    <Card title="Exercises">
+    <Card title={title}>
       {exercises.map((exercise, index) => (
         <ListRow
           key={index}

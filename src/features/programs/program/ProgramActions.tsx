@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -48,6 +49,11 @@ export function ProgramActions({
     <Card list>
       {!isArchived && (
         <>
+          <ListRow
+            icon={ClipboardPaste}
+            title="Paste an update"
+            onPress={() => navigator.navigate('PasteProgram', { programId: id })}
+          />
           <ListRow icon={Pause} title="Pause" onPress={onPause} />
           <ListRow icon={Archive} title="Archive" onPress={archive} />
         </>

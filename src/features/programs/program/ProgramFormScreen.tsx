@@ -1,40 +1,27 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { ExerciseValue, Program } from '@/core/exercises';
-import { ProgramFormSchema, type ProgramFields } from '@/core/exercises/program-form';
 import { addExerciseFrom, readProgram, saveProgram } from '@/data/exercises';
 import { useLeaveGuard } from '@/state/leave-guard';
-import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Gone } from '../Gone';
 import { DraftExercises } from './DraftExercises';
 import { useDatesCheck } from './dates-check';
+import { useProgramForm } from './program-form';
 import { ProgramDetailsFields } from './ProgramDetailsFields';
-
-const NEW_PROGRAM = {
-  name: 'My exercises',
-  prescribedBy: null,
-  conditionId: null,
-  endDate: null,
-  trackFrom: null,
-  remindersOn: false,
-};
 
 function ProgramForm({ saved }: { saved: Program | null }): ReactElement {
   const navigator = useNavigator();
   const save = useSave();
-  const today = useToday();
   const confirmDates = useDatesCheck();
   const [exercises, setExercises] = useState<ExerciseValue[]>([]);
-  const { control, handleSubmit, formState } = useForm<ProgramFields>({
-    defaultValues: saved ?? { ...NEW_PROGRAM, startDate: today },
-    resolver: valibotResolver(ProgramFormSchema),
-  });
+  const { control, handleSubmit, formState } = useProgramForm(saved);
   const leave = useLeaveGuard(formState.isDirty || exercises.length > 0);
 
   const submit = handleSubmit(async (fields) => {
@@ -55,6 +42,16 @@ function ProgramForm({ saved }: { saved: Program | null }): ReactElement {
       onBack={navigator.goBack}
       footer={<Button label="Save program" busy={formState.isSubmitting} onPress={submit} />}
     >
+      {!saved && exercises.length === 0 && (
+        <Card list>
+          <ListRow
+            icon={ClipboardPaste}
+            title="Paste it instead"
+            detail="From a handout or a message"
+            onPress={() => navigator.replace('PasteProgram')}
+          />
+        </Card>
+      )}
       {!saved && (
         <DraftExercises
           exercises={exercises}

@@ -17,35 +17,13 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { AdherenceCard } from '../AdherenceCard';
 import { Gone } from '../Gone';
+import { PastedText } from '../PastedText';
 import { PausedBanner, PausesCard } from '../PauseParts';
 import { PauseSheet, type PauseTarget } from '../PauseSheet';
 import { ShortList } from '../ShortList';
 import { countedPeriod, figureText, programDates } from '../wording';
 import { ProgramActions } from './ProgramActions';
 import { ProgramExercises } from './ProgramExercises';
-
-function PastedText({ text }: { text: string }): ReactElement {
-  const [isShown, setShown] = useState(false);
-  return (
-    <Card
-      title="Pasted text"
-      aside={
-        <Button
-          label={isShown ? 'Hide' : 'Show'}
-          spokenLabel={`${isShown ? 'Hide' : 'Show'} the pasted text`}
-          variant="plain"
-          onPress={() => setShown(!isShown)}
-        />
-      }
-    >
-      {isShown && (
-        <Text variant="secondary" color="ink" selectable>
-          {text}
-        </Text>
-      )}
-    </Card>
-  );
-}
 
 export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>): ReactElement | null {
   const today = useToday();

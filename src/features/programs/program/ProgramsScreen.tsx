@@ -1,8 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { capitalised, joinDetails } from '@/core/wording';
 import { readProgramsOverview, type ProgramSummary } from '@/data/exercises';
+import { ProgressEntryCard } from '@/features/progress';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { useNavigator } from '@/state/routes';
@@ -11,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useFormats } from '@/ui/formats';
 import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -82,7 +85,15 @@ export function ProgramsScreen(): ReactElement {
           {current.map((summary) => (
             <ProgramCard key={summary.program.id} summary={summary} />
           ))}
-
+          <Card list>
+            <ListRow
+              icon={ClipboardPaste}
+              title="Paste a program"
+              detail="From a handout or a message"
+              onPress={() => navigator.navigate('PasteProgram')}
+            />
+          </Card>
+          <ProgressEntryCard />
           {over.length > 0 && <SectionHeader title="Earlier programs" />}
           {over.map((summary) => (
             <ProgramCard key={summary.program.id} summary={summary} />

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+
+export function PastedText({ text }: { text: string }): ReactElement {
+  const [isShown, setShown] = useState(false);
+  return (
+    <Card
+      title="Pasted text"
+      aside={
+        <Button
+          label={isShown ? 'Hide' : 'Show'}
+          spokenLabel={`${isShown ? 'Hide' : 'Show'} the pasted text`}
+          variant="plain"
+          onPress={() => setShown(!isShown)}
+        />
+      }
+    >
+      {isShown && (
+        <Text variant="secondary" color="ink" selectable>
+          {text}
+        </Text>
+      )}
+    </Card>
+  );
+}
