@@ -13,7 +13,7 @@ import { seedDemo } from './demo';
 import { deleteAll, eraseHereToo, finishErasing } from './erase';
 import { onboarded } from './profile';
 import { allTables } from './store';
-import { connectICloud, acceptFolder, stopSyncing } from './sync/choices';
+import { connectICloud, connectWebDav, acceptFolder, stopSyncing } from './sync/choices';
 
 async function twoDevicesWithData(kind: 'webdav' | 'icloud') {
   const cloud = memoryCloud(kind);
@@ -215,6 +215,24 @@ test('a device that deleted before it ever synced does not erase the folder that
   const tablet = await syncingDevice(cloud);
   await deleteAndSync(tablet);
   expect(await tablet.asked()).toEqual(['old']);
+});
+
+test('a delete also erases the iCloud copy that was left for a server, and iCloud then stays off', async () => {
+  const [iCloud, server] = [memoryCloud('icloud'), memoryCloud('webdav')];
+  const device = await connectedDevice(iCloud, {
+    wrap: (parts) => ({ ...parts, webDav: () => server.transport }),
+  });
+  await device.ask('old').then(device.sync);
+  await connectWebDav(device.engine, CREDENTIALS).then(device.sync);
+  const changeFiles = () => [iCloud, server].map((cloud) => cloud.namesLike('changes').length);
+  expect(changeFiles()).toEqual([1, 1]);
+
+  iCloud.isOnline = false;
+  await deleteAndSync(device);
+  expect([changeFiles(), device.kept.activity.phase]).toEqual([[1, 0], 'failed']);
+  iCloud.isOnline = true;
+  await device.ask('new').then(device.sync).then(device.sync);
+  expect([changeFiles(), (await device.link()).isOn, device.kept.secret]).toEqual([[0, 0], false, null]);
 });
 
 test('iCloud that was turned off stays off after a delete', async () => {

@@ -3,13 +3,16 @@ import { FIRST_GENERATION, GenerationSchema, isLater, type Folder, type Generati
 import { SyncFailure } from './transport';
 
 const PlaceSchema = v.object({ generation: GenerationSchema, vaults: v.array(v.string()) });
+const MemberSchema = v.object({ ...PlaceSchema.entries, erasing: v.boolean() });
 
 /** All that a device remembers about its sync folder, secrets aside. It is the one thing that outlives a delete-all. */
 export const SyncLinkSchema = v.object({
   target: v.picklist(['icloud', 'webdav']),
   isOn: v.boolean(),
   /** Null until the folder has been reached. `erasing` holds from a delete-all until the folder is purged. */
-  member: v.nullable(v.object({ ...PlaceSchema.entries, erasing: v.boolean() })),
+  member: v.nullable(MemberSchema),
+  /** The iCloud folder that this device left for a server. A delete-all erases it last, and then turns iCloud off. */
+  leftICloud: v.nullable(MemberSchema),
   /** Nothing is sent or taken until the person answers. */
   question: v.nullable(
     v.object({ ...PlaceSchema.entries, kind: v.picklist(['erased-elsewhere', 'other-account']) }),
@@ -23,7 +26,7 @@ export type Member = NonNullable<SyncLink['member']>;
 export type SyncQuestion = NonNullable<SyncLink['question']>;
 
 export function newLink(target: SyncTarget, isOn = true): SyncLink {
-  return { target, isOn, member: null, question: null, lastSync: null };
+  return { target, isOn, member: null, leftICloud: null, question: null, lastSync: null };
 }
 
 export function activeTarget({ target, isOn }: SyncLink, hasICloud: boolean): SyncTarget | null {
@@ -82,13 +85,21 @@ export function afterAccepting(link: SyncLink): SyncLink {
 
 /** iCloud needs no secret, so it carries on. A WebDAV link ends with its secrets. */
 export function afterErased(link: SyncLink): SyncLink {
-  if (link.target === 'webdav') return newLink('webdav', false);
-  return { ...link, member: link.member && { ...link.member, erasing: false }, lastSync: null };
+  const { target, member, leftICloud } = link;
+  if (target === 'webdav') {
+    const next = leftICloud?.erasing
+      ? { ...newLink('icloud'), member: leftICloud }
+      : newLink('webdav', false);
+    return { ...next, leftICloud };
+  }
+  if (leftICloud) return newLink('icloud', false);
+  return { ...link, member: member && { ...member, erasing: false }, lastSync: null };
 }
 
 /** Only a device that has reached the folder and still syncs with it may erase it. */
 export function afterDeleteAll(link: SyncLink, newId: () => string): SyncLink {
-  if (!link.isOn || !link.member) return afterErased(newLink(link.target, link.isOn));
-  const generation = generationAfter(link.member.generation, newId());
-  return { ...newLink(link.target), member: { ...link.member, generation, erasing: true } };
+  const erasing = (member: Member | null): Member | null =>
+    member && { ...member, generation: generationAfter(member.generation, newId()), erasing: true };
+  const next = { ...newLink(link.target, link.isOn), leftICloud: erasing(link.leftICloud) };
+  return link.isOn && link.member ? { ...next, member: erasing(link.member) } : afterErased(next);
 }

@@ -40,8 +40,10 @@ export function connectWebDav(engine: SyncEngine, credentials: Credentials): Pro
       const before = await syncLink.read(tx);
       if (before.target === 'webdav' && before.member?.vaults.includes(keyCheck)) return before;
       await forgetAllFiles(tx);
-      await syncLink.write(tx, newLink('webdav', false));
-      return newLink('webdav');
+      const leftICloud = before.target === 'icloud' ? before.member : before.leftICloud;
+      const next = { ...newLink('webdav', false), leftICloud };
+      await syncLink.write(tx, next);
+      return next;
     });
     await engine.secrets.write(JSON.stringify(credentials));
     await engine.store.write((tx) => syncLink.write(tx, { ...link, isOn: true }));

@@ -65,7 +65,11 @@ export function createSyncEngine(device: SyncDevice): SyncEngine {
       seal,
       onProgress: (progress) => device.onActivity({ phase: 'running', progress }),
     });
-    if (link.member?.erasing) await forgetUnusedSecrets(device);
+    if (link.member?.erasing) {
+      await forgetUnusedSecrets(device);
+      // The server's copy is erased, and the one left in iCloud is next.
+      if (target === 'webdav' && link.leftICloud) return attempt();
+    }
     return { phase: 'finished', unread };
   }
 

@@ -102,7 +102,7 @@ export async function syncOnce(connection: Connection): Promise<Unread[]> {
     // Without its key check, the folder can be set up again under a new code.
     if (isEncrypted) await removeAll(run, folder.vaults.map(fileNames.vault));
     await run.store.write((tx) => updateLink(tx, afterErased));
-    if (isEncrypted) return [];
+    if (isEncrypted || !(await run.store.read(syncLink.read)).isOn) return [];
   }
 
   const [vault] = member.vaults;

@@ -47,8 +47,8 @@ export const PRIVACY_POLICY: { heading: string; points: string[] }[] = [
     heading: 'After you delete all data',
     points: [
       'Entries, edit history, settings, attached files, reports, the database’s copy, sync secrets and reminders are erased from this device.',
-      'The sync folder is emptied, now or when it can next be reached; the sync secrets stay until then. Only markers with no content remain, which make your other devices ask before they erase their own data.',
-      'Out of the app’s reach: files that you shared, the phone’s own backups, your server’s trash or old versions, and the data in Apple Health or Health Connect.',
+      'With sync on, the sync folder is emptied, now or when it can next be reached, and so is an iCloud folder that you left for a server; the sync secrets stay until then. Only markers with no content remain, which make your other devices ask before they erase their own data.',
+      'Out of the app’s reach: a cloud copy that you stopped syncing with, files that you shared, the phone’s own backups, your server’s trash or old versions, and the data in Apple Health or Health Connect.',
     ],
   },
 ];

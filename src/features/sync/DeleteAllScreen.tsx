@@ -17,11 +17,15 @@ import { useSyncFacts } from './facts';
 const CONFIRMATION = 'DELETE';
 
 function fateOfCloudCopy({ target, link }: SyncFacts): string {
-  if (!target || !link.member) {
+  const syncedWith = link.member && target;
+  const places = [
+    syncedWith === 'webdav' && 'on your server',
+    (syncedWith === 'icloud' || link.leftICloud) && 'in iCloud',
+  ].filter(Boolean);
+  if (places.length === 0)
     return 'This device isn’t syncing. If you have a cloud copy, it stays unless you turn sync on first.';
-  }
-  const place = target === 'icloud' ? 'in iCloud' : 'on your server';
-  return `The copy ${place} is erased too, now or when it can next be reached. Your other devices will ask before erasing their own.`;
+  const stays = syncedWith ? '' : ' Sync with your server is off, so its copy stays.';
+  return `The copy ${places.join(' and ')} is erased too, now or when it can next be reached. Your other devices will ask before erasing their own.${stays}`;
 }
 
 export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>): ReactElement {
