@@ -97,10 +97,7 @@ export function readQuestionsAskedOn(db: Db, date: LocalDate): Promise<Question[
 }
 
 /** Without an id, it is a new question. */
-export function saveQuestion(
-  tx: Tx,
-  { id, ...fields }: Omit<Question, 'id' | 'addedAt'> & { id?: string },
-): Promise<void> {
+export function saveQuestion(tx: Tx, { id, ...fields }: Partial<Omit<Question, 'addedAt'>>): Promise<void> {
   return tx.put(questions, id ? { ...fields, id } : { ...fields, id: tx.newId(), addedAt: tx.moment.now });
 }
 

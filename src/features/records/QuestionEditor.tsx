@@ -13,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
+import { editedValues } from './edited-values';
 
 const FormSchema = v.omit(QuestionSchema, ['id', 'addedAt']);
 type FormValues = v.InferOutput<typeof FormSchema>;
@@ -31,11 +32,13 @@ export function QuestionEditor({
     defaultValues: { text, askedOn, answer },
     resolver: valibotResolver(FormSchema),
   });
+  const { dirtyFields } = formState;
   const isAsked = useWatch({ control, name: 'askedOn' }) !== null;
   const close = useCloseGuard(formState.isDirty, onClose);
 
   const submit = handleSubmit(async (entered) => {
-    if (await save((tx) => saveQuestion(tx, { ...entered, id }), { announce: 'Question saved' })) onClose();
+    const edited = id ? { ...editedValues(entered, dirtyFields), askedOn: entered.askedOn, id } : entered;
+    if (await save((tx) => saveQuestion(tx, edited), { announce: 'Question saved' })) onClose();
   });
   const remove = async (questionId: string): Promise<void> => {
     if (await save((tx) => deleteQuestion(tx, questionId), { toast: 'Question deleted' })) onClose();

@@ -30,6 +30,7 @@ import { TimeField } from '@/ui/TimeField';
 import { bound } from '@/ui/bound';
 import { Attachments } from './Attachments';
 import { AttachmentsCard } from './AttachmentsCard';
+import { editedValues } from './edited-values';
 import { ZoneField } from './ZoneField';
 
 const FormSchema = v.omit(CareRecordSchema, ['id', 'at']);
@@ -75,6 +76,7 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
     defaultValues: values,
     resolver: valibotResolver(FormSchema),
   });
+  const { dirtyFields } = formState;
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
   const [newFiles, setNewFiles] = useState<StoredFile[]>([]);
   const leave = useLeaveGuard(formState.isDirty || newFiles.length > 0);
@@ -84,7 +86,8 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
     const saved = await save(
       async (tx) => {
         const recordId = id ?? tx.newId();
-        await saveRecord(tx, { ...entered, id: recordId });
+        const stored = await readRecord(tx, recordId);
+        await saveRecord(tx, { ...entered, ...stored, ...editedValues(entered, dirtyFields), id: recordId });
         for (const file of newFiles) await attach(tx, recordId, file);
         return recordId;
       },

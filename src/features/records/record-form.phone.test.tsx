@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { newLink } from '@/core/sync/link';
+import { records } from '@/data/schema';
 import { syncLink } from '@/data/sync/link';
 import { PATIENCE, press, see, startFresh } from '@test/phone/app';
 
@@ -58,6 +59,21 @@ test('a file that is not here is waited for while sync is on, and otherwise says
   await see('Waiting for file');
   await setSync(false);
   await see(/Not on this device. Restore a full backup/);
+});
+
+test('a note that arrives by sync while the form is open survives the save', async () => {
+  await press('Save');
+  await press('Edit');
+  await fireEvent.changeText(await screen.findByLabelText(/^Provider or place/, {}, PATIENCE), 'Riverside');
+  const { store } = services;
+  const readAll = () => store.read((db) => db.select().from(records));
+  const [{ id }] = await readAll();
+  await act(() => store.write((tx) => tx.put(records, { id, notes: 'From the tablet' })));
+  await press('Save');
+  await waitFor(
+    async () => expect(await readAll()).toMatchObject([{ place: 'Riverside', notes: 'From the tablet' }]),
+    PATIENCE,
+  );
 });
 
 test('a HEIC photo that the picker calls a JPEG is shared as what it is', async () => {
