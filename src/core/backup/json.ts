@@ -15,7 +15,7 @@ import {
 } from './format';
 
 const ROWS_PER_LINK = 1000;
-const PARSED_AT_ONCE = 256 * 1024;
+const PARSED_AT_ONCE = 128 * 1024;
 
 export const NOT_A_BACKUP = 'This file is not a backup or an export from this app.';
 export const FROM_NEWER_VERSION =
@@ -23,10 +23,12 @@ export const FROM_NEWER_VERSION =
 export const ALTERED = 'This file was altered or damaged after it was made. Use an untouched copy.';
 
 const HeaderSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT), version: v.number() });
+/** Its rows are checked later, a batch at a time. */
+const LongListSchema = v.custom<unknown[]>(Array.isArray);
 const BodySchema = v.object({
   exportedAt: v.pipe(v.string(), v.isoTimestamp()),
-  tables: v.record(v.string(), v.array(v.unknown())),
-  healthDays: v.array(HealthDaySchema),
+  tables: v.record(v.string(), LongListSchema),
+  healthDays: LongListSchema,
   checksum: v.string(),
 });
 
@@ -127,17 +129,18 @@ export async function readBackupJson(
   if (!v.is(BodySchema, parsed)) throw new Refusal(ALTERED);
 
   const checksum = createChecksum(sha256, parsed.exportedAt);
-  for (const [name, rows] of Object.entries(parsed.tables)) {
+  const checkList = async (name: string, rows: unknown[], schema: v.GenericSchema): Promise<void> => {
     for (const batch of inBatches(rows, ROWS_PER_LINK)) {
-      if (!v.is(v.array(BackupRowSchema), batch)) throw new Refusal(ALTERED);
+      if (!v.is(v.array(schema), batch)) throw new Refusal(ALTERED);
       await checksum.add(name, batch);
     }
-  }
-  for (const batch of inBatches(parsed.healthDays, ROWS_PER_LINK)) await checksum.add('healthDays', batch);
+  };
+  for (const [name, rows] of Object.entries(parsed.tables)) await checkList(name, rows, BackupRowSchema);
+  await checkList('healthDays', parsed.healthDays, HealthDaySchema);
   if (checksum.value() !== parsed.checksum) throw new Refusal(ALTERED);
   return {
     exportedAt: Date.parse(parsed.exportedAt),
     tables: parsed.tables as Backup['tables'],
-    healthDays: parsed.healthDays,
+    healthDays: parsed.healthDays as Backup['healthDays'],
   };
 }

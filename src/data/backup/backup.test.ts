@@ -5,8 +5,9 @@ import { BackupRowSchema, openBackup } from '@/core/backup';
 import { attachmentPath } from '@/core/records';
 import { attach, storeFile } from '../attachments';
 import { seedDemo } from '../demo';
+import { deleteProgram } from '../exercises';
 import { deleteRecord, readRecord } from '../records';
-import { changes, checkIns, medications, painMarks, programs, records } from '../schema';
+import { changes, checkIns, exercises, medications, painMarks, programs, records } from '../schema';
 import { syncedTables } from '../schema/synced-table';
 import { allTables, readRivals } from '../store';
 import { makeJsonExport } from './export';
@@ -93,6 +94,19 @@ test('rows deleted since the backup are listed, and come back with their files o
   expect(deletedSince.map(({ values }) => values.title)).toEqual(['MRI, left knee']);
   expect(await mriOn(phone)).toBeNull();
   await restoreOn(phone, backup, () => true);
+  expect(await everythingOn(phone)).toEqual(before);
+});
+
+test('a deleted program comes back with its exercises’ photos', async () => {
+  const phone = await phoneWithHistory();
+  const [exercise] = await phone.store.read((db) => db.select().from(exercises));
+  const photo = await storeFile(pdfOf('photo'), phone.files, sha256);
+  await phone.store.write((tx) => attach(tx, exercise.id, photo));
+  const [backup, before] = [await backUp(phone), await everythingOn(phone)];
+  await phone.store.write((tx) => deleteProgram(tx, exercise.programId));
+  expect(strFromU8(await backUp(phone), true)).not.toContain('1.4 photo');
+  const { deletedSince } = await restoreOn(phone, backup, () => true);
+  expect(deletedSince.map(({ noun }) => noun)).toEqual(['program']);
   expect(await everythingOn(phone)).toEqual(before);
 });
 

@@ -1,21 +1,20 @@
-import { and, count, eq, getTableName, gt } from 'drizzle-orm';
+import { count, eq, getTableName, sql } from 'drizzle-orm';
 import {
   backupRowOf,
   packBackup,
-  refuseOversizedBackup,
   writeBackupJson,
   type Backup,
   type BackupRow,
   type Sha256,
 } from '@/core/backup';
-import type { OnProgress } from '@/core/batches';
+import { breathe, inBatches, type OnProgress } from '@/core/batches';
 import type { RowRules } from '@/core/changes';
-import { attachmentPath, type Attachment } from '@/core/records';
+import { ATTACHMENT_FOLDER, attachmentPath, type Attachment } from '@/core/records';
 import type { FileStorage, OutgoingFile } from '@/core/storage';
 import { readHealthDays } from '../health';
 import { attachments, changes, painMarks } from '../schema';
 import { syncedTables } from '../schema/synced-table';
-import { readHistories, type Db, type Store } from '../store';
+import { readHistories, type Db, type Histories, type Store } from '../store';
 import { FAMILY, rowKey } from './family';
 
 const ROWS_PER_PAGE = 2000;
@@ -30,28 +29,31 @@ async function readTable(
   db: Db,
   table: string,
   rules: RowRules,
-  onChangesRead: (count: number) => void,
+  onRowsRead: (count: number) => void,
 ): Promise<BackupRow[]> {
+  const rowIds = db
+    .selectDistinct({ id: changes.rowId })
+    .from(changes)
+    .where(eq(changes.table, table))
+    .orderBy(changes.rowId)
+    .as('rowIds');
+  const [found] = await db.select({ list: sql<string>`json_group_array(${rowIds.id})` }).from(rowIds);
+  const pages = inBatches(JSON.parse(found?.list ?? '[]') as string[], ROWS_PER_PAGE);
   const rows: BackupRow[] = [];
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const page: { id: string }[] = await db
-      .selectDistinct({ id: changes.rowId })
-      .from(changes)
-      .where(and(eq(changes.table, table), gt(changes.rowId, after)))
-      .orderBy(changes.rowId)
-      .limit(ROWS_PER_PAGE);
-    const histories = await readHistories(
-      db,
-      table,
-      page.map(({ id }) => id),
-    );
+  const convert = (histories: Histories): void => {
     for (const [id, history] of histories) {
       const row = backupRowOf(id, history, rules);
       if (row) rows.push(row);
     }
-    onChangesRead(histories.size);
-    after = page[ROWS_PER_PAGE - 1]?.id;
+    onRowsRead(histories.size);
+  };
+  // The database's thread reads one page while this one converts the page before.
+  let read: Histories = new Map();
+  for (const page of pages) {
+    const earlier = read;
+    [read] = await Promise.all([readHistories(db, table, page), breathe().then(() => convert(earlier))]);
   }
+  convert(read);
   return rows;
 }
 
@@ -63,8 +65,8 @@ export async function readBackup(db: Db, onProgress?: OnProgress): Promise<Backu
   for (const { name, isParent, parentKeysOf } of FAMILY) {
     const rules = syncedTables.get(name)?.rules;
     if (!rules) throw new Error(`${name} is not a synced table.`);
-    const rows = await readTable(db, name, rules, (changesRead) =>
-      onProgress?.((read += changesRead) / (total || 1)),
+    const rows = await readTable(db, name, rules, (rowsRead) =>
+      onProgress?.((read += rowsRead) / (total || 1)),
     );
     tables[name] = rows.filter((row) => {
       // A deleted row leaves only its id, but a pain mark's id says where it hurt.
@@ -106,28 +108,25 @@ export async function makeJsonExport(
   return { name: `${stem}.json`, mime: 'application/json', bytes: json };
 }
 
-/** `filesLeftOut` counts attachments whose files have not yet reached this device by sync. */
+/** `filesLeftOut` counts attachments whose files are not on this device. */
 export async function makeBackup(
   services: BackupServices,
   onProgress?: OnProgress,
 ): Promise<OutgoingFile & { filesLeftOut: number }> {
-  const { backup, json, stem } = await readJson(services, onProgress);
+  const { files } = services;
+  const { backup, json, stem } = await readJson(services, (done) => onProgress?.(0.8 * done));
   const attached = attachedIn(backup);
-  // A kilobyte each is ample for the zip's own headers.
-  refuseOversizedBackup(
-    attached.reduce((sum, { bytes }) => sum + bytes + 1024, json.length + 1024),
-    'Your entries and files come to',
+  const here = new Set(await files.list(ATTACHMENT_FOLDER));
+  const present = attached.filter(({ hash }) => here.has(hash));
+  const bytes = await packBackup(
+    json,
+    present.map((file) => ({ ...file, read: () => files.read(attachmentPath(file.hash)) })),
+    (done) => onProgress?.(0.8 + 0.2 * done),
   );
-  const present = [];
-  for (const { hash, mime } of attached) {
-    const path = attachmentPath(hash);
-    if (await services.files.has(path))
-      present.push({ hash, mime, content: await services.files.read(path) });
-  }
   return {
     name: `${stem}-backup.zip`,
     mime: 'application/zip',
-    bytes: packBackup(json, present),
+    bytes,
     filesLeftOut: attached.length - present.length,
   };
 }

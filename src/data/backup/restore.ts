@@ -95,14 +95,15 @@ export async function previewRestore(
   await store.read(async (db) => {
     for await (const { kin, table, rows } of compareInBatches(db, backup, onProgress)) {
       for (const { row, history } of rows) {
+        const key = rowKey(kin.name, row.id);
+        const wentWithParent = kin.parentKeysOf(row).some((parent) => deletedKeys.has(parent));
+        if (wentWithParent && kin.isParent) deletedKeys.add(key);
         if (history.length === 0) {
           tally('added', kin.noun, row.deleted ? 0 : 1);
         } else if (wasDeletedSince(row, history)) {
-          const key = rowKey(kin.name, row.id);
           deletedKeys.add(key);
           // A child that went with its parent comes back with it, and is not listed.
-          if (!kin.parentKeysOf(row).some((parent) => deletedKeys.has(parent)))
-            preview.deletedSince.push({ key, noun: kin.noun, values: valuesOf(row) });
+          if (!wentWithParent) preview.deletedSince.push({ key, noun: kin.noun, values: valuesOf(row) });
         } else {
           const news = changesToRestore(row, kin.name, history, () => 'preview');
           if (news.length === 0) continue;
@@ -145,12 +146,11 @@ export async function restore(
       const [news, revived]: [Change[], (Fields & { id: string })[]] = [[], []];
       for (const { row, history } of rows) {
         const key = rowKey(kin.name, row.id);
-        if (!wasDeletedSince(row, history)) {
-          news.push(...changesToRestore(row, kin.name, history, tx.newId));
-        } else if ([key, ...kin.parentKeysOf(row)].some((chosen) => returning.has(chosen))) {
-          returning.add(key);
-          revived.push({ ...valuesOf(row), id: row.id });
-        }
+        const isReturning = [key, ...kin.parentKeysOf(row)].some((chosen) => returning.has(chosen));
+        // An exercise is not marked when its program is deleted, but its photos are.
+        if (isReturning && kin.isParent) returning.add(key);
+        if (!wasDeletedSince(row, history)) news.push(...changesToRestore(row, kin.name, history, tx.newId));
+        else if (isReturning) revived.push({ ...valuesOf(row), id: row.id });
       }
       await tx.merge(news);
       await tx.putAll(table.table, revived);

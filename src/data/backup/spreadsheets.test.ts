@@ -5,7 +5,7 @@ import { readDiary, readImportFile } from '@/core/import';
 import { addDays } from '@/core/time';
 import { seedDemo } from '../demo';
 import { importDiary } from '../diary-import';
-import { checkIns } from '../schema';
+import { checkIns, exerciseVersions } from '../schema';
 import { makeSpreadsheet, SPREADSHEETS } from './spreadsheets';
 
 const sheetFrom = ({ store }, title) =>
@@ -81,6 +81,20 @@ test('the check-in table imports back unchanged', async () => {
     }),
     { seed: 1, numRuns: 60 },
   );
+});
+
+test('a dose keeps the time at which it was taken after a move, and a session its prescription', async () => {
+  const phone = await testServices('2026-04-27 09:00');
+  await seedDemo(phone.store);
+  const doses = cellsOf(await sheetFrom(phone, 'Logged doses'));
+  jest.spyOn(phone.clock, 'zone').mockReturnValue('America/New_York');
+  expect(cellsOf(await sheetFrom(phone, 'Logged doses'))).toEqual(doses);
+
+  await phone.store.write(async (tx) => {
+    const versions = await tx.select().from(exerciseVersions).orderBy(exerciseVersions.effectiveFrom);
+    await tx.remove(exerciseVersions, versions.at(-1).id);
+  });
+  expect(cellsOf(await sheetFrom(phone, 'Exercise sessions')).filter((cells) => !cells[3])).toEqual([]);
 });
 
 test('every table of the demo has rows that fit its header', async () => {

@@ -66,13 +66,20 @@ const sessionSheet: Spreadsheet = {
     'moved from',
   ],
   read: async (db) => {
-    const versions = await db.select().from(exerciseVersions);
-    const prescriptions = new Map(
-      versions.map((version) => [
-        `${version.exerciseId} ${version.effectiveFrom}`,
-        prescriptionText(version.prescription),
-      ]),
-    );
+    const versions = new Map<string, { from: string; text: string }[]>();
+    for (const version of await db
+      .select()
+      .from(exerciseVersions)
+      .orderBy(asc(exerciseVersions.effectiveFrom))) {
+      const own = versions.get(version.exerciseId) ?? [];
+      own.push({ from: version.effectiveFrom, text: prescriptionText(version.prescription) });
+      versions.set(version.exerciseId, own);
+    }
+    // The version that was logged may since have been removed, or have had its date corrected.
+    const prescriptionOn = (exerciseId: string, date: string): string | null => {
+      const own = versions.get(exerciseId) ?? [];
+      return (own.findLast(({ from }) => from <= date) ?? own[0])?.text ?? null;
+    };
     const rows = await db
       .select({ entry: sessionEntries, exercise: exercises.name, program: programs.name })
       .from(sessionEntries)
@@ -85,7 +92,7 @@ const sessionSheet: Spreadsheet = {
         entry.movedTo ?? entry.date,
         program,
         exercise,
-        prescriptions.get(`${entry.exerciseId} ${entry.versionFrom}`) ?? null,
+        prescriptionOn(entry.exerciseId, entry.versionFrom ?? entry.date),
         entry.round ?? 'extra',
         entry.result,
         entry.painDuring,
@@ -108,7 +115,7 @@ const doseSheet: Spreadsheet = {
       .leftJoin(doseNotes, eq(doseNotes.id, doseEntries.id))
       .orderBy(asc(doseEntries.date), asc(doseEntries.time));
     return rows.map(({ dose, medicine, note }) => {
-      const taken = dose.takenAt === null ? null : wallClockAt(dose.takenAt, db.moment.zone);
+      const taken = dose.takenAt === null ? null : wallClockAt(dose.takenAt, dose.zone);
       const reason = dose.reason && DOSE_SKIP_REASON_WORDS[dose.reason];
       return [
         dose.date,

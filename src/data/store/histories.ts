@@ -1,4 +1,4 @@
-import { and, eq, getTableName } from 'drizzle-orm';
+import { and, eq, getTableName, sql } from 'drizzle-orm';
 import { foldRow, rivalsOf, type Change, type Fields } from '@/core/changes';
 import { changes, rivals } from '../schema/log';
 import type { FieldOf, SyncedTable, TableWithId } from '../schema/synced-table';
@@ -8,13 +8,19 @@ import type { Db } from './types';
 /** Each row's changes, by row id. */
 export type Histories = Map<string, Change[]>;
 
+/** One text crosses from the database's thread much faster than thousands of cells. */
+const CHANGE_AS_JSON = sql`printf('{"id":%s,"table":%s,"rowId":%s,"stamp":%d,"fields":%s,"replaces":%s}',
+  json_quote(${changes.id}), json_quote(${changes.table}), json_quote(${changes.rowId}),
+  ${changes.stamp}, ${changes.fields}, ${changes.replaces})`;
+
 export async function readHistories(db: Db, table: string, rowIds: readonly string[]): Promise<Histories> {
   const histories: Histories = new Map(rowIds.map((rowId) => [rowId, []]));
-  const found = await db
-    .select()
+  const [found] = await db
+    .select({ list: sql<string | null>`group_concat(${CHANGE_AS_JSON})` })
     .from(changes)
     .where(and(eq(changes.table, table), isAmong(changes.rowId, rowIds)));
-  for (const change of found) histories.get(change.rowId)?.push(change);
+  for (const change of JSON.parse(`[${found?.list ?? ''}]`) as Change[])
+    histories.get(change.rowId)?.push(change);
   return histories;
 }
 

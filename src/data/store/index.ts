@@ -1,5 +1,5 @@
 export { BATCH_SIZE, isAmong, replaceRows } from './bulk';
-export { readHistories, readRivals } from './histories';
+export { readHistories, readRivals, type Histories } from './histories';
 export { currentVersion, openStore, type StoreOptions } from './open';
 export { allTables } from './session';
 export type * from './types';

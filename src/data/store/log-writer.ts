@@ -53,15 +53,12 @@ export function createLogWriter(db: Db, { tables, newId }: LogContext, edits: Ed
         const before = foldRow(history, table.rules);
         const fields = decide(item, before, table.rules, history);
         if (!fields) continue;
-        // A row whose first change has not arrived shows nothing, so the person can't have seen what this overwrites.
-        const isIncomplete = !before.live && before.sources.deleted?.fields.deleted === false;
         const change = {
           id: newId(),
           table: table.name,
           rowId: item.id,
           fields,
           ...placeAfter(history, before, fields, db.moment.now),
-          ...(isIncomplete && { replaces: [] }),
         };
         history.push(change);
         appended.push(change);
