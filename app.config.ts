@@ -76,7 +76,11 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: process.env.BASE_PATH?.replace(/\/$/, '') },
+  experiments: {
+    baseUrl: process.env.BASE_PATH?.replace(/\/$/, ''),
+    // Otherwise code that two screens share is loaded before the first.
+    chunking: { mode: 'granular' },
+  },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
