@@ -45,6 +45,7 @@ test('check 4: tomorrow cannot be saved, and the form says why', async ({ page }
   await startFresh(page);
   await button(page, 'Full check-in').click();
   await expect(heading(page, 'Check-in')).toBeVisible();
+  await button(page, 'Today, change the date').click();
   await page.getByLabel('Date', { exact: true }).fill('2026-03-03');
   await expect(button(page, 'Save')).toBeDisabled();
   await expect(page.getByText('A check-in can’t be for a day that hasn’t come yet.')).toBeVisible();

@@ -31,3 +31,9 @@ export const NO_ANSWERS: CheckInAnswers = {
 export function hasAnswer({ pain, stiffness, sleep, energy, mood, flare, note }: CheckInAnswers): boolean {
   return [pain, stiffness, sleep, energy, mood].some((score) => score !== null) || Boolean(flare || note);
 }
+
+export function replacesAnswers(saved: CheckInAnswers, edits: Partial<CheckInAnswers>): boolean {
+  return (Object.keys(edits) as (keyof CheckInAnswers)[]).some(
+    (key) => saved[key] !== null && saved[key] !== edits[key],
+  );
+}

@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   BODY_VIEWS,
   placeName,
@@ -12,7 +12,7 @@ import {
   type MarkedPlace,
   type Region,
 } from '@/core/body';
-import { capitalised } from '@/core/wording';
+import { capitalised, joinDetails } from '@/core/wording';
 import { readMarksBefore, readPainMarks, savePainMarks } from '@/data/check-ins';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
@@ -33,7 +33,10 @@ import { Stack } from '@/ui/Stack';
 import { marksInWords } from './mark-wording';
 import { MarkSheet } from './MarkSheet';
 
-const FIGURE_HEIGHT = 520;
+const TALLEST_FIGURE = 520;
+const SHORTEST_FIGURE = 400;
+/** What the header, the footer and the card's padding take. */
+const AROUND_THE_FIGURE = 190;
 const VIEWS = BODY_VIEWS.map((view) => ({ value: view, label: capitalised(view) }));
 
 export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): ReactElement {
@@ -47,6 +50,8 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
   const [isList, setList] = useState(false);
   const [editing, setEditing] = useState<MarkedPlace | null>(null);
   const { width, onLayout } = useMeasured();
+  const room = useWindowDimensions().height - AROUND_THE_FIGURE;
+  const height = Math.min(TALLEST_FIGURE, Math.max(SHORTEST_FIGURE, room));
 
   const inView = marks.filter((mark) => mark.view === view);
   const markOn = (region: Region): MarkedPlace | undefined => inView.find((mark) => mark.region === region);
@@ -63,80 +68,79 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
     );
 
   return (
-    <Screen
-      title="Body map"
-      subtitle={date === today ? 'Tap where you feel it' : formats.relativeDay(date, today)}
-      onBack={navigation.goBack}
-      actions={
-        <Button
-          label={isList ? 'Show the figure' : 'Show as a list'}
-          icon={isList ? PersonStanding : List}
-          iconOnly
-          onPress={() => setList(!isList)}
-        />
-      }
-      footer={
-        <Row wrap={false}>
-          <Stack grow>
-            <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
-          </Stack>
-          <Button label="Done" onPress={navigation.goBack} />
-        </Row>
-      }
-    >
-      {isList ? (
-        <Card list>
-          {REGIONS_IN_VIEW[view].map((region) => (
-            <ListRow
-              key={region}
-              title={regionName(region)}
-              value={markOn(region) && 'Marked'}
-              onPress={() => edit(region)}
-            />
-          ))}
-        </Card>
-      ) : (
-        <Card>
-          <View
-            onLayout={onLayout}
-            style={{ height: FIGURE_HEIGHT, alignItems: 'center', justifyContent: 'center' }}
-          >
-            {width > 0 && (
-              <BodyFigure
-                view={view}
-                marks={inView}
-                label={figureLabel(view, inView)}
-                maxWidth={width}
-                maxHeight={FIGURE_HEIGHT}
-                onPressRegion={edit}
+    <>
+      <Screen
+        title="Body map"
+        subtitle={date === today ? 'Tap where you feel it' : formats.relativeDay(date, today)}
+        onBack={navigation.goBack}
+        actions={
+          <Button
+            label={isList ? 'Show the figure' : 'Show as a list'}
+            icon={isList ? PersonStanding : List}
+            iconOnly
+            onPress={() => setList(!isList)}
+          />
+        }
+        footer={
+          <Row wrap={false}>
+            <Stack grow>
+              <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+            </Stack>
+            <Button label="Done" onPress={navigation.goBack} />
+          </Row>
+        }
+      >
+        {isList ? (
+          <Card list>
+            {REGIONS_IN_VIEW[view].map((region) => (
+              <ListRow
+                key={region}
+                title={regionName(region)}
+                value={markOn(region) && joinDetails('Marked', markOn(region)?.intensity?.toString())}
+                onPress={() => edit(region)}
+              />
+            ))}
+          </Card>
+        ) : (
+          <Card style={{ paddingHorizontal: 0 }}>
+            <View onLayout={onLayout} style={{ height, alignItems: 'center', justifyContent: 'center' }}>
+              {width > 0 && (
+                <BodyFigure
+                  view={view}
+                  marks={inView}
+                  label={figureLabel(view, inView)}
+                  maxWidth={width}
+                  maxHeight={height}
+                  onPressRegion={edit}
+                />
+              )}
+            </View>
+          </Card>
+        )}
+        {marks.length + earlier.length > 0 && (
+          <Card list>
+            {marks.length === 0 && (
+              <ListRow
+                icon={Repeat}
+                title="Same areas as last time"
+                detail={marksInWords(earlier)}
+                onPress={repeatEarlier}
               />
             )}
-          </View>
-        </Card>
-      )}
-      {marks.length + earlier.length > 0 && (
-        <Card list>
-          {marks.length === 0 && (
-            <ListRow
-              icon={Repeat}
-              title="Same areas as last time"
-              detail={marksInWords(earlier)}
-              onPress={repeatEarlier}
-            />
-          )}
-          {marks.map((mark) => (
-            <ListRow
-              key={mark.id}
-              leading={mark.intensity !== null && <ScorePin score={mark.intensity} />}
-              title={placeName(mark.region, mark.view)}
-              value={mark.kind && capitalised(mark.kind)}
-              spokenLabel={marksInWords([mark])}
-              onPress={() => setEditing(mark)}
-            />
-          ))}
-        </Card>
-      )}
-      {editing && <MarkSheet mark={editing} isSaved={'id' in editing} onClose={() => setEditing(null)} />}
-    </Screen>
+            {marks.map((mark) => (
+              <ListRow
+                key={mark.id}
+                leading={mark.intensity !== null && <ScorePin score={mark.intensity} />}
+                title={placeName(mark.region, mark.view)}
+                value={mark.kind && capitalised(mark.kind)}
+                spokenLabel={marksInWords([mark])}
+                onPress={() => setEditing(mark)}
+              />
+            ))}
+          </Card>
+        )}
+      </Screen>
+      {editing && <MarkSheet mark={editing} saved={marks} onClose={() => setEditing(null)} />}
+    </>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { SCALES, SCORE_KEYS } from '@/core/check-ins';
 import type { LocalDate } from '@/core/time';
 import { readCheckIn, readPainMarks } from '@/data/check-ins';
+import { checkIns } from '@/data/schema';
+import { RivalValue } from '@/features/sync';
 import { useRead } from '@/state/read';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -21,6 +23,7 @@ export function CheckInSummary({ date }: { date: LocalDate }): ReactElement | nu
     <Card title="Check-in">
       {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
       {answers.note && <Text variant="secondary">{answers.note}</Text>}
+      <RivalValue table={checkIns} rowId={date} field="note" label="note" />
     </Card>
   );
 }

@@ -27,14 +27,15 @@ export function PainCard({ date }: { date: LocalDate }): ReactElement {
       aside={answers && (pain === null ? 'Not recorded yet' : 'Saved')}
     >
       <ScorePad label="Pain" value={pain} onChange={record} />
-      <Row equal>
+      <Row>
         <Button
+          grow
           label="Where"
           spokenLabel="Where it hurts"
           icon={PersonStanding}
           onPress={() => navigator.navigate('BodyMap', { date })}
         />
-        <Button label="Full check-in" onPress={() => navigator.navigate('CheckIn', { date })} />
+        <Button grow label="Full check-in" onPress={() => navigator.navigate('CheckIn', { date })} />
       </Row>
     </Card>
   );
