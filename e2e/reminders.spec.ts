@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { button, card, expect, expectAccessible, heading, openTab, startDemo, startFresh, test } from './app';
-import { addMorningNaproxen, clickNotification, fakeNotifications, notificationsShowing } from './reminders';
+import { addMedicine } from './medicines';
+import { clickNotification, fakeNotifications, notificationsShowing } from './reminders';
 
 async function startWithAReminder(page: Page) {
   await fakeNotifications(page, 'granted');
   await startFresh(page, '2026-03-02 07:00');
   await openTab(page, 'Meds');
-  await addMorningNaproxen(page);
+  await addMedicine(page, 'Naproxen', '250 mg', '08:00');
   await button(page, 'Allow notifications').click();
   await expect(page.getByText('Next reminder today at 08:00, if this app is open')).toBeVisible();
 }
@@ -50,10 +51,19 @@ test('the settings say what a browser can do, send a test, and can hide names', 
     ]);
 });
 
-test('the demo never asks for the permission', async ({ page }) => {
+test('the demo never asks for the permission, and a new appointment starts with the usual reminder', async ({
+  page,
+}) => {
   await fakeNotifications(page, 'granted');
   await startDemo(page, '/settings/reminders');
   await expect(page.getByText(/^The demo sends no reminders/)).toBeVisible();
   await expect(button(page, /Allow notifications|Send a test/)).toBeHidden();
   expect(await page.evaluate(() => Notification.permission)).toBe('default');
+
+  await page.getByRole('radio', { name: '2 hours before' }).click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Records');
+  await button(page, 'Add a record').click();
+  await page.getByLabel('Time', { exact: true }).fill('16:00');
+  await expect(page.getByRole('radio', { name: '2 hours before' })).toBeChecked();
 });

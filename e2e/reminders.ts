@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { button, expect } from './app';
 
 /**
  * Headless Chromium has no notification centre and blocks the permission, so this stands in for both. The person
@@ -33,12 +32,3 @@ export const notificationsShowing = (page: Page) =>
   page.evaluate<string[]>('[...Notification.showing].map(({ text }) => text)');
 
 export const clickNotification = (page: Page) => page.evaluate('[...Notification.showing][0].onclick()');
-
-/** From the Meds tab. A new medicine is due daily at 08:00, with reminders on. */
-export async function addMorningNaproxen(page: Page) {
-  await button(page, 'Add a medicine').click();
-  await page.getByLabel('Name', { exact: true }).fill('Naproxen');
-  await page.getByLabel('Dose', { exact: true }).fill('250 mg');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Save')).toBeHidden();
-}

@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, heading, openTab, test } from '../app';
-import { addMorningNaproxen, fakeNotifications } from '../reminders';
+import { addMedicine } from '../medicines';
+import { fakeNotifications } from '../reminders';
 import { at } from '../../test/time';
 
 test('check 1: with notifications refused, Meds and Settings show a banner and doses still appear on Today', async ({
@@ -16,7 +17,7 @@ test('check 1: with notifications refused, Meds and Settings show a banner and d
   await button(page, 'Go to Today').click();
 
   await openTab(page, 'Meds');
-  await addMorningNaproxen(page);
+  await addMedicine(page, 'Naproxen', '250 mg', '08:00');
   await expect(banner).toBeVisible();
   await expect(page.getByText(/^Next reminder/)).toBeHidden();
   await expectAccessible(page);

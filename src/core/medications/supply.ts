@@ -6,10 +6,10 @@ import { timetableOf } from './timetable';
 
 const FURTHEST_FORECAST_DAYS = 730;
 /** With no schedule to forecast from, a supply is low at this many usual doses. */
-const FEW_DOSES = 5;
+export const FEW_DOSES = 5;
 
 /** The doses taken since the count. */
-export interface SupplyUse {
+interface SupplyUse {
   unitsUsed: number;
   lastUsedAt: Instant | null;
 }

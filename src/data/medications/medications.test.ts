@@ -1,3 +1,4 @@
+import { reportOf } from '@test/report';
 import { sendChanges, testServices } from '@test/services';
 import { at } from '@test/time';
 import { percentText } from '@/core/adherence';
@@ -227,13 +228,18 @@ describe('editing', () => {
     expect(await app.doses('2026-03-12')).toMatchObject([{ time: '10:00' }]);
   });
 
-  test('a medicine added in the afternoon does not ask for the morning dose', async () => {
+  test('a medicine added in the afternoon does not ask for the morning dose, and its report says from when it counts', async () => {
     const app = await device();
     app.clock.set('2026-03-05 15:00');
     await app.add({ startDate: '2026-03-02', ...timesAt('08:00', '20:00') });
     await app.edit({ name: 'Naprosyn' });
     expect(await app.today()).toEqual(['08:00 250 mg untracked', '20:00 250 mg later']);
     expect(await app.percent()).toBe('—');
+
+    app.clock.set('2026-03-05 20:00');
+    await app.answer('2026-03-05', 'taken', '2');
+    const { html } = await reportOf(app.store, { from: '2026-03-02', to: '2026-03-05' });
+    expect([await app.percent(), html]).toEqual(['100%', expect.stringMatching(/tracked\sfrom\s5\sMar/)]);
   });
 
   test('a form left open over the start of a step does not bring the old dose back', async () => {

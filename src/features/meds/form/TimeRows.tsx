@@ -11,6 +11,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
+import { useLargeText } from '@/ui/text-size';
 import { space } from '@/ui/theme';
 import { TimeField } from '@/ui/TimeField';
 import { useDraftField } from './draft-field';
@@ -70,14 +71,22 @@ function TimeRow({ index, hasDose, countsSupply, onRemove }: TimeRowProps): Reac
   const dose = useDraftField(`times.${index}.dose`);
   const units = useDraftField(`times.${index}.units`);
   const number = index + 1;
+  // Beside the button, large text would lose its am or pm.
+  const isLarge = useLargeText();
   return (
     <Stack gap="keys">
-      <Row wrap={false} style={{ alignItems: 'flex-start' }}>
-        <Stack grow>
+      <Row wrap={isLarge} style={{ alignItems: 'flex-start' }}>
+        <Stack style={isLarge ? { width: '100%' } : { flex: 1 }}>
           <TimeField label={`Time ${number}`} hideLabel {...time} />
         </Stack>
         {onRemove && (
-          <Button label={`Remove time ${number}`} icon={X} iconOnly variant="neutral" onPress={onRemove} />
+          <Button
+            label="Remove"
+            spokenLabel={`Remove time ${number}`}
+            {...(!isLarge && { icon: X, iconOnly: true })}
+            variant="neutral"
+            onPress={onRemove}
+          />
         )}
       </Row>
       {hasDose && (

@@ -1,7 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { currentVersion, supplyDraftOf, SupplyDraftSchema, type SupplyDraft } from '@/core/medications';
+import {
+  currentVersion,
+  FEW_DOSES,
+  supplyDraftOf,
+  SupplyDraftSchema,
+  type SupplyDraft,
+} from '@/core/medications';
 import {
   readMedicationDetail,
   saveSupply,
@@ -17,6 +23,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { Gone } from '../Gone';
 
 export function MedicationSupplyScreen({ route }: ScreenProps<'MedicationSupply'>): ReactElement | null {
@@ -77,7 +84,9 @@ function SupplyForm({ plan, supply, lastMonth: { moment } }: MedicationDetail): 
             )}
           />
         ))}
-        {!currentVersion(plan, moment).regimen.asNeeded && (
+        {currentVersion(plan, moment).regimen.asNeeded ? (
+          <Text variant="secondary">{`You are reminded once ${FEW_DOSES} doses or fewer are left.`}</Text>
+        ) : (
           <Controller
             control={control}
             name="warnDays"

@@ -11,6 +11,9 @@ import { StatusMark } from '@/ui/StatusMark';
 import { Text } from '@/ui/Text';
 import { addressOf, outcomeOf, remarkOn, spokenDose, timeInView } from '../dose-wording';
 
+/** What replaces Skipped and Taken is as wide as they were, so that the row wraps as it did. */
+const BUTTONS_WIDTH = 174;
+
 interface DoseRowProps {
   dose: ScheduledDose;
   moment: Moment;
@@ -53,7 +56,7 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
           <Button label="Taken" spokenLabel={`Mark ${spoken}, as taken`} onPress={() => onAnswer('taken')} />
         </>
       ) : (
-        <>
+        <Row spread style={{ minWidth: BUTTONS_WIDTH }}>
           <Row gap="keys" wrap={false} aria-hidden>
             <StatusMark status={outcome.status} />
             <Text variant="secondary" color="ink">
@@ -61,7 +64,7 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
             </Text>
           </Row>
           {undo}
-        </>
+        </Row>
       )}
     </LogRow>
   );
