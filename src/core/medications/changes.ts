@@ -17,13 +17,17 @@ function nearest<Item extends Timed>(items: readonly Item[], others: readonly Ti
 }
 
 /**
- * Gives new times the ids of the old ones they replace. It goes by the times alone, so deleting 08:00 and adding
- * 10:00 is the same as moving it, and cannot offer today's dose twice.
+ * An unchanged time keeps its id, and a new one takes that of the one it replaces. It goes by the times alone, so
+ * deleting 08:00 and adding 10:00 is the same as moving it, and cannot offer today's dose twice.
  */
 export function withSlotIds(times: readonly Omit<Slot, 'id'>[], previous: Regimen | null): Slot[] {
   const oldSlots = previous && !previous.asNeeded ? previous.slots : [];
-  const replaced = nearest(oldSlots, times);
-  const replacing = nearest(times, oldSlots);
+  const atTimeOf = <Item extends Timed>(items: readonly Item[], { time }: Timed): Item | undefined =>
+    items.find((item) => item.time === time);
+  const dropped = oldSlots.filter((slot) => !atTimeOf(times, slot));
+  const added = times.filter((slot) => !atTimeOf(oldSlots, slot));
+  const replaced = nearest(dropped, added);
+  const replacing = nearest(added, dropped);
   const usedIds = new Set(oldSlots.map(({ id }) => id));
   const freshId = (): string => {
     let number = 1;
@@ -33,7 +37,10 @@ export function withSlotIds(times: readonly Omit<Slot, 'id'>[], previous: Regime
   };
   return [...times]
     .sort(inTimeOrder)
-    .map((slot) => ({ ...slot, id: replaced[replacing.indexOf(slot)]?.id ?? freshId() }));
+    .map((slot) => ({
+      ...slot,
+      id: (atTimeOf(oldSlots, slot) ?? replaced[replacing.indexOf(slot)])?.id ?? freshId(),
+    }));
 }
 
 export function versionId(medicationId: string, startsAt: PlanTime): string {

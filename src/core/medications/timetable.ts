@@ -15,6 +15,7 @@ export interface Timetable {
 
 type SlotsByDay = (day: number) => readonly TimedSlot[];
 const NO_SLOTS: readonly TimedSlot[] = [];
+const SAME_NIGHT_MINUTES = 6 * 60;
 
 function dayTest(repeat: Repeat): (day: number) => boolean {
   switch (repeat.kind) {
@@ -75,6 +76,19 @@ function versionedSlots({ versions }: MedicationPlan): SlotsByDay {
   };
 }
 
+/** A dose moved from 23:00 to 00:30 falls on the next date, but that first night already has it at 23:00. */
+function oncePerNight({ versions }: MedicationPlan, slotsOn: SlotsByDay): SlotsByDay {
+  const daysOfChange = new Set(versions.slice(1).map(({ startsAt }) => dayNumber(startsAt)));
+  return (day) => {
+    if (!daysOfChange.has(day) && !daysOfChange.has(day - 1)) return slotsOn(day);
+    const dayBefore = slotsOn(day - 1);
+    return slotsOn(day).filter(
+      ({ id, minute }) =>
+        !dayBefore.some((old) => old.id === id && DAY_MINUTES + minute - old.minute <= SAME_NIGHT_MINUTES),
+    );
+  };
+}
+
 function buildTimetable(plan: MedicationPlan): Timetable {
   const { startDate, endDate, trackFrom } = plan.medication;
   const firstDay = dayNumber(startDate);
@@ -86,17 +100,19 @@ function buildTimetable(plan: MedicationPlan): Timetable {
   }));
   const plannedOn = versionedSlots(plan);
 
+  const uninterruptedOn: SlotsByDay = (day) => {
+    if (day < firstDay || day > lastDay) return NO_SLOTS;
+    const midnight = day * DAY_MINUTES;
+    let slots = plannedOn(day);
+    for (const { from, until } of gaps) {
+      if (until <= midnight || from >= midnight + DAY_MINUTES) continue;
+      slots = slots.filter(({ minute }) => midnight + minute < from || midnight + minute >= until);
+    }
+    return slots;
+  };
+
   return {
-    slotsOn(day) {
-      if (day < firstDay || day > lastDay) return NO_SLOTS;
-      const midnight = day * DAY_MINUTES;
-      let slots = plannedOn(day);
-      for (const { from, until } of gaps) {
-        if (until <= midnight || from >= midnight + DAY_MINUTES) continue;
-        slots = slots.filter(({ minute }) => midnight + minute < from || midnight + minute >= until);
-      }
-      return slots;
-    },
+    slotsOn: oncePerNight(plan, uninterruptedOn),
     isTracked: (day, slot) => day * DAY_MINUTES + slot.minute >= firstTracked,
   };
 }

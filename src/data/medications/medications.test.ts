@@ -228,6 +228,28 @@ describe('editing', () => {
     expect(await app.doses('2026-03-12')).toMatchObject([{ time: '10:00' }]);
   });
 
+  test.each(['2026-03-03 20:00', '2026-03-03 23:10', '2026-03-04 00:05'])(
+    'a night dose moved past midnight at %s falls once that night',
+    async (editedAt) => {
+      const app = await taking(timesAt('23:00'));
+      app.clock.set(editedAt);
+      await app.edit(timesAt('00:30'));
+      const doses = await app.doses('2026-03-03', '2026-03-06');
+      expect(doses.map(({ date, time }) => `${date.slice(8)} ${time}`)).toEqual([
+        '03 23:00',
+        '05 00:30',
+        '06 00:30',
+      ]);
+    },
+  );
+
+  test('a dose taken early is not offered again when another time moves ahead of it', async () => {
+    const app = await taking(timesAt('08:00', '23:00'));
+    await app.answer('2026-03-02');
+    await app.edit(timesAt('00:30', '08:00'));
+    expect(await app.today()).toEqual(['08:00 250 mg taken', '23:00 250 mg later']);
+  });
+
   test('a medicine added in the afternoon does not ask for the morning dose, and its report says from when it counts', async () => {
     const app = await device();
     app.clock.set('2026-03-05 15:00');

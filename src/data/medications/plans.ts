@@ -1,6 +1,6 @@
 import { asc, eq, gt, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { datesListedOn, planTime, type MedicationPlan } from '@/core/medications';
-import type { LocalDate } from '@/core/time';
+import { addDays, type LocalDate } from '@/core/time';
 import { Refusal, searchForm } from '@/core/wording';
 import { medicationInterruptions, medications, medicationVersions } from '../schema';
 import type { Db } from '../store';
@@ -39,7 +39,8 @@ export function readMedicationPlans(db: Db): Promise<MedicationPlan[]> {
 
 /** Plans that are right from `date` on and leave out older versions, so their cost doesn't grow with the years. */
 export function readPlansSince(db: Db, date: LocalDate): Promise<MedicationPlan[]> {
-  const since = planTime(date);
+  // A day's doses depend on the night before it.
+  const since = planTime(addDays(date, -1));
   const versionInForce = sql`coalesce((select max(earlier.startsAt) from ${medicationVersions} earlier
     where earlier.medicationId = ${medicationVersions}.medicationId and earlier.startsAt <= ${since}), '')`;
   return readPlans(db, {

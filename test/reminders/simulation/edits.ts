@@ -1,11 +1,11 @@
 import type { Regimen, Repeat } from '@/core/medications';
-import { addDays, daysBetween, eachDate, MINUTE_MS, weekdayOf } from '@/core/time';
+import { addDays, daysBetween, eachDate, HOUR_MS, MINUTE_MS, weekdayOf } from '@/core/time';
 import { stopMedication } from '@/data/medications';
 import { medicationInterruptions, medications, medicationVersions } from '@/data/schema';
 import { planOf } from '../../medications';
 import { putPlan } from '../reminding-phone';
 import type { Life } from './life';
-import { ownClockAt, type Medicine } from './prescriptions';
+import { ownClockAt, type ListedDose, type Medicine } from './prescriptions';
 
 // Each edit is made twice: in the app's database, and by hand in the person's list of doses.
 
@@ -90,6 +90,8 @@ export async function addMedicine(life: Life) {
   await life.app.save((tx) => putPlan(tx, plan));
 }
 
+const wallMs = ({ date, time }: ListedDose) => Date.parse(`${date}T${time}Z`);
+
 /** Today's dose moves too, unless its old or its new time has passed. */
 async function moveTime(life: Life, medicine: Medicine) {
   const { regimen, since } = latestSchedules.get(medicine)!;
@@ -100,6 +102,13 @@ async function moveTime(life: Life, medicine: Medicine) {
     const isAhead = [dose.time, time].every((either) => `${dose.date} ${either}` >= startsAt);
     if (dose.slotId === slot.id && isAhead) Object.assign(dose, { time, hasRung: false });
   }
+  medicine.doses
+    .filter(({ slotId }) => slotId === slot.id)
+    .forEach((dose, index, doses) => {
+      const before = doses[index - 1];
+      const isSameNight = before && wallMs(dose) - wallMs(before) <= 6 * HOUR_MS;
+      dose.sameNightAs = isSameNight ? before : undefined;
+    });
   const moved = {
     ...regimen,
     slots: regimen.slots.map((other) => (other === slot ? { ...slot, time } : other)),

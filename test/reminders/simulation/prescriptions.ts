@@ -19,6 +19,8 @@ export interface ListedDose {
   time: string;
   /** The medicine and amount as an alert should print them. Each time of day has its own amount. */
   label: string;
+  /** The evening dose that is the same night's, after a move past midnight. */
+  sameNightAs?: ListedDose;
   isAnswered: boolean;
   hasRung: boolean;
   timesRepeated: number;
@@ -39,8 +41,12 @@ const isPausedAt = ({ pauses }: Medicine, ownClock: string) =>
   pauses.some(({ from, until }) => from <= ownClock && ownClock < until);
 
 /** Whether the person wants to hear of this dose, answered or not. */
-export function isWanted({ medicine, date, time }: ListedDose) {
-  return medicine.remindersOn && !medicine.isStopped && !isPausedAt(medicine, `${date} ${time}`);
+export function isWanted(dose: ListedDose) {
+  const { medicine, sameNightAs } = dose;
+  const isPaused = ({ date, time }: ListedDose) => isPausedAt(medicine, `${date} ${time}`);
+  return (
+    medicine.remindersOn && !medicine.isStopped && !isPaused(dose) && (!sameNightAs || isPaused(sameNightAs))
+  );
 }
 
 export function isDue(dose: ListedDose, instant: number, zone: string) {
