@@ -1,9 +1,17 @@
 import * as v from 'valibot';
 import { NOTE_LIMIT, optionalText } from '../fields';
-import { instantAt, LocalDateSchema, wallClockAt, WallTimeSchema, type Instant, type Moment } from '../time';
+import {
+  instantAt,
+  LocalDateSchema,
+  wallClockAt,
+  WallTimeSchema,
+  type Instant,
+  type LocalDate,
+  type Moment,
+} from '../time';
 import { isEditable, type ScheduledDose } from './doses';
 import { DoseEntrySchema, type DoseEntry, type MedicationPlan } from './model';
-import { currentVersion } from './plan';
+import { regimenWhenTaken } from './plan';
 import { isOpen } from './today';
 import { singleDose } from './wording';
 
@@ -36,17 +44,26 @@ const DraftSchema = v.object({
 export type DoseDraft = v.InferOutput<typeof DraftSchema>;
 
 /** The amount of an as-needed dose, or of a scheduled one if all of them are alike. */
-export function usualAmount(plan: MedicationPlan, moment: Moment): Pick<DoseEntry, 'amount' | 'units'> {
-  const { regimen } = currentVersion(plan, moment);
+export function usualAmount(
+  plan: MedicationPlan,
+  moment: Moment,
+  takenAt = moment.now,
+): Pick<DoseEntry, 'amount' | 'units'> {
+  const regimen = regimenWhenTaken(plan, takenAt, moment);
   return { amount: singleDose(regimen), units: (regimen.asNeeded ? regimen : regimen.slots[0])?.units ?? 1 };
 }
 
-export function doseDraftOf(dose: Dose, note: string | null, moment: Moment): DoseDraft {
+function likelyTakenAt(dose: Dose, moment: Moment, day: LocalDate): Instant {
+  if (isScheduled(dose)) return isOpen(dose, moment) ? moment.now : Math.min(dose.dueAt, moment.now);
+  return day < moment.today ? instantAt(day, moment.time, moment.zone) : moment.now;
+}
+
+/** `day` is the one that a new as-needed or extra dose is for. */
+export function doseDraftOf(dose: Dose, note: string | null, moment: Moment, day = moment.today): DoseDraft {
   const { entry } = dose;
-  const likelyTime =
-    isScheduled(dose) && !isOpen(dose, moment) ? Math.min(dose.dueAt, moment.now) : moment.now;
+  const likelyTime = likelyTakenAt(dose, moment, day);
   const { date, time } = wallClockAt(entry?.takenAt ?? likelyTime, moment.zone);
-  const planned = entry ?? (isScheduled(dose) ? dose : usualAmount(dose.plan, moment));
+  const planned = entry ?? (isScheduled(dose) ? dose : usualAmount(dose.plan, moment, likelyTime));
   return {
     status: entry?.status ?? (isScheduled(dose) ? null : 'taken'),
     takenOn: date,

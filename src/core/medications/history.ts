@@ -65,6 +65,32 @@ function changeInWords(before: Regimen, after: Regimen, formats: Formats): strin
   return sameFrequency && oldDose && nextDose ? `${oldDose} to ${nextDose}` : `${old} to ${next}`;
 }
 
+interface InterruptionEvent {
+  at: PlanTime;
+  kind: 'paused' | 'stopped' | 'resumed';
+}
+
+/** Only those that changed anything: none outside the course, and no resuming while it is stopped. */
+function interruptionEvents({
+  medication: { startDate, endDate },
+  interruptions,
+}: MedicationPlan): InterruptionEvent[] {
+  const gaps = interruptions.filter(({ startsAt, endsAt }) => !endsAt || endsAt > startsAt);
+  const changesAnything = (at: PlanTime, overruling: Interruption[]): boolean =>
+    includesDate({ from: startDate, to: endDate ?? dateOfPlanTime(at) }, dateOfPlanTime(at)) &&
+    !overruling.some(({ startsAt, endsAt }) => startsAt <= at && (endsAt === null || at < endsAt));
+  return gaps.flatMap((gap) => {
+    const { kind, startsAt, endsAt } = gap;
+    const others = gaps.filter((other) => other !== gap);
+    const stops = others.filter((other) => other.kind === 'stop');
+    const events: InterruptionEvent[] = [];
+    if (changesAnything(startsAt, stops))
+      events.push({ at: startsAt, kind: kind === 'pause' ? 'paused' : 'stopped' });
+    if (endsAt && changesAnything(endsAt, others)) events.push({ at: endsAt, kind: 'resumed' });
+    return events;
+  });
+}
+
 /** Starts, dose changes, pauses and ends within a range, oldest first. */
 export function medicationChanges(
   plans: readonly MedicationPlan[],
@@ -77,11 +103,6 @@ export function medicationChanges(
     const add = (date: LocalDate, kind: MedicationChange['kind'], text: string): void => {
       if (includesDate(range, date)) changes.push({ date, medicationId: id, kind, text });
     };
-    const addInterruption = ({ kind, startsAt, endsAt }: Interruption): void => {
-      const word = kind === 'pause' ? 'paused' : 'stopped';
-      add(dateOfPlanTime(startsAt), word, `${name} ${word}`);
-      if (endsAt) add(dateOfPlanTime(endsAt), 'resumed', `${name} resumed`);
-    };
 
     const steps = doseSteps(plan);
     steps.forEach(({ from, version: { regimen } }, index) => {
@@ -91,9 +112,7 @@ export function medicationChanges(
       const change = changeInWords(before.version.regimen, regimen, formats);
       if (change) add(from, 'changed', `${name} ${change}`);
     });
-    plan.interruptions
-      .filter(({ startsAt, endsAt }) => !endsAt || endsAt > startsAt)
-      .forEach(addInterruption);
+    for (const { at, kind } of interruptionEvents(plan)) add(dateOfPlanTime(at), kind, `${name} ${kind}`);
     if (endDate && endDate === lastDayOfPlan(plan)) add(endDate, 'ended', `${name} ended`);
   }
   return changes.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));

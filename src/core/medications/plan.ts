@@ -1,5 +1,5 @@
-import { wallClockAt, type LocalDate, type Moment, type Zone } from '../time';
-import type { Interruption, Medication, MedicationPlan, MedicationVersion } from './model';
+import { momentAt, wallClockAt, type Instant, type LocalDate, type Moment, type Zone } from '../time';
+import type { Interruption, Medication, MedicationPlan, MedicationVersion, Regimen } from './model';
 import { dateOfPlanTime, isMidnight, minuteOfPlanTime, planTime, type PlanTime } from './plan-time';
 
 export type PlanStatus = 'upcoming' | 'active' | 'paused' | 'stopped' | 'ended';
@@ -32,6 +32,13 @@ export function versionAt({ versions }: MedicationPlan, at: PlanTime): Medicatio
 export function currentVersion(plan: MedicationPlan, moment: Moment): MedicationVersion {
   const now = planTimeAt(plan.medication, moment);
   return plan.versions.findLast(({ startsAt }) => hasCome(startsAt, now)) ?? plan.versions[0];
+}
+
+/** What applied to a dose taken then, which may be before the latest change. */
+export function regimenWhenTaken(plan: MedicationPlan, takenAt: Instant, moment: Moment): Regimen {
+  const then = planTimeAt(plan.medication, momentAt(takenAt, moment.zone));
+  const isEarlier = then < planTimeAt(plan.medication, moment);
+  return (isEarlier ? versionAt(plan, then) : currentVersion(plan, moment)).regimen;
 }
 
 /** The version in force and those after it. */

@@ -76,3 +76,38 @@ test('the time since a dose is never rounded up', () => {
   const since = (written: string) => timeSinceInWords(at('2026-03-02 08:00') + 1, at(written));
   expect(['2026-03-02 08:01', '2026-03-02 12:00'].map(since)).toEqual(['just now', '3 h 59 min ago']);
 });
+
+describe('the history names only what changed anything', () => {
+  const stop = (startsAt: string) => ({ kind: 'stop' as const, startsAt, endsAt: null });
+  const pause = (from: string, until: string) => ({
+    kind: 'pause' as const,
+    startsAt: `2026-03-${from} 00:00`,
+    endsAt: `2026-03-${until} 00:00`,
+  });
+
+  test.each([
+    [
+      'deleted after its last day',
+      { endDate: '2026-03-10', interruptions: [stop('2026-04-20 09:00')] },
+      ['02 started', '10 ended'],
+    ],
+    ['deleted before it began', { interruptions: [stop('2026-03-01 09:00')] }, []],
+    [
+      'stopped during a pause',
+      { interruptions: [pause('10', '20'), pause('25', '28'), stop('2026-03-15 09:00')] },
+      ['02 started', '10 paused', '15 stopped'],
+    ],
+    [
+      'ending during a pause',
+      { endDate: '2026-03-15', interruptions: [pause('10', '20')] },
+      ['02 started', '10 paused', '15 ended'],
+    ],
+  ])('of a medicine %s', (_, fields, expected) => {
+    const changes = medicationChanges(
+      [planOf(regimenAt(['08:00']), fields)],
+      { from: '2026-01-01', to: '2026-12-31' },
+      british,
+    );
+    expect(changes.map(({ date, kind }) => `${date.slice(8)} ${kind}`)).toEqual(expected);
+  });
+});

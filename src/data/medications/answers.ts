@@ -1,10 +1,10 @@
 import { deepEqual } from 'fast-equals';
 import {
-  currentVersion,
   doseId,
   isEditable,
   isLocked,
   isScheduled,
+  regimenWhenTaken,
   scheduledDoses,
   takenAtOfDraft,
   usualAmount,
@@ -37,7 +37,8 @@ function unscheduledEntry(
   old: DoseEntry | null,
   taken: Pick<Answer, 'amount' | 'units'> & { takenAt: Instant },
 ): DoseEntry {
-  const kind = old?.kind ?? (currentVersion(plan, tx.moment).regimen.asNeeded ? 'asNeeded' : 'extra');
+  const kind =
+    old?.kind ?? (regimenWhenTaken(plan, taken.takenAt, tx.moment).asNeeded ? 'asNeeded' : 'extra');
   // The date stays the one that was lived, unless the time itself is corrected.
   const here = { ...wallClockAt(taken.takenAt, tx.moment.zone), zone: tx.moment.zone };
   const { date, time, zone } = old?.takenAt === taken.takenAt ? old : here;

@@ -207,6 +207,17 @@ describe('as-needed doses', () => {
     expect(timeSinceInWords((await app.recentUse()).lastTakenAt!, app.clock.now())).toBe('6 h ago');
   });
 
+  test('one filled in for an earlier day has the kind and amount of that day', async () => {
+    const app = await taking({ asNeeded: true, dose: '1 g' });
+    app.clock.set('2026-03-04 07:00');
+    await app.edit({ asNeeded: false, dose: '500 mg' });
+    await app.store.write(async (tx) => {
+      const dose = { plan: await requirePlan(tx, app.id), entry: null };
+      await saveDose(tx, dose, doseDraftOf(dose, null, tx.moment, '2026-03-03'));
+    });
+    expect(await app.entries()).toMatchObject([{ date: '2026-03-03', kind: 'asNeeded', amount: '1 g' }]);
+  });
+
   test('switching to as needed leaves earlier counts alone, and an extra dose is counted apart', async () => {
     const app = await taking();
     await app.takeEachMorning('2026-03-02', '2026-03-04');

@@ -89,10 +89,7 @@ function DoseForm({ dose, note, countsSupply, date }: DoseDetail & { date?: Loca
   const moment = useMoment();
   const save = useSave();
   const confirmIfEarly = useEarlyDoseCheck();
-  const [start] = useState(() => {
-    const draft = doseDraftOf(dose, note, moment);
-    return date && !isScheduled(dose) && !dose.entry ? { ...draft, takenOn: date } : draft;
-  });
+  const [start] = useState(() => doseDraftOf(dose, note, moment, date));
   const { control, handleSubmit, formState, resetField } = useForm<DoseDraft>({
     defaultValues: start,
     resolver: valibotResolver(doseDraftSchema(dose, moment)),
