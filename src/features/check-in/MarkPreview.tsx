@@ -17,7 +17,7 @@ interface MarkPreviewProps {
 /** Both views, shrunk to fit between the header and the mark sheet. It lies over the page, which keeps its place. */
 export function MarkPreview({ marks, sheetHeight }: MarkPreviewProps): ReactElement {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + size.control + 2 * space.buttons;
+  const top = useSafeAreaInsets().top + space.buttons + size.control + space.keys;
   const { height, onLayout } = useMeasured();
   const room = height - sheetHeight - space.buttons;
   return (

@@ -10,7 +10,6 @@ import { Field } from '@/ui/Field';
 import { ScorePad } from '@/ui/ScorePad';
 import { Sheet } from '@/ui/Sheet';
 import { useLargeText } from '@/ui/text-size';
-import { useIsRoomy } from '@/ui/window-size';
 import { MarkPreview } from './MarkPreview';
 
 const KINDS = PAIN_KINDS.map((kind) => ({ value: kind, label: capitalised(kind) }));
@@ -31,9 +30,8 @@ export function MarkSheet({ mark, saved, onClose }: MarkSheetProps): ReactElemen
   const others = saved.filter((other) => painMarkId(other) !== painMarkId(mark));
   const isSaved = others.length < saved.length;
   const [sheetHeight, setSheetHeight] = useState(0);
-  // At large text the sheet fills the screen, and in a large window it is a dialog.
-  const [isLarge, isRoomy] = [useLargeText(), useIsRoomy()];
-  const showsBody = !isLarge && !isRoomy;
+  // At large text the sheet fills the screen.
+  const showsBody = !useLargeText();
 
   async function submit(): Promise<void> {
     if (await save((tx) => savePainMarks(tx, [{ ...mark, intensity, kind }]), { announce: `${name} marked` }))

@@ -11,21 +11,20 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { ScorePad } from '@/ui/ScorePad';
 
-export function PainCard({ date }: { date: LocalDate }): ReactElement {
+export function PainCard({ date }: { date: LocalDate }): ReactElement | null {
   const navigator = useNavigator();
   const save = useSave();
   const isToday = date === useToday();
   const answers = useRead(readCheckIn, date);
-  const pain = answers?.pain ?? null;
+  // Shown any sooner, the keys would slide under the thumb as the cards above them arrive.
+  if (!answers) return null;
+  const { pain } = answers;
   const record = (score: number | null): void =>
     void save((tx) => saveCheckIn(tx, date, { pain: score }), {
       toast: score === null ? 'Pain cleared' : `Pain ${score} saved`,
     });
   return (
-    <Card
-      title={isToday ? 'Pain today' : 'Pain'}
-      aside={answers && (pain === null ? 'Not recorded yet' : 'Saved')}
-    >
+    <Card title={isToday ? 'Pain today' : 'Pain'} aside={pain === null ? 'Not recorded yet' : 'Saved'}>
       <ScorePad label="Pain" value={pain} onChange={record} />
       <Row>
         <Button

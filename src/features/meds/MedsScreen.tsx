@@ -1,7 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { isFinished } from '@/core/medications';
+import { isFinished, type MedicationTally } from '@/core/medications';
 import { readMedicineCabinet, type MedicineCabinet } from '@/data/medications';
 import { NextReminderLine, RemindersOffBanner } from '@/features/reminders';
 import { useRead } from '@/state/read';
@@ -28,6 +28,7 @@ export function MedsScreen({ navigation }: ScreenProps<'Meds'>): ReactElement {
     <Screen
       title="Meds"
       actions={<Button label="Add" spokenLabel="Add a medicine" icon={Plus} onPress={add} />}
+      beside={cabinet && cabinet.week.medications.length > 0 && <Past cabinet={cabinet} />}
     >
       <NextReminderLine />
       <RemindersOffBanner />
@@ -47,9 +48,9 @@ export function MedsScreen({ navigation }: ScreenProps<'Meds'>): ReactElement {
 function Medications({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
   const formats = useFormats();
   const navigator = useNavigator();
-  const { moment, asNeeded, supplies, history } = cabinet;
+  const { moment, asNeeded, supplies } = cabinet;
   const others = cabinet.week.medications.filter(({ plan }) => !asNeeded.some((use) => use.plan === plan));
-  const finished = others.filter(({ plan }) => isFinished(plan, moment));
+  const finished = finishedIn(cabinet);
   const open = (id: string): void => navigator.navigate('Medication', { id });
 
   return (
@@ -80,6 +81,21 @@ function Medications({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
           })}
         </>
       )}
+    </>
+  );
+}
+
+function finishedIn({ week, moment }: MedicineCabinet): MedicationTally[] {
+  return week.medications.filter(({ plan }) => isFinished(plan, moment));
+}
+
+function Past({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
+  const formats = useFormats();
+  const navigator = useNavigator();
+  const { moment, history } = cabinet;
+  const finished = finishedIn(cabinet);
+  return (
+    <>
       <RecentDoses doses={history} moment={moment} />
       {finished.length > 0 && (
         <>
@@ -90,7 +106,7 @@ function Medications({ cabinet }: { cabinet: MedicineCabinet }): ReactElement {
                 key={plan.medication.id}
                 title={plan.medication.name}
                 detail={standingOf(plan, moment, formats)}
-                onPress={() => open(plan.medication.id)}
+                onPress={() => navigator.navigate('Medication', { id: plan.medication.id })}
               />
             ))}
           </Card>

@@ -20,20 +20,17 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
       title="Progress"
       subtitle={date === today ? undefined : `Adding to ${formats.weekdayAndDay(date)}`}
       onBack={navigation.goBack}
+      beside={series && <MilestonesCard date={date} />}
     >
-      {series && (
-        <>
-          {MEASURE_KINDS.map((kind) => (
-            <MeasuresCard
-              key={kind}
-              kind={kind}
-              series={series.filter(({ measure }) => measure.kind === kind)}
-              date={date}
-            />
-          ))}
-          <MilestonesCard date={date} />
-        </>
-      )}
+      {series &&
+        MEASURE_KINDS.map((kind) => (
+          <MeasuresCard
+            key={kind}
+            kind={kind}
+            series={series.filter(({ measure }) => measure.kind === kind)}
+            date={date}
+          />
+        ))}
     </Screen>
   );
 }

@@ -83,7 +83,8 @@ function TimeRow({ index, hasDose, countsSupply, onRemove }: TimeRowProps): Reac
           <Button
             label="Remove"
             spokenLabel={`Remove time ${number}`}
-            {...(!isLarge && { icon: X, iconOnly: true })}
+            icon={X}
+            iconOnly={!isLarge}
             variant="neutral"
             onPress={onRemove}
           />

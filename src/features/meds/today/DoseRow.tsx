@@ -40,7 +40,7 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
       // It starts with the words on show, for people who control the phone by voice.
       spokenLabel={[
         `${name} ${detail.filter(Boolean).join(', ')}`,
-        outcome.text,
+        ...(dose.state === 'due' ? [] : [outcome.text]),
         `due ${timeInView(dose.local, moment.today, moment, formats)}`,
       ].join(', ')}
       onPress={() => navigation.navigate('Dose', addressOf(dose))}
