@@ -69,6 +69,31 @@ test('a guided session survives a reload and ends with a result, a reason and pa
   await expect(button(card(page, 'Exercises'), /^Squats/)).toContainText('Partial · pain 5');
 });
 
+test('an as-needed exercise has a timer, and a photo from before it was saved', async ({ page }) => {
+  await startFresh(page);
+  await button(page, 'Add a program').click();
+  await button(page, 'Add an exercise').click();
+  await typeExercise(page, 'Child’s pose', { 'Hold in seconds': '30' });
+  await choice(page, 'As needed').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Attach a photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'pose.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await expect(card(page, 'Photos')).toContainText('pose.png');
+  await button(page, 'Save exercise').click();
+  await button(page, 'Save program').click();
+
+  await button(page, 'Start Child’s pose with timer').click();
+  await expect(card(page, 'Photos')).toContainText('pose.png');
+  await button(page, 'Start').click();
+  await page.clock.fastForward(40_000);
+  await button(page, 'Finish as done').click();
+  await choice(page, 'Pain during 2 of 10').click();
+  await button(page, 'Finish').click();
+  await expect(card(page, 'Exercises')).toContainText('As needed · 1 logged');
+});
+
 test('a session is put off to another day, or done there in its place', async ({ page }) => {
   await startDemo(page);
   await button(card(page, 'Exercises'), /^Leg press/).click();

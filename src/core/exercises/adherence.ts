@@ -1,16 +1,8 @@
 import type { Adherence } from '@/core/adherence';
 import { meanOf } from '@/core/mean';
-import {
-  dayNumber,
-  daysBetween,
-  eachWeek,
-  lengthInDays,
-  type DateRange,
-  type LocalDate,
-  type Weekday,
-} from '@/core/time';
+import { dayNumber, daysBetween, lengthInDays, type DateRange, type LocalDate } from '@/core/time';
 import { bookExercise, type Mark, type Outcome } from './booking';
-import { versionOn, type ExercisePlan } from './plan';
+import { lastDayInUse, versionOn, type ExercisePlan } from './plan';
 import type { Prescription } from './prescription';
 import type { SessionReason } from './rows';
 import { timelineOf } from './timeline';
@@ -26,7 +18,7 @@ interface PainDuring {
 
 export interface ExerciseFigures {
   plan: ExercisePlan;
-  /** As it stood at the end of the range. */
+  /** As it stood when it was last in use in the range. */
   prescription: Prescription;
   tally: SessionTally;
   painDuring: PainDuring | null;
@@ -42,12 +34,6 @@ export interface ExerciseAdherence {
   exercises: ExerciseFigures[];
   /** One for each day of the range, in order. */
   days: SessionTally[];
-}
-
-export interface ExerciseWeek {
-  range: DateRange;
-  isPartWeek: boolean;
-  tally: SessionTally;
 }
 
 const OUTCOMES: Outcome[] = ['done', 'partial', 'skipped', 'noEntry', 'extra', 'moved'];
@@ -111,7 +97,7 @@ export function exerciseAdherence(
       else wasPrescribed ||= timeline.ruleOn(day) !== null;
     }
     if (!wasPrescribed && pausedDays + tally.scheduled + tally.extra === 0) return [];
-    const { prescription } = versionOn(plan, range.to);
+    const { prescription } = versionOn(plan, lastDayInUse(plan, range.to));
     return [{ plan, prescription, tally, pausedDays, ...answersOf(ownMarks, span.from, span.to) }];
   });
 
@@ -122,12 +108,4 @@ export function exerciseAdherence(
 export function tallyWithin({ range, days }: ExerciseAdherence, part: DateRange): SessionTally {
   const start = Math.max(0, daysBetween(range.from, part.from));
   return pooledTally(days.slice(start, Math.max(0, daysBetween(range.from, part.to) + 1)));
-}
-
-export function exerciseWeeks(adherence: ExerciseAdherence, firstWeekday: Weekday): ExerciseWeek[] {
-  return eachWeek(adherence.range, firstWeekday).map((range) => ({
-    range,
-    isPartWeek: lengthInDays(range) < 7,
-    tally: tallyWithin(adherence, range),
-  }));
 }

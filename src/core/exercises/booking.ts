@@ -13,6 +13,8 @@ export interface Mark {
   result: SessionResult | null;
   painDuring: number | null;
   reason: SessionReason | null;
+  /** It answered a slot of a version that was replaced later that day. */
+  keepsSlot: boolean;
 }
 
 export type Outcome = SessionResult | 'noEntry' | 'extra' | 'moved';
@@ -73,7 +75,7 @@ export function bookExercise(
     return true;
   }
 
-  function bookMark({ day, round, movedTo, result }: Mark): void {
+  function bookMark({ day, round, movedTo, result, keepsSlot }: Mark): void {
     if (movedTo !== null) {
       if (result) book(movedTo, result, 1);
       if (result) book(movedTo, 'moved', 1);
@@ -84,7 +86,9 @@ export function bookExercise(
         round !== null &&
         (fillSlot(timeline.ruleOn(day), day, round, result) ||
           fillSlot(timeline.ruleAtDawn(day), day, round, result));
-      if (!filled && result !== 'skipped') book(day, 'extra', 1);
+      if (filled) return;
+      if (keepsSlot) book(day, result, 1);
+      else if (result !== 'skipped') book(day, 'extra', 1);
     }
   }
 

@@ -1,5 +1,5 @@
 import { addDays, includesDate, laterOf, type DateRange, type Formats, type LocalDate } from '@/core/time';
-import { lastDateOf, type ExercisePlan } from './plan';
+import { dayItApplies, lastDateOf, lastDayInUse, type ExercisePlan } from './plan';
 import type { Load, Prescription } from './prescription';
 import type { Program, ProgramPause } from './rows';
 import { effortText, loadText, scheduleText, secondsText, SIDE_WORDS } from './wording';
@@ -77,11 +77,11 @@ function exerciseChanges(plan: ExercisePlan, range: DateRange, formats: Formats)
   const lastDate = lastDateOf(plan);
   const changes = versions.flatMap(({ effectiveFrom, prescription }, index) => {
     const before = versions[index - 1];
-    if (!before || !includesDate(range, effectiveFrom) || (lastDate !== null && effectiveFrom > lastDate))
-      return [];
+    const date = dayItApplies(plan, effectiveFrom);
+    if (!before || !date || !includesDate(range, date) || (lastDate !== null && date > lastDate)) return [];
     const differences = prescriptionDifferences(before.prescription, prescription, formats);
     const words = differences.map((difference) => differenceText(difference, formats)).join('; ');
-    return words ? [change(effectiveFrom, 'changed', words)] : [];
+    return words ? [change(date, 'changed', words)] : [];
   });
   if (exercise.from > program.startDate) changes.push(change(exercise.from, 'added', 'added'));
   if (exercise.until && (program.endDate === null || exercise.until < program.endDate)) {
@@ -98,7 +98,15 @@ function programChanges({ id, name, startDate, endDate }: Program): PlanChange[]
     : [started];
 }
 
-function pauseChanges(pause: ProgramPause, { program, exercise }: ExercisePlan): PlanChange[] {
+function outsideArchive(plan: ExercisePlan, changes: PlanChange[]): PlanChange[] {
+  return changes.flatMap((change) => {
+    const date = dayItApplies(plan, change.date);
+    return date ? [{ ...change, date }] : [];
+  });
+}
+
+function pauseChanges(pause: ProgramPause, plan: ExercisePlan): PlanChange[] {
+  const { program, exercise } = plan;
   const { programId, exerciseId, from, until } = pause;
   const name = exerciseId === null ? program.name : exercise.name;
   const change = (date: LocalDate, kind: PlanChange['kind']): PlanChange => ({
@@ -110,7 +118,10 @@ function pauseChanges(pause: ProgramPause, { program, exercise }: ExercisePlan):
   });
   const [stop, restart] =
     pause.kind === 'pause' ? (['paused', 'resumed'] as const) : (['archived', 'restored'] as const);
-  return until ? [change(from, stop), change(addDays(until, 1), restart)] : [change(from, stop)];
+  const changes = until ? [change(from, stop), change(addDays(until, 1), restart)] : [change(from, stop)];
+  if (pause.kind === 'archive') return changes;
+  const lastDate = exerciseId === null ? program.endDate : lastDateOf(plan);
+  return outsideArchive(plan, changes).filter(({ date }) => lastDate === null || date <= lastDate);
 }
 
 /** Oldest first, each dated on the first day that it applies to. */
@@ -119,13 +130,13 @@ export function planChanges(
   range: DateRange,
   formats: Formats,
 ): PlanChange[] {
-  const programs = new Map(plans.map(({ program }) => [program.id, program]));
+  const programs = new Map(plans.map((plan) => [plan.program.id, plan]));
   const pauses = new Map(
     plans.flatMap((plan) => plan.pauses.map((pause) => [pause.id, pauseChanges(pause, plan)])),
   );
   return [
-    ...[...programs.values()].flatMap(programChanges),
-    ...plans.flatMap((plan) => exerciseChanges(plan, range, formats)),
+    ...[...programs.values()].flatMap((plan) => outsideArchive(plan, programChanges(plan.program))),
+    ...plans.flatMap((plan) => outsideArchive(plan, exerciseChanges(plan, range, formats))),
     ...[...pauses.values()].flat(),
   ]
     .filter(({ date }) => includesDate(range, date))
@@ -142,13 +153,13 @@ export interface LoadStep {
 /** The load in force at the start of the range and each change to it. Empty if there never was one. */
 export function loadOverTime(plan: ExercisePlan, range: DateRange): LoadStep[] {
   const steps: LoadStep[] = [];
-  const lastDate = lastDateOf(plan) ?? range.to;
+  const lastDate = lastDayInUse(plan, range.to);
   for (const {
     effectiveFrom,
     prescription: { load, side },
   } of plan.versions) {
-    const from = laterOf(effectiveFrom, range.from);
-    if (from > range.to || from > lastDate) break;
+    const from = dayItApplies(plan, laterOf(effectiveFrom, range.from));
+    if (!from || from > lastDate) break;
     if (steps.at(-1)?.from === from) steps.pop();
     const before = steps.at(-1);
     const isSame =

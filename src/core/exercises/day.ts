@@ -88,7 +88,8 @@ export function slotsOf(
     if (round === null) continue;
     if ((entry.movedTo ?? entry.date) !== date) slots.delete(id);
     else if (entry.result || (entry.movedTo && rule)) {
-      const version = versionOn(plan, entry.versionFrom ?? date);
+      const stored = versionOn(plan, entry.versionFrom ?? date);
+      const version = entry.doneWith ? { ...stored, prescription: entry.doneWith } : stored;
       const weeklyTarget = weeklyTargetOf(rule, day, round, entries);
       slots.set(id, { id, plan, version, date: entry.date, round, entry, weeklyTarget });
     }

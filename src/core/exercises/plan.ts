@@ -1,5 +1,5 @@
 import type { Attachment } from '@/core/records';
-import { eachDate, earlierOf, laterOf, type DateRange, type LocalDate } from '@/core/time';
+import { addDays, eachDate, earlierOf, laterOf, type DateRange, type LocalDate } from '@/core/time';
 import type { Prescription } from './prescription';
 import {
   exerciseVersionId,
@@ -64,6 +64,23 @@ export function lastDateOf({ program, exercise }: ExercisePlan): LocalDate | nul
 
 export function coversDate({ from, until }: Pick<ProgramPause, 'from' | 'until'>, date: LocalDate): boolean {
   return from <= date && (until === null || date <= until);
+}
+
+function archiveOn({ pauses }: Pick<ExercisePlan, 'pauses'>, date: LocalDate): ProgramPause | undefined {
+  return pauses.find((pause) => pause.kind === 'archive' && coversDate(pause, date));
+}
+
+/** What is planned for a day in the archive happens when the program is restored. Null if that day has not come. */
+export function dayItApplies(plan: ExercisePlan, date: LocalDate): LocalDate | null {
+  const archive = archiveOn(plan, date);
+  return archive ? archive.until && dayItApplies(plan, addDays(archive.until, 1)) : date;
+}
+
+/** The last day, up to the date, on which the exercise was neither ended nor archived. */
+export function lastDayInUse(plan: ExercisePlan, date: LocalDate): LocalDate {
+  const day = earlierOf(lastDateOf(plan) ?? date, date);
+  const archive = archiveOn(plan, day);
+  return archive ? lastDayInUse(plan, addDays(archive.from, -1)) : day;
 }
 
 export function daysPaused(pauses: ProgramPause[], range: DateRange): number {

@@ -88,6 +88,8 @@ export const SessionEntrySchema = v.object({
   reason: v.nullable(v.picklist(SESSION_REASONS)),
   /** The version it was logged under, which an update later that day does not replace. */
   versionFrom: v.nullable(LocalDateSchema),
+  /** A day has one version. If that was replaced after this was logged, this is what it said. */
+  doneWith: v.nullable(PrescriptionSchema),
 });
 export type SessionEntry = v.InferOutput<typeof SessionEntrySchema>;
 

@@ -1,5 +1,5 @@
-import { lastDateOf, loadOverTime, type ExerciseAdherence, type Load, type Side } from '../exercises';
-import { addDays, earlierOf, type DateRange } from '../time';
+import { lastDayInUse, loadOverTime, type ExerciseAdherence, type Load, type Side } from '../exercises';
+import { addDays, type DateRange } from '../time';
 
 export interface LoadStretch extends DateRange {
   load: Load;
@@ -18,7 +18,7 @@ export function loadHistories({ exercises, range }: ExerciseAdherence): LoadHist
   for (const { plan } of exercises) {
     const { name } = plan.exercise;
     const steps = loadOverTime(plan, range);
-    const lastDay = earlierOf(lastDateOf(plan) ?? range.to, range.to);
+    const lastDay = lastDayInUse(plan, range.to);
     steps.forEach(({ from, load, side }, index) => {
       if (!load) return;
       const key = `${side}/${name}`;

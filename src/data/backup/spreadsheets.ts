@@ -92,7 +92,9 @@ const sessionSheet: Spreadsheet = {
         entry.movedTo ?? entry.date,
         program,
         exercise,
-        prescriptionOn(entry.exerciseId, entry.versionFrom ?? entry.date),
+        entry.doneWith
+          ? prescriptionText(entry.doneWith)
+          : prescriptionOn(entry.exerciseId, entry.versionFrom ?? entry.date),
         entry.round ?? 'extra',
         entry.result,
         entry.painDuring,

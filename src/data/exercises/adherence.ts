@@ -15,10 +15,10 @@ import { readExercisePlans, withWeekAround } from './plans';
 
 /*
  * Ten years hold some 44,000 entries, too many to fetch as rows. Each travels as one number instead, in one JSON array
- * per exercise. Its decimal digits are: day number, round (2), result (1), pain + 1 (2), reason (1), and days moved
+ * per exercise. Its decimal digits are: day number, keeps its slot (1), round (2), result (1), pain + 1 (2), reason (1), and days moved
  * + 50 (2). Zero means none.
  */
-const PLACE = { day: 1e8, round: 1e6, result: 1e5, pain: 1e3, reason: 1e2 };
+const PLACE = { day: 1e9, keepsSlot: 1e8, round: 1e6, result: 1e5, pain: 1e3, reason: 1e2 };
 const NOT_MOVED = 50;
 const RESULT_BY_DIGIT = [null, ...SESSION_RESULTS];
 const REASON_BY_DIGIT = [null, ...SESSION_REASONS];
@@ -29,9 +29,10 @@ function positionIn(column: SQLiteColumn, values: readonly string[]): SQL {
 }
 
 function packedEntry(): SQL {
-  const { date, round, result, painDuring, reason, movedTo } = sessionEntries;
+  const { date, round, result, painDuring, reason, movedTo, doneWith } = sessionEntries;
   const times = (place: number): SQL => sql.raw(`* ${place}`);
   return sql`unixepoch(${date}) / 86400 ${times(PLACE.day)}
+    + iif(${round} and ${doneWith} ->> '$.schedule.reminderOnly' = 0, 1, 0) ${times(PLACE.keepsSlot)}
     + coalesce(${round}, 0) ${times(PLACE.round)}
     + ${positionIn(result, SESSION_RESULTS)} ${times(PLACE.result)}
     + coalesce(${painDuring} + 1, 0) ${times(PLACE.pain)}
@@ -55,6 +56,7 @@ function unpacked(packed: number): Mark {
     result: RESULT_BY_DIGIT[digits(rest, PLACE.result, 10)] ?? null,
     painDuring: pain === 0 ? null : pain - 1,
     reason: REASON_BY_DIGIT[digits(rest, PLACE.reason, 10)] ?? null,
+    keepsSlot: digits(rest, PLACE.keepsSlot, 10) === 1,
     movedTo: moved === 0 ? null : day + moved,
   };
 }

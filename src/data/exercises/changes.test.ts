@@ -25,12 +25,14 @@ import { pastDaysChanged, type ProgramFields } from '@/core/exercises/program-fo
 import { addDays, WEEKDAYS } from '@/core/time';
 import {
   archiveProgram,
+  correctExerciseVersion,
   countLoggedSessions,
   deleteProgram,
   endExerciseFrom,
   moveSlot,
   readExercisePlans,
   readProgram,
+  removeExerciseVersion,
   restoreProgram,
   savePause,
   saveProgram,
@@ -59,6 +61,69 @@ test('a round logged before an update that day keeps its version and its credit'
   s.clock.set('2026-03-04 09:00');
   expect(await s.figure(3, 3)).toBe('100% (1 of 1)');
   expect((await s.slots(march(3))).map(({ version }) => version.prescription.load)).toEqual([kilos(30)]);
+});
+
+test('rounds keep what they were done with through several updates on an exercise’s first day', async () => {
+  const s = await programScenario('2026-03-02 12:00');
+  const id = await s.add(scheduled(timesADay(3), { load: kilos(30) }));
+  const update = (rounds: number, load: number) =>
+    s.write((tx) =>
+      updateExerciseFrom(tx, id, march(2), scheduled(timesADay(rounds), { load: kilos(load) })),
+    );
+  const loads = async () =>
+    (await s.slots(march(2)))
+      .toSorted((a, b) => a.round - b.round)
+      .map(({ version }) => version.prescription.load);
+  await s.log(id, [march(2)]);
+  await update(3, 40);
+  await s.log(id, [march(2)]);
+  await update(3, 50);
+  expect(await loads()).toEqual([30, 40, 50].map(kilos));
+  await update(1, 60);
+  s.clock.set('2026-03-03 09:00');
+  expect(await loads()).toEqual([30, 40].map(kilos));
+  expect(await s.figure(2, 2)).toBe('100% (2 of 2)');
+});
+
+test('a logged round follows the fix of a typo, but not the removal of the change', async () => {
+  const s = await programScenario('2026-03-03 12:00');
+  const id = await s.add(prescribed({ load: kilos(30) }));
+  await s.write((tx) => updateExerciseFrom(tx, id, march(3), prescribed({ load: kilos(400) })));
+  await s.log(id, [march(3)]);
+  await s.write((tx) => correctExerciseVersion(tx, id, march(3), prescribed({ load: kilos(40) })));
+  await s.write((tx) => removeExerciseVersion(tx, id, march(3)));
+  expect((await s.slots(march(3)))[0]?.version.prescription.load).toEqual(kilos(40));
+});
+
+test('what was planned is reported only once it applies: never while archived', async () => {
+  const s = await programScenario('2026-03-10 09:00', { endDate: march(29) });
+  const id = await s.add(prescribed({ load: kilos(30) }), 'Leg press');
+  await s.write(async (tx) => {
+    await updateExerciseFrom(tx, id, march(16), prescribed({ load: kilos(40) }));
+    await savePause(tx, {
+      programId: s.programId,
+      exerciseId: null,
+      from: march(8),
+      until: march(12),
+      reason: null,
+    });
+    await archiveProgram(tx, s.programId);
+  });
+  const reported = async () => {
+    const { exercises, range } = await s.adherence(3, 31);
+    const { plan, prescription } = exercises[0]!;
+    return [
+      ...planChanges([plan], range, british).map(({ date, text }) => `${date.slice(8)} ${text}`),
+      loadOverTime(plan, range).map(({ from }) => from),
+      prescription.load,
+    ];
+  };
+  s.clock.set('2026-03-20 09:00');
+  expect(await reported()).toEqual(['08 Knee rehab paused', '10 Knee rehab archived', [march(3)], kilos(30)]);
+  await s.write((tx) => restoreProgram(tx, s.programId));
+  expect(await reported()).toEqual(
+    expect.arrayContaining(['20 Leg press 30 to 40 kg', [march(3), march(20)], kilos(40)]),
+  );
 });
 
 test('a change of reps keeps the rhythm of every other day', async () => {

@@ -5,6 +5,7 @@ export {
   addExercise,
   addExerciseFrom,
   cancelExerciseEnd,
+  correctExerciseVersion,
   countLoggedSessions,
   deleteExercise,
   describeExercise,

@@ -1,6 +1,7 @@
-import { and, asc, count, eq, isNotNull } from 'drizzle-orm';
+import { and, asc, count, eq, gte, isNotNull, isNull } from 'drizzle-orm';
 import {
   versionsOf,
+  WEEK_REACH,
   type DatedPrescription,
   type Exercise,
   type ExerciseDraft,
@@ -84,7 +85,33 @@ export function describeExercise(
   return tx.put(exercises, { id, name, videoLink });
 }
 
-/** Earlier days keep their version, and so do changes planned for later. On a version's own date it corrects that version. */
+/** Before today's version is replaced or removed, the sessions logged under it take a copy. */
+async function keepForLoggedSessions(
+  tx: Tx,
+  { exercise, versions }: ExercisePlan,
+  date: LocalDate,
+): Promise<void> {
+  const replaced = versions.find(({ effectiveFrom }) => effectiveFrom === date);
+  if (!replaced || date !== tx.moment.today) return;
+  const { exerciseId, versionFrom, doneWith } = sessionEntries;
+  const logged = await tx
+    .select({ id: sessionEntries.id })
+    .from(sessionEntries)
+    .where(
+      and(
+        eq(exerciseId, exercise.id),
+        gte(sessionEntries.date, addDays(date, -WEEK_REACH)),
+        eq(versionFrom, date),
+        isNull(doneWith),
+      ),
+    );
+  await tx.putAll(
+    sessionEntries,
+    logged.map(({ id }) => ({ id, doneWith: replaced.prescription })),
+  );
+}
+
+/** Earlier days keep their version, and so do sessions already logged today and changes planned for later. */
 export async function updateExerciseFrom(
   tx: Tx,
   exerciseId: string,
@@ -93,6 +120,18 @@ export async function updateExerciseFrom(
 ): Promise<void> {
   const plan = await existingPlan(tx, exerciseId);
   const effectiveFrom = laterOf(date, plan.versions[0].effectiveFrom);
+  await keepForLoggedSessions(tx, plan, effectiveFrom);
+  await replaceVersions(tx, plan, [...plan.versions, { effectiveFrom, prescription }]);
+}
+
+/** A typo was never the prescription, so the sessions logged under that version change with it. */
+export async function correctExerciseVersion(
+  tx: Tx,
+  exerciseId: string,
+  effectiveFrom: LocalDate,
+  prescription: Prescription,
+): Promise<void> {
+  const plan = await existingPlan(tx, exerciseId);
   await replaceVersions(tx, plan, [...plan.versions, { effectiveFrom, prescription }]);
 }
 
@@ -104,6 +143,7 @@ export async function removeExerciseVersion(
 ): Promise<void> {
   const plan = await existingPlan(tx, exerciseId);
   const [first, ...later] = plan.versions;
+  await keepForLoggedSessions(tx, plan, effectiveFrom);
   await replaceVersions(tx, plan, [
     first,
     ...later.filter((version) => version.effectiveFrom !== effectiveFrom),

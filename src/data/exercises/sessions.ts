@@ -67,6 +67,7 @@ export function answeredEntry(
     round,
     movedTo,
     versionFrom: version.effectiveFrom,
+    doneWith: entry?.doneWith ?? null,
     ...tidied(answer),
   };
 }
@@ -106,14 +107,21 @@ export async function logAsPrescribed(tx: Tx, slots: readonly ExerciseSlot[]): P
 }
 
 /** A session beyond the schedule, or of an as-needed exercise. */
-export function logExtra(tx: Tx, plan: ExercisePlan, date: LocalDate, answer: SessionAnswer): Promise<void> {
+export function logExtra(
+  tx: Tx,
+  plan: ExercisePlan,
+  date: LocalDate,
+  answer: SessionAnswer,
+  id = tx.newId(),
+): Promise<void> {
   refuseFuture(tx, date);
   const versionFrom = versionOn(plan, date).effectiveFrom;
   return tx.put(sessionEntries, {
-    id: tx.newId(),
+    id,
     exerciseId: plan.exercise.id,
     date,
     versionFrom,
+    doneWith: null,
     ...tidied(answer),
   });
 }
@@ -125,7 +133,14 @@ export function changeAnswer(tx: Tx, entry: SessionEntry, answer: SessionAnswer)
 /** A moved session stays on the day it was moved to. */
 export function clearAnswer(tx: Tx, { id, entry }: ExerciseSlot): Promise<void> {
   if (!entry?.movedTo) return clearEntry(tx, id);
-  return tx.put(sessionEntries, { id, result: null, painDuring: null, reason: null, versionFrom: null });
+  return tx.put(sessionEntries, {
+    id,
+    result: null,
+    painDuring: null,
+    reason: null,
+    versionFrom: null,
+    doneWith: null,
+  });
 }
 
 export function clearEntry(tx: Tx, id: string): Promise<void> {

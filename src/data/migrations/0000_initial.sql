@@ -71,10 +71,11 @@ CREATE TABLE `sessionEntries` (
 	`result` text,
 	`painDuring` integer,
 	`reason` text,
-	`versionFrom` text
+	`versionFrom` text,
+	`doneWith` text
 );
 --> statement-breakpoint
-CREATE INDEX `session_entries_by_date` ON `sessionEntries` (`exerciseId`,`date`,`round`,`movedTo`,`result`,`painDuring`,`reason`);--> statement-breakpoint
+CREATE INDEX `session_entries_by_date` ON `sessionEntries` (`exerciseId`,`date`,`round`,`movedTo`,`result`,`painDuring`,`reason`,`doneWith`);--> statement-breakpoint
 CREATE TABLE `healthDays` (
 	`date` text NOT NULL,
 	`origin` text NOT NULL,

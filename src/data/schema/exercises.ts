@@ -84,12 +84,22 @@ export const sessionEntries = synced(
       painDuring: integer(),
       reason: text().$type<SessionReason>(),
       versionFrom: text(),
+      doneWith: text({ mode: 'json' }).$type<Prescription>(),
     },
     // It holds all that counting reads, so years are summed from the index alone.
-    ({ exerciseId, date, round, movedTo, result, painDuring, reason }) => [
-      index('session_entries_by_date').on(exerciseId, date, round, movedTo, result, painDuring, reason),
+    ({ exerciseId, date, round, movedTo, result, painDuring, reason, doneWith }) => [
+      index('session_entries_by_date').on(
+        exerciseId,
+        date,
+        round,
+        movedTo,
+        result,
+        painDuring,
+        reason,
+        doneWith,
+      ),
     ],
   ),
   SessionEntrySchema,
-  { together: [['movedTo', 'result', 'reason', 'versionFrom']] },
+  { together: [['movedTo', 'result', 'reason', 'versionFrom', 'doneWith']] },
 );

@@ -10,7 +10,8 @@ declare module '@/state/routes' {
     /** With `version`, the date of the version to correct. */
     ExerciseUpdate: { id: string; version?: string };
     SessionLog: { date: string };
-    GuidedSession: { date: string; round: string };
+    /** A round by its key, or by its id an exercise that has no rounds to log. */
+    GuidedSession: { date: string; round?: string; exercise?: string };
   }
 }
 

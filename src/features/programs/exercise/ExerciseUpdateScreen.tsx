@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { deepEqual } from 'fast-equals';
 import { versionOn, type ExercisePlan, type ExerciseValue } from '@/core/exercises';
 import type { LocalDate } from '@/core/time';
-import { describeExercise, readExercisePlan, updateExerciseFrom } from '@/data/exercises';
+import {
+  correctExerciseVersion,
+  describeExercise,
+  readExercisePlan,
+  updateExerciseFrom,
+} from '@/data/exercises';
 import { useLeaveGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
@@ -32,7 +37,8 @@ function UpdateForm({ plan, corrected }: { plan: ExercisePlan; corrected: LocalD
     const saved = await save(
       async (tx) => {
         await describeExercise(tx, id, value);
-        if (from) await updateExerciseFrom(tx, id, from, value.prescription);
+        if (from)
+          await (corrected ? correctExerciseVersion : updateExerciseFrom)(tx, id, from, value.prescription);
       },
       { toast: `${value.name} ${corrected ? 'corrected' : 'updated'}` },
     );

@@ -41,7 +41,8 @@ export function ReviewSheet({
     today,
   );
   const nextChange = plan.versions.find(({ effectiveFrom }) => effectiveFrom > from);
-  const changesFigure = effect && figureText(effect.before) !== figureText(effect.after);
+  const changesFigure =
+    effect && (corrected || from < today) && figureText(effect.before) !== figureText(effect.after);
 
   return (
     <Sheet

@@ -4,7 +4,11 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
-export function ExerciseTitle({ slot: { plan, version } }: { slot: ExerciseSlot }): ReactElement {
+export function ExerciseTitle({
+  slot: { plan, version },
+}: {
+  slot: Pick<ExerciseSlot, 'plan' | 'version'>;
+}): ReactElement {
   const { name } = plan.exercise;
   return (
     <Stack gap="tight" style={{ paddingVertical: space.keys }}>

@@ -32,7 +32,7 @@ import { TimerRing, useIsShortScreen } from './TimerRing';
 
 interface GuidedExerciseProps {
   header: ScreenHeaderProps;
-  slot: ExerciseSlot;
+  slot: Pick<ExerciseSlot, 'id' | 'plan' | 'version'>;
   resumeAt: GuidePosition;
   play(cue: Cue): void;
   onAnswer(answer: SessionAnswer): void;

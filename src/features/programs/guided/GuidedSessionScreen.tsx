@@ -1,6 +1,3 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { effortText, isOpen, type ExerciseRound, type SessionAnswer } from '@/core/exercises';
 import { GUIDE_START } from '@/core/exercises/guide';
@@ -19,15 +16,15 @@ import { useRead } from '@/state/read';
 import { dateParam, useNavigator, type ScreenProps } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Gone } from '../Gone';
-import { AnswerFields } from '../log/AnswerFields';
 import { answerNotice, roundName } from '../wording';
 import { ExerciseTitle } from './ExerciseTitle';
 import { GuidedExercise } from './GuidedExercise';
+import { GuidedExtra } from './GuidedExtra';
+import { SavedAnswer, Trouble, useGuidedHeader } from './GuidedParts';
 import { useSessionCues } from './session-cues';
 
 interface GuidedRoundProps {
@@ -40,6 +37,7 @@ interface GuidedRoundProps {
 function GuidedRound({ round: { slots }, title, progress, withSound }: GuidedRoundProps): ReactElement {
   const navigator = useNavigator();
   const save = useSave();
+  const titled = useGuidedHeader(title, withSound);
   const { play, trouble } = useSessionCues(withSound);
   const [slotId, setSlotId] = useState(() => {
     const open = slots.filter(isOpen);
@@ -60,20 +58,7 @@ function GuidedRound({ round: { slots }, title, progress, withSound }: GuidedRou
     );
     return saved !== null;
   };
-  const header = {
-    title,
-    subtitle: `Exercise ${slots.indexOf(slot) + 1} of ${slots.length}`,
-    onBack: navigator.goBack,
-    back: { label: 'Close', icon: X },
-    actions: (
-      <Button
-        label={`Turn the sound ${withSound ? 'off' : 'on'}`}
-        icon={withSound ? Volume2 : VolumeX}
-        iconOnly
-        onPress={() => save((tx) => guidedSound.write(tx, !withSound))}
-      />
-    ),
-  };
+  const header = { ...titled, subtitle: `Exercise ${slots.indexOf(slot) + 1} of ${slots.length}` };
 
   if (isOpen(slot)) {
     return (
@@ -90,11 +75,7 @@ function GuidedRound({ round: { slots }, title, progress, withSound }: GuidedRou
             {joinDetails(`Next: ${next.plan.exercise.name}`, effortText(next.version.prescription))}
           </Text>
         )}
-        {trouble && (
-          <Text variant="caption" centered>
-            {trouble}
-          </Text>
-        )}
+        <Trouble text={trouble} />
       </GuidedExercise>
     );
   }
@@ -110,18 +91,11 @@ function GuidedRound({ round: { slots }, title, progress, withSound }: GuidedRou
       }
     >
       <ExerciseTitle slot={slot} />
-      <Card
-        title="Saved"
-        aside={
-          <Button
-            label="Undo"
-            variant="plain"
-            onPress={() => save((tx) => clearAnswer(tx, slot), { announce: 'Undone' })}
-          />
-        }
-      >
-        <AnswerFields entry={slot.entry} onAnswer={answer} />
-      </Card>
+      <SavedAnswer
+        entry={slot.entry}
+        onAnswer={answer}
+        onUndo={() => save((tx) => clearAnswer(tx, slot), { announce: 'Undone' })}
+      />
     </Screen>
   );
 }
@@ -133,6 +107,9 @@ export function GuidedSessionScreen({ route }: ScreenProps<'GuidedSession'>): Re
   const progress = useRead(guidedProgress.read);
   const withSound = useRead(guidedSound.read);
   if (!day || progress === undefined || withSound === undefined) return null;
+  const exercise = day.prescribed.find(({ plan }) => plan.exercise.id === route.params.exercise);
+  if (exercise)
+    return <GuidedExtra exercise={exercise} date={day.date} progress={progress} withSound={withSound} />;
   const round = day.rounds.find(({ key }) => key === route.params.round);
   if (!round) return <Gone what="Round" />;
   return (

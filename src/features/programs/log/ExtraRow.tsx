@@ -1,3 +1,4 @@
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import {
   AS_PRESCRIBED,
@@ -11,6 +12,8 @@ import {
 import { weekdayOf } from '@/core/time';
 import { countOf, joinDetails } from '@/core/wording';
 import { logExtra, logSlot } from '@/data/exercises';
+import { useToday } from '@/state/moment';
+import { useNavigator } from '@/state/routes';
 import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
 import { useFeedback } from '@/ui/feedback';
@@ -29,8 +32,12 @@ export function ExtraRow({ exercise: { plan, version, extras }, day, onPress }: 
   const save = useSave();
   const feedback = useFeedback();
   const formats = useFormats();
-  const { name } = plan.exercise;
+  const navigator = useNavigator();
+  const { id, name } = plan.exercise;
   const { prescription } = version;
+  const { holdSec, durationSec, intervals, sets, repsBySet, schedule } = prescription;
+  const hasSteps = Boolean(holdSec ?? durationSec ?? intervals ?? sets ?? repsBySet);
+  const offersTimer = useToday() === day.date && hasSteps && !isOwed(schedule);
 
   const log = async (): Promise<void> => {
     const options = slotsMovableTo(plan, day.entries, day.date, formats.firstWeekday).map((slot) => ({
@@ -68,6 +75,15 @@ export function ExtraRow({ exercise: { plan, version, extras }, day, onPress }: 
   );
   return (
     <LogRow title={name} detail={detail} onPress={onPress}>
+      {offersTimer && (
+        <Button
+          label={`Start ${name} with timer`}
+          icon={Play}
+          iconOnly
+          variant="neutral"
+          onPress={() => navigator.navigate('GuidedSession', { date: day.date, exercise: id })}
+        />
+      )}
       <Button label="Log" spokenLabel={`Log a session of ${name}`} onPress={log} />
     </LogRow>
   );
