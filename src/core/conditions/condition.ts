@@ -7,7 +7,6 @@ export const START_KINDS = ['surgery', 'injury', 'symptoms'] as const;
 export type StartKind = (typeof START_KINDS)[number];
 
 export const CONDITION_SIDES = ['left', 'right', 'both'] as const;
-export type ConditionSide = (typeof CONDITION_SIDES)[number];
 
 const conditionFields = {
   title: requiredText('Name the injury or condition.'),

@@ -19,7 +19,7 @@ export function startLabel(startKind: StartKind | null): string {
 export const START_KIND_OPTIONS = START_KINDS.map((kind) => ({ value: kind, label: startLabel(kind) }));
 
 /** "5 weeks 6 days", "3 days", "2 weeks" */
-export function weeksAndDays(days: number): string {
+function weeksAndDays(days: number): string {
   const weeks = Math.floor(days / 7);
   const rest = days % 7;
   return [weeks > 0 && countOf(weeks, 'week'), (rest > 0 || weeks === 0) && countOf(rest, 'day')]

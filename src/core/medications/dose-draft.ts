@@ -16,7 +16,7 @@ import { isOpen } from './today';
 import { singleDose } from './wording';
 
 /** An as-needed or extra dose. It has no entry until it is first saved. */
-export interface UnscheduledDose {
+interface UnscheduledDose {
   plan: MedicationPlan;
   entry: DoseEntry | null;
 }

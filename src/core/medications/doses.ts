@@ -18,8 +18,8 @@ import { planTime, type PlanTime } from './plan-time';
 import { timetableOf } from './timetable';
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
-export const EDITABLE_FOR_MS = 168 * HOUR_MS;
-export const EARLY_MS = 2 * HOUR_MS;
+const EDITABLE_FOR_MS = 168 * HOUR_MS;
+const EARLY_MS = 2 * HOUR_MS;
 
 /**
  * Only `later` and `due` may ring. `untracked` fell before the medication was added, and `withdrawn` was still

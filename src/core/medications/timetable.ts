@@ -2,7 +2,7 @@ import { dayNumber, minutesIntoDay, weekdayOfDayNumber } from '../time';
 import type { MedicationPlan, Regimen, Repeat, Slot } from './model';
 import { DAY_MINUTES, minuteOfPlanTime } from './plan-time';
 
-export interface TimedSlot extends Slot {
+interface TimedSlot extends Slot {
   /** Minutes into the day. */
   minute: number;
 }

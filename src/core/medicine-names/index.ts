@@ -1,1 +1,1 @@
-export { bundledMedNames, describeSuggestion, type MedNameSource, type MedSuggestion } from './source';
+export { bundledMedNames, describeSuggestion, type MedSuggestion } from './source';

@@ -36,7 +36,7 @@ export const STATE_LOOKS: Record<DoseState, { status: Status; word: string }> = 
   withdrawn: { status: 'later', word: 'Not logged' },
 };
 
-export function stateOf(dose: PastDose): DoseState {
+function stateOf(dose: PastDose): DoseState {
   return isScheduled(dose) ? dose.state : 'taken';
 }
 
@@ -60,7 +60,7 @@ export function timeInView(
 }
 
 /** "08:06", or "Tue 00:30" when that is not the dose's own day. It reads as the clock did where the person was. */
-export function takenTimeInWords({ takenAt, zone, date }: DoseEntry, formats: Formats): string | null {
+function takenTimeInWords({ takenAt, zone, date }: DoseEntry, formats: Formats): string | null {
   if (takenAt === null) return null;
   const taken = wallClockAt(takenAt, zone);
   const day = taken.date === date ? '' : `${formats.weekday(weekdayOf(taken.date))} `;
