@@ -23,10 +23,15 @@ export function MarkPreview({ marks, sheetHeight }: MarkPreviewProps): ReactElem
   return (
     <View aria-hidden onLayout={onLayout} style={[styles.cover, { top, backgroundColor: colors.bg }]}>
       {sheetHeight > 0 && room >= SMALLEST_FIGURE && (
-        <BodyPair height={room} marks={marks.map((mark) => ({ ...mark, views: [mark.view] }))} />
+        <View style={[styles.pair, { maxWidth: 2 * room }]}>
+          <BodyPair height={room} marks={marks.map((mark) => ({ ...mark, views: [mark.view] }))} />
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ cover: { position: 'absolute', left: 0, right: 0, bottom: 0 } });
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  pair: { width: '100%', alignSelf: 'center' },
+});

@@ -27,10 +27,10 @@ export function DayProgress({ date }: { date: LocalDate }): ReactElement | null 
           key={measure.id}
           icon={measure.kind === 'goal' ? Target : Ruler}
           title={measureTitle(measure)}
-          detail={joinDetails(
-            ...readings.map(({ value }) => valueInWords(measure, value, formats)),
-            measure.kind === 'goal' && GOAL_ENDS,
-          )}
+          detail={
+            joinDetails(...readings.map(({ value }) => valueInWords(measure, value, formats))) +
+            (measure.kind === 'goal' ? `\n${GOAL_ENDS}` : '')
+          }
           onPress={() => navigator.navigate('Measure', { id: measure.id })}
         />
       ))}
