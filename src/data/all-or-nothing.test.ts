@@ -58,7 +58,7 @@ async function faultyDevice() {
   await device.store.write((tx) => tx.put(checkIns, { id: '2026-02-28', date: '2026-02-28', pain: 5 }));
   return {
     ...device,
-    files: failing(device.files, ['write', 'has', 'read']),
+    files: failing(device.files, ['write', 'has', 'read', 'list']),
     failOperation: (n: number) => (operationsLeft = n),
     hasFailed: () => operationsLeft <= 0,
     /** What is there after the next start. Change ids are random, so the log is compared by its length. */

@@ -109,6 +109,7 @@ export async function openBackup(
     if (!hash) continue;
     if ((await sha256(content as Uint8Array<ArrayBuffer>)) !== hash) throw new Refusal(ALTERED);
     files.set(hash, content);
+    await breathe();
   }
   return { ...backup, files };
 }

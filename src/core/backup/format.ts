@@ -21,6 +21,8 @@ export const BackupRowSchema = v.looseObject({
   earlierEdits: v.optional(v.array(v.object({ ...editStamp, fields: v.array(v.string()) }))),
   /** Values that another device wrote at the same time, and that the person has not chosen between. */
   rivalEdits: v.optional(v.array(v.object({ ...editStamp, values: v.record(v.string(), v.unknown()) }))),
+  /** By field, the ids of the edits that were overwritten knowingly, and so are no rivals wherever they turn up. */
+  replacedEdits: v.optional(v.record(v.string(), v.array(IdSchema))),
 });
 export type BackupRow = v.InferOutput<typeof BackupRowSchema>;
 

@@ -15,7 +15,9 @@ import {
 } from './format';
 
 const ROWS_PER_LINK = 1000;
-const PARSED_AT_ONCE = 128 * 1024;
+const PARSED_AT_ONCE = 256 * 1024;
+/** Browsers answer a small hash at once, so waiting for it gives the screen no turn. */
+const LINKS_AT_ONCE = 5;
 
 export const NOT_A_BACKUP = 'This file is not a backup or an export from this app.';
 export const FROM_NEWER_VERSION =
@@ -44,10 +46,12 @@ function createChecksum(
   value(): string;
 } {
   let links = exportedAt;
+  let count = 0;
   return {
     add: async (name, rows) => {
       const lines = encode(rows.map((row) => JSON.stringify(row)).join(',\n'));
       links = await sha256(concatBytes(encode(links + name), lines) as Uint8Array<ArrayBuffer>);
+      if (++count % LINKS_AT_ONCE === 0) await breathe();
       return lines;
     },
     value: () => links,

@@ -5,6 +5,7 @@ import {
   foldRow,
   headsOf,
   originalChangeId,
+  replacedIn,
   type Change,
   type Fields,
   type RowRules,
@@ -22,13 +23,14 @@ export function backupRowOf(id: string, history: readonly Change[], rules: RowRu
   if (!latest || !live) return latest?.fields.deleted ? { id, deleted: true, ...stampOf(latest) } : null;
 
   const row: BackupRow = { id, ...values, deleted: false, ...stampOf(latest) };
-  if (history.length === 1) return row;
   for (const change of history) {
+    if (change === latest) continue;
     const fields = Object.keys(values).filter((field) => sources[field] === change);
-    if (change !== latest && fields.length > 0)
-      (row.earlierEdits ??= []).push({ ...stampOf(change), fields });
+    if (fields.length > 0) (row.earlierEdits ??= []).push({ ...stampOf(change), fields });
   }
   for (const field of rules.keepRivals) {
+    const replaced = replacedIn(history, field);
+    if (replaced.size > 0) (row.replacedEdits ??= {})[field] = [...replaced];
     for (const head of headsOf(history, field)) {
       const value = head.fields[field];
       if (value !== null && !deepEqual(value, values[field]))
@@ -78,8 +80,9 @@ export function changesToRestore(
     if (fields.length === 0) return [];
     // It holds only part of the original change, so it needs an id of its own.
     const id = `${edit.changeId}~${newId().slice(-12)}`;
+    const replaces = fields.flatMap(([field]) => row.replacedEdits?.[field] ?? []);
     return [
-      { id, table, rowId: row.id, stamp: edit.updatedAt, fields: Object.fromEntries(fields), replaces: [] },
+      { id, table, rowId: row.id, stamp: edit.updatedAt, fields: Object.fromEntries(fields), replaces },
     ];
   };
   if (row.deleted && !isNews(row, 'deleted')) return [];

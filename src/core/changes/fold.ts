@@ -61,11 +61,16 @@ export function foldRow(history: readonly Change[], rules: RowRules): FoldedRow 
   return { live, values, sources };
 }
 
+/** The original ids of the changes that some write of a field has seen and overwritten. */
+export function replacedIn(history: readonly Change[], field: string): Set<string> {
+  const writes = history.filter((change) => field in change.fields);
+  return new Set(writes.flatMap((change) => change.replaces.map(originalChangeId)));
+}
+
 /** The writes of a field that no later write has seen. More than one means that devices wrote at once. */
 export function headsOf(history: readonly Change[], field: string): Change[] {
-  const writes = history.filter((change) => field in change.fields);
-  const replaced = new Set(writes.flatMap((change) => change.replaces.map(originalChangeId)));
-  return writes.filter((change) => !replaced.has(originalChangeId(change.id)));
+  const replaced = replacedIn(history, field);
+  return history.filter((change) => field in change.fields && !replaced.has(originalChangeId(change.id)));
 }
 
 /** What other devices wrote in a field at the same time as the value that shows. */

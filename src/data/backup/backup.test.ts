@@ -3,7 +3,7 @@ import { backUp, everythingOn, pdfOf, picked, restoreOn, sha256 } from '@test/ba
 import { sendChanges, testServices } from '@test/services';
 import { BackupRowSchema, openBackup } from '@/core/backup';
 import { attachmentPath } from '@/core/records';
-import { attach, storeFile } from '../attachments';
+import { attach, removeUnusedFiles, storeFile } from '../attachments';
 import { seedDemo } from '../demo';
 import { deleteProgram } from '../exercises';
 import { deleteRecord, readRecord } from '../records';
@@ -90,7 +90,9 @@ test('rows deleted since the backup are listed, and come back with their files o
   const phone = await phoneWithHistory();
   const [backup, before] = [await backUp(phone), await everythingOn(phone)];
   await phone.store.write((tx) => deleteRecord(tx, 'demo-mri'));
-  const { deletedSince } = await restoreOn(phone, backup);
+  await removeUnusedFiles(phone.store, phone.files);
+  const { deletedSince, files } = await restoreOn(phone, backup);
+  expect(files).toEqual({ added: 0, absent: 0 });
   expect(deletedSince.map(({ values }) => values.title)).toEqual(['MRI, left knee']);
   expect(await mriOn(phone)).toBeNull();
   await restoreOn(phone, backup, () => true);
@@ -132,6 +134,16 @@ test('an unchosen rival note survives a backup, and a restored note is no rival 
   await editMri(a, { notes: 'settled' });
   await sendChanges(a.store, fresh.store);
   expect([(await mriOn(fresh)).notes, await rivalsOn(fresh)]).toEqual(['settled', []]);
+});
+
+test('a note from an earlier backup is no rival to its edit in a later one, even by way of a third device', async () => {
+  const [a, b, c] = [await phoneWithHistory(), await testServices(NOW), await testServices(NOW)];
+  await editMri(a, { notes: 'first' });
+  await restoreOn(b, await backUp(a));
+  for (const notes of ['second', 'third']) await editMri(a, { notes });
+  await restoreOn(c, await backUp(a));
+  await restoreOn(b, await backUp(c));
+  expect(await everythingOn(b)).toEqual(await everythingOn(a));
 });
 
 test('deleted and overwritten content is in no backup or export', async () => {

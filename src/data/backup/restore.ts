@@ -9,7 +9,7 @@ import {
 } from '@/core/backup';
 import { inBatches, type OnProgress } from '@/core/batches';
 import { compareChanges, foldRow, type Change, type Fields } from '@/core/changes';
-import { attachmentPath } from '@/core/records';
+import { ATTACHMENT_FOLDER, attachmentPath } from '@/core/records';
 import type { FileStorage } from '@/core/storage';
 import { Refusal } from '@/core/wording';
 import { importHealthDays, planHealthImport } from '../health';
@@ -121,8 +121,9 @@ export async function previewRestore(
     tally('updated', 'health day', health.updated);
   });
 
-  for (const { hash } of attachedIn(backup)) {
-    if (!(await files.has(attachmentPath(hash))))
+  const here = new Set(await files.list(ATTACHMENT_FOLDER));
+  for (const { id, hash } of attachedIn(backup)) {
+    if (!here.has(hash) && !deletedKeys.has(rowKey('attachments', id)))
       preview.files[backup.files.has(hash) ? 'added' : 'absent'] += 1;
   }
   return preview;

@@ -98,7 +98,7 @@ describe.each(['webdav', 'icloud'] as const)('on %s', (kind) => {
       await syncAgainLater(b, DAMAGE_SETTLES_MS - 1);
       expect(cloud.calls.remove).toBe(0);
       // The attachment is first tried once its row has arrived.
-      for (const _file of added) await syncAgainLater(b).then(a.sync);
+      for (let files = added.length; files > 0; files--) await syncAgainLater(b).then(a.sync);
       await b.sync();
       expect([await b.files.has(path), b.kept.activity]).toEqual([true, { phase: 'finished', unread: [] }]);
     });
