@@ -14,6 +14,6 @@ export async function recordPainSixWithLeftKnee(page: Page) {
   await expect(button(page, 'Left knee, front · 7')).toBeVisible();
   await button(page, 'Done').click();
   await expect(heading(page, 'Today')).toBeVisible();
-  await expect(page).toHaveURL('/');
+  await expect(page).toHaveURL(/:\d+\/(demo)?$/);
   await expect(card(page, 'Pain today')).toContainText('Saved');
 }

@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { createFormats, type Formats } from '@/core/time';
 import { onForeground } from '@/platform/clock';
 import { deviceLocale } from '@/platform/locale';
+import { AppearanceProvider } from '@/ui/AppearanceProvider';
 import { FeedbackProvider } from '@/ui/feedback';
 import { FormatsProvider } from '@/ui/formats';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -29,11 +30,13 @@ export function App(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <FormatsProvider formats={useDeviceFormats()}>
-        <FeedbackProvider>
-          <ErrorBoundary>
-            <StartUp />
-          </ErrorBoundary>
-        </FeedbackProvider>
+        <AppearanceProvider>
+          <FeedbackProvider>
+            <ErrorBoundary>
+              <StartUp />
+            </ErrorBoundary>
+          </FeedbackProvider>
+        </AppearanceProvider>
       </FormatsProvider>
     </SafeAreaProvider>
   );

@@ -11,7 +11,7 @@ import { useServices } from '@/state/services';
 import { useReducedMotion } from '@/ui/reduced-motion';
 import { TabBar } from '@/ui/TabBar';
 import { useTheme } from '@/ui/theme';
-import { useHasRail } from '@/ui/window-size';
+import { useWindowSize } from '@/ui/window-size';
 import { ErrorBoundary } from './ErrorBoundary';
 import { preloadScreens, SCREENS } from './lazy-screens';
 import { linkingFor } from './linking';
@@ -35,7 +35,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false, tabBarPosition: useHasRail() ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: useWindowSize().hasRail ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={({ state, navigation }) => (
         <TabBar

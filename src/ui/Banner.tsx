@@ -7,6 +7,7 @@ import { PlacementContext } from './placement';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useLargeText } from './text-size';
 import { radius, space, useTheme } from './theme';
 
 interface BannerProps {
@@ -21,10 +22,11 @@ interface BannerProps {
 /** Something worth knowing that stays on the page. */
 export function Banner({ title, message, icon = Info, action, children }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLarge = useLargeText();
   return (
     <PlacementContext value="page">
       <View style={[styles.banner, { backgroundColor: colors.tint }]}>
-        <Icon icon={icon} />
+        {!isLarge && <Icon icon={icon} />}
         <Stack grow>
           <Stack gap="tight">
             {title ? <Text variant="row">{title}</Text> : null}

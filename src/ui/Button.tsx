@@ -5,6 +5,7 @@ import { PlacementContext, useRestingFill } from './placement';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, size, space, useTheme, type ColorName } from './theme';
+import { useWindowSize } from './window-size';
 
 type ButtonVariant = 'primary' | 'tinted' | 'neutral' | 'card' | 'plain';
 
@@ -36,6 +37,7 @@ export function Button({
   const placement = useContext(PlacementContext);
   const inHeader = placement === 'header';
   const inFooter = placement === 'footer' || placement === 'sheetFooter';
+  const { isNarrow } = useWindowSize();
   const looks: Record<ButtonVariant, { fill?: ColorName; ink: ColorName }> = {
     primary: { fill: 'accent', ink: 'onAccent' },
     tinted: { fill: 'tint', ink: 'accent' },
@@ -56,6 +58,7 @@ export function Button({
         styles.button,
         fill ? { backgroundColor: colors[fill] } : styles.plain,
         inFooter && styles.action,
+        inFooter && isNarrow && styles.narrowAction,
         inHeader && styles.round,
         iconOnly && styles.iconOnly,
         grow && styles.grow,
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.action,
     paddingHorizontal: 20,
   },
+  narrowAction: { paddingHorizontal: space.rows },
   round: { borderRadius: radius.round },
   iconOnly: { paddingHorizontal: 0 },
   grow: { flexGrow: 1 },

@@ -12,11 +12,29 @@ interface DayStepperProps {
   date: LocalDate;
   latest: LocalDate;
   onChange(date: LocalDate): void;
+  /** For pages of several days, of which `date` is the last. */
+  days?: number;
+  hasEarlier?: boolean;
 }
 
-export function DayStepper({ date, latest, onChange }: DayStepperProps): ReactElement {
+export function DayStepper({
+  date,
+  latest,
+  onChange,
+  days = 1,
+  hasEarlier = true,
+}: DayStepperProps): ReactElement {
   const show = (day: LocalDate): void => onChange(earlierOf(day, latest));
-  const field = <DateField label="Day" hideLabel value={date} max={latest} onChange={show} />;
+  const step = days === 1 ? 'day' : `${days} days`;
+  const field = (
+    <DateField
+      label={days === 1 ? 'Day' : 'Last day shown'}
+      hideLabel
+      value={date}
+      max={latest}
+      onChange={show}
+    />
+  );
   // At large text sizes a date needs the whole line.
   const isLarge = useLargeText();
   return (
@@ -24,20 +42,21 @@ export function DayStepper({ date, latest, onChange }: DayStepperProps): ReactEl
       {isLarge && field}
       <Row wrap={false}>
         <Button
-          label="Previous day"
+          label={`Previous ${step}`}
+          disabled={!hasEarlier}
           icon={ChevronLeft}
           iconOnly
           variant="card"
-          onPress={() => show(addDays(date, -1))}
+          onPress={() => show(addDays(date, -days))}
         />
         <Stack grow>{!isLarge && field}</Stack>
         <Button
-          label="Next day"
+          label={`Next ${step}`}
           icon={ChevronRight}
           iconOnly
           variant="card"
           disabled={date >= latest}
-          onPress={() => show(addDays(date, 1))}
+          onPress={() => show(addDays(date, days))}
         />
       </Row>
     </Stack>

@@ -7,7 +7,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { radius, size, space } from './theme';
-import { useIsNarrow } from './window-size';
+import { useWindowSize } from './window-size';
 
 interface ListRowProps {
   title: string;
@@ -35,7 +35,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   // Large text needs the whole line, so the title's colour stands in for the chevron.
   const isLarge = useLargeText();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const isValueBelow = isLarge || (isNarrow && Boolean(icon ?? leading));
   const valueText = value ? (
     <Text variant="secondary" style={!isValueBelow && styles.value}>

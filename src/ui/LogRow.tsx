@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: space.buttons,
   },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 80, minHeight: size.control, borderRadius: radius.bar },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minHeight: size.control, borderRadius: radius.bar },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   wholeLine: { flexBasis: '100%' },
   end: {
     flexDirection: 'row',

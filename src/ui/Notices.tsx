@@ -7,6 +7,7 @@ import type { FeedbackState } from './feedback-state';
 import { Icon } from './Icon';
 import { PlacementContext } from './placement';
 import { Text } from './Text';
+import { useLargeText } from './text-size';
 import { radius, size, space, useTheme } from './theme';
 import { UndoButton } from './UndoButton';
 
@@ -18,6 +19,7 @@ interface NoticesProps {
 /** The current problem and toast, floating at one edge of their outlet. */
 export function Notices({ state: { toast, problem, dismiss }, edge }: NoticesProps): ReactElement {
   const { colors } = useTheme();
+  const messageStyle = [styles.message, useLargeText() && styles.largeMessage];
   return (
     <PlacementContext value="card">
       <View style={[styles.layer, edge]}>
@@ -27,7 +29,7 @@ export function Notices({ state: { toast, problem, dismiss }, edge }: NoticesPro
             style={[styles.notice, { backgroundColor: colors.card, borderColor: colors.pain }]}
           >
             <Icon icon={CircleAlert} color="pain" />
-            <Text role="alert" variant="secondary" color="ink" style={styles.message}>
+            <Text role="alert" variant="secondary" color="ink" style={messageStyle}>
               {problem.message}
             </Text>
             <Button label="Dismiss" icon={X} iconOnly variant="neutral" onPress={() => dismiss('problem')} />
@@ -44,7 +46,7 @@ export function Notices({ state: { toast, problem, dismiss }, edge }: NoticesPro
               variant="secondary"
               color="bg"
               onPress={() => dismiss('toast')}
-              style={styles.message}
+              style={messageStyle}
             >
               {toast.message}
             </Text>
@@ -79,12 +81,16 @@ const styles = StyleSheet.create({
     maxWidth: size.page - 2 * space.page,
     minHeight: size.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: space.rows,
+    columnGap: space.rows,
     padding: 4,
     paddingLeft: 14,
     borderRadius: radius.action + 2,
     borderWidth: 2,
   },
-  message: { flex: 1, paddingVertical: space.keys },
+  message: { flexGrow: 1, flexBasis: 0, paddingVertical: space.keys },
+  // Large words push the button onto a line of its own.
+  largeMessage: { flexBasis: 200 },
 });

@@ -57,9 +57,9 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         </Stack>
         {clear && value !== null && (
           <Button
-            label={`Clear ${label.toLowerCase()}`}
-            icon={X}
-            iconOnly
+            label="Clear"
+            spokenLabel={`Clear ${label.toLowerCase()}`}
+            {...(!isLarge && { icon: X, iconOnly: true })}
             variant="neutral"
             onPress={clear}
           />

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SKIPPED_BY_TAB } from '@/platform/focus';
+import { useClearableChoice } from './double-tap';
 import { useRestingFill } from './placement';
 import { SCORES, useScoreColors, type ScoreInputProps } from './score-scale';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { radius, size, space, useTheme } from './theme';
-import { useIsNarrow } from './window-size';
+import { useWindowSize } from './window-size';
 
 /** 0 to 10 as keys. The label is for screen readers: put the pad in a Card or a Field to show one. */
 export function ScorePad({
@@ -19,8 +20,9 @@ export function ScorePad({
 }: ScoreInputProps): ReactElement {
   const resting = useTheme().colors[useRestingFill()];
   const colorsOf = useScoreColors(tenIsBest);
+  const tap = useClearableChoice(value, onChange);
   const isLarge = useLargeText();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const cell = [styles.cell, { width: isLarge ? '33.33%' : isNarrow ? '25%' : '16.66%' } as const];
   const endsFitACell = !isLarge && ends.every((end) => end.length <= 5);
   const wordsFor: Record<number, string> = { 0: `, ${ends[0]}`, 10: `, ${ends[1]}` };
@@ -36,7 +38,7 @@ export function ScorePad({
             {...(score !== (value ?? 0) && SKIPPED_BY_TAB)}
             aria-checked={chosen !== null}
             aria-label={`${label} ${score} of 10${wordsFor[score] ?? ''}`}
-            onPress={() => onChange(chosen ? null : score)}
+            onPress={() => tap(score)}
             style={cell}
           >
             <View

@@ -1,16 +1,17 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useClearableChoice } from './double-tap';
 import { Row } from './Row';
 import { SCORES, type ScoreInputProps } from './score-scale';
 import { ScorePad } from './ScorePad';
 import { ScorePin } from './ScorePin';
 import { Stack } from './Stack';
+import { useTapOrSlide } from './tap-or-slide';
 import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { radius, size, useTheme } from './theme';
 
 const TRACK_HEIGHT = 30;
-const DRAG_SLOP = 8;
 const KEY_STEPS: Record<string, number> = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -55,23 +56,14 @@ export function ScoreSlider(props: ScoreSliderProps): ReactElement {
 function Track({ label, value, onChange, ends, tenIsBest }: ScoreSliderProps): ReactElement {
   const { colors, ramp } = useTheme();
   const width = useRef(0);
-  const touch = useRef({ left: 0, x: 0, y: 0, isDrag: false });
-  const scoreAt = (pageX: number): number =>
-    onScale(Math.floor(((pageX - touch.current.left) / width.current) * SCORES.length));
+  const tap = useClearableChoice(value, onChange);
+  const touchHandlers = useTapOrSlide((x, isTap) => {
+    const score = onScale(Math.floor((x / width.current) * SCORES.length));
+    if (isTap) tap(score);
+    else if (score !== value) onChange(score);
+  });
   const step = (by: number): void =>
     onChange(value === null && Math.abs(by) === 1 ? 0 : onScale((value ?? 0) + by));
-
-  // A touch answers nothing until it proves to be a tap or a sideways drag, so scrolling past is safe.
-  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const across = Math.abs(pageX - touch.current.x);
-    touch.current.isDrag ||= across > DRAG_SLOP && across > Math.abs(pageY - touch.current.y);
-    if (touch.current.isDrag && scoreAt(pageX) !== value) onChange(scoreAt(pageX));
-  }
-
-  function finish({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    if (touch.current.isDrag || Math.abs(pageY - touch.current.y) > 2 * DRAG_SLOP) return;
-    onChange(scoreAt(pageX) === value ? null : scoreAt(pageX));
-  }
 
   return (
     <View
@@ -100,13 +92,7 @@ function Track({ label, value, onChange, ends, tenIsBest }: ScoreSliderProps): R
       onLayout={({ nativeEvent }) => {
         width.current = nativeEvent.layout.width;
       }}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent: { pageX, pageY, locationX } }) => {
-        touch.current = { left: pageX - locationX, x: pageX, y: pageY, isDrag: false };
-      }}
-      onResponderMove={follow}
-      onResponderRelease={finish}
-      onResponderTerminationRequest={() => !touch.current.isDrag}
+      {...touchHandlers}
       style={[styles.target, { outlineColor: colors.accent }]}
     >
       <View style={[styles.track, { backgroundColor: colors.fill }]}>

@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { useLargeText } from './text-size';
 import { size, space, useTheme } from './theme';
 import { TopBarHeightContext } from './top-bar';
-import { useHasTwoColumns } from './window-size';
+import { useWindowSize } from './window-size';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** A control that stays under the header, such as a range picker. */
@@ -43,7 +43,7 @@ export function Screen({
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTabs ? 0 : insets.bottom;
   const topBarHeight = useContext(TopBarHeightContext);
-  const isSplit = useHasTwoColumns() && Boolean(beside);
+  const isSplit = useWindowSize().hasTwoColumns && Boolean(beside);
   const column = [styles.column, isSplit && styles.twoColumns];
   const [isScrolled, setScrolled] = useState(false);
   const isLarge = useLargeText();

@@ -6,8 +6,8 @@ import type { IconShape } from './Icon';
 import { PlacementContext } from './placement';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useLargeText } from './text-size';
 import { size, space } from './theme';
+import { useWindowSize } from './window-size';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,7 +30,7 @@ export function ScreenHeader({
   back = BACK,
   isScrolled,
 }: ScreenHeaderProps & { isScrolled: boolean }): ReactElement {
-  const isLarge = useLargeText();
+  const { isLargeText: isLarge, isNarrow } = useWindowSize();
   const compactTitle = (
     <View style={isLarge ? styles.ownLine : styles.middle}>
       <Text variant="row" heading={1} centered={!isLarge}>
@@ -60,7 +60,11 @@ export function ScreenHeader({
         </Row>
       ) : (
         <Row spread style={styles.header}>
-          <Text variant={isScrolled ? 'section' : 'title'} heading={1} style={styles.title}>
+          <Text
+            variant={isScrolled ? 'section' : isNarrow ? 'figure' : 'title'}
+            heading={1}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Row style={styles.actions}>{actions}</Row>

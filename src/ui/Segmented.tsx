@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Option } from './Chips';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useLargeText } from './text-size';
 import { radius, size, useTheme } from './theme';
+import { useWindowSize } from './window-size';
 
 interface SegmentedProps<Value> {
   /** For screen readers. */
@@ -16,8 +16,10 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText, isNarrow } = useWindowSize();
   // Equal segments would break a long word.
-  const areEqual = !useLargeText() && options.every((option) => option.label.length * options.length <= 30);
+  const areEqual =
+    !isLargeText && !isNarrow && options.every((option) => option.label.length * options.length <= 30);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.line }]}>
       {options.map((option) => {

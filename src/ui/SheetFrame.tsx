@@ -19,7 +19,7 @@ import { Scroller } from './Scroller';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useLargeText } from './text-size';
 import { radius, size, space, useTheme } from './theme';
-import { useIsRoomy } from './window-size';
+import { useWindowSize } from './window-size';
 
 export interface SheetFrameProps extends SheetHeaderProps {
   /** The main action, pinned under the content. */
@@ -62,7 +62,7 @@ export function SheetFrame({
   }, [drop, isStill]);
 
   // A dialog in the middle would cover what an undimmed sheet is there to leave on show.
-  const isDialog = useIsRoomy() && !undimmed;
+  const isDialog = useWindowSize().isRoomy && !undimmed;
   const [isTall, setTall] = useState(false);
   const panel = useRef<HostInstance>(null);
   // Read before a field in the sheet can take the focus.
@@ -100,6 +100,7 @@ export function SheetFrame({
             isDialog && styles.dialog,
             {
               backgroundColor: colors.card,
+              borderColor: colors.line,
               paddingBottom: Math.max(isDialog ? 0 : insets.bottom, space.page),
               transform: [{ translateY: drop }],
             },
@@ -146,6 +147,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.page,
     paddingTop: space.cards,
+    // A shadow does not show in the dark.
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: '0 -6px 28px rgba(0, 0, 0, 0.16)',

@@ -5,7 +5,7 @@ import { Icon, type IconShape } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, size, space, useTheme } from './theme';
-import { useHasRail } from './window-size';
+import { useWindowSize } from './window-size';
 
 interface TabBarProps<Key extends string> {
   tabs: readonly { key: Key; label: string; icon: IconShape }[];
@@ -17,7 +17,7 @@ interface TabBarProps<Key extends string> {
 export function TabBar<Key extends string>({ tabs, activeKey, onSelect }: TabBarProps<Key>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isRail = useHasRail();
+  const isRail = useWindowSize().hasRail;
   return (
     <View
       role="tablist"

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
-
-const DOUBLE_TAP_MS = 600;
+import { DOUBLE_TAP_MS } from './double-tap';
 
 /** Appears where the thumb just was, so it ignores the second half of a double tap. */
 export function UndoButton(props: Pick<ButtonProps, 'onPress' | 'spokenLabel' | 'variant'>): ReactElement {

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -25,7 +26,7 @@ import { size } from './theme';
 export interface Feedback {
   /** Says what just happened, for a few seconds. */
   toast(toast: Omit<Notice, 'id'>): void;
-  /** Says what went wrong, until it is dismissed. */
+  /** Says what went wrong, until it is dismissed, a save succeeds, or it has been read and left behind. */
   problem(message: string): void;
   confirm(question: {
     title: string;
@@ -45,6 +46,7 @@ export interface Feedback {
 
 const NOTICE_MS = 4000;
 const UNDO_MS = 10_000;
+const READING_MS = 8000;
 
 const FeedbackContext = createContext<Feedback | null>(null);
 
@@ -80,7 +82,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [questions, setQuestions] = useState<Question[]>([]);
   const [outlets, setOutlets] = useState<Outlet[]>([]);
 
+  const isProblemRead = useRef(false);
+  useEffect(() => {
+    isProblemRead.current = false;
+    const timer = problem && setTimeout(() => (isProblemRead.current = true), READING_MS);
+    return () => clearTimeout(timer ?? undefined);
+  }, [problem]);
+
   const addOutlet = useCallback((outlet: Outlet) => {
+    if (outlet.kind === 'screen' && isProblemRead.current) setProblem(null);
     setOutlets((others) => [outlet, ...others]);
     return () => setOutlets((all) => all.filter((other) => other !== outlet));
   }, []);
@@ -99,7 +109,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
         setQuestions((waiting) => [...waiting, question]);
       });
     return {
-      toast: (notice) => setToast(spoken(notice)),
+      toast: (notice) => {
+        if (notice.undo) setProblem(null);
+        setToast(spoken(notice));
+      },
       problem: (message) => setProblem(spoken({ message })),
       announce: (message) => setAnnouncement(spoken({ message })),
       choose,

@@ -1,8 +1,7 @@
-import { useWindowDimensions, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { manualTextScale } from '@/platform/text-scale';
 import { fontFamily, typeScale, type TextVariant } from './theme';
-
-const LARGE_TEXT_SCALE = 1.35;
+import { useWindowSize } from './window-size';
 
 /** Text that is already big, or shares a line five ways, grows less, so that a word still fits the screen. */
 export const MAX_TEXT_SCALE: Partial<Record<TextVariant, number>> = {
@@ -28,5 +27,5 @@ export function fontOf(variant: TextVariant, maxScale = MAX_TEXT_SCALE[variant] 
 
 /** True when side-by-side layouts should stack. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale * manualTextScale() >= LARGE_TEXT_SCALE;
+  return useWindowSize().isLargeText;
 }

@@ -1,4 +1,5 @@
-import { Platform, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Platform } from 'react-native';
 
 const LIGHT_COLORS = {
   bg: '#F6F3ED',
@@ -66,8 +67,10 @@ const DARK: Theme = {
   }),
 };
 
+export const IsDarkContext = createContext(false);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useContext(IsDarkContext) ? DARK : LIGHT;
 }
 
 export const space = { tight: 2, keys: 6, buttons: 8, rows: 10, cards: 12, page: 16, section: 24 } as const;

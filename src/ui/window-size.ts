@@ -1,23 +1,30 @@
-import { useWindowDimensions } from 'react-native';
-import { useLargeText } from './text-size';
+import { createContext, useContext } from 'react';
 
-/** A tablet or a desktop. A phone on its side is wide, but too low for a centred dialog. */
-export function useIsRoomy(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width >= 700 && height >= 600;
+interface WindowSize {
+  /** Side-by-side layouts should stack. */
+  isLargeText: boolean;
+  /** Narrower than nearly every phone, or a phone with its display zoomed. */
+  isNarrow: boolean;
+  /** A tablet or a desktop. A phone on its side is wide, but too low for a centred dialog. */
+  isRoomy: boolean;
+  hasRail: boolean;
+  /** Two columns, each as wide as a phone, fit beside the rail. */
+  hasTwoColumns: boolean;
 }
 
-export function useHasRail(): boolean {
-  return useWindowDimensions().width >= 768;
+export function windowSizeOf(width: number, height: number, textScale: number): WindowSize {
+  const isLargeText = textScale >= 1.35;
+  return {
+    isLargeText,
+    isNarrow: width < 352,
+    isRoomy: width >= 700 && height >= 600,
+    hasRail: width >= 768,
+    hasTwoColumns: width >= 880 && !isLargeText,
+  };
 }
 
-/** True when two columns, each as wide as a phone, fit beside the rail. */
-export function useHasTwoColumns(): boolean {
-  const isLarge = useLargeText();
-  return useWindowDimensions().width >= 880 && !isLarge;
-}
+export const WindowSizeContext = createContext(windowSizeOf(390, 844, 1));
 
-/** Narrower than nearly every phone, or a phone with its display zoomed. */
-export function useIsNarrow(): boolean {
-  return useWindowDimensions().width < 352;
+export function useWindowSize(): WindowSize {
+  return useContext(WindowSizeContext);
 }

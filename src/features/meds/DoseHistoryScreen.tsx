@@ -1,21 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { doseAdherence, type PastDose } from '@/core/medications';
-import { addDays, earlierOf, lengthInDays, type LocalDate } from '@/core/time';
+import { lengthInDays, type LocalDate } from '@/core/time';
 import { countOf, joinDetails } from '@/core/wording';
 import { readDoseHistory, type DoseHistory } from '@/data/medications';
 import { useSteadyRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
-import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { DateField } from '@/ui/DateField';
+import { DayStepper } from '@/ui/DayStepper';
 import { useFormats } from '@/ui/formats';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, space, useTheme } from '@/ui/theme';
 import { PastDoseRow } from './PastDoseRow';
@@ -46,33 +41,15 @@ function Pager({
   history: DoseHistory;
   onChange(lastDay: LocalDate): void;
 }): ReactElement {
-  const { today } = history.moment;
   const { range } = history.tally;
-  const days = lengthInDays(range);
-  const show = (lastDay: LocalDate): void => onChange(earlierOf(lastDay, today));
-  const hasEarlier = history.plans.some(({ medication }) => medication.startDate < range.from);
   return (
-    <Row wrap={false} style={{ alignItems: 'flex-start' }}>
-      <Button
-        label={`Previous ${days} days`}
-        icon={ChevronLeft}
-        iconOnly
-        variant="card"
-        disabled={!hasEarlier}
-        onPress={() => show(addDays(range.to, -days))}
-      />
-      <Stack grow>
-        <DateField label="Last day shown" hideLabel max={today} value={range.to} onChange={show} />
-      </Stack>
-      <Button
-        label={`Next ${days} days`}
-        icon={ChevronRight}
-        iconOnly
-        variant="card"
-        disabled={range.to >= today}
-        onPress={() => show(addDays(range.to, days))}
-      />
-    </Row>
+    <DayStepper
+      date={range.to}
+      latest={history.moment.today}
+      days={lengthInDays(range)}
+      hasEarlier={history.plans.some(({ medication }) => medication.startDate < range.from)}
+      onChange={onChange}
+    />
   );
 }
 
