@@ -1,7 +1,9 @@
 const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
 const typescript = require('typescript-eslint');
+const missing = require('./test/phone/missing-from-hermes.json');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
@@ -51,10 +53,8 @@ const forbidImports = (files, ...patterns) => ({
 });
 
 const MISSING_FROM_HERMES = [
-  { property: 'toSorted' },
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
+  ...missing.methods.map((property) => ({ property })),
+  ...missing.intl.map((property) => ({ object: 'Intl', property })),
 ].map((api) => ({ ...api, message: 'Hermes, the engine on phones, lacks this.' }));
 const STALE_ZONE = [
   'getHours',
@@ -72,23 +72,14 @@ const NOT_INJECTED = [
   { object: 'Date', property: 'now', message: 'Read the injected clock.' },
   { object: 'Math', property: 'random', message: 'Randomness is passed in.' },
 ];
-const BROWSER_GLOBALS = [
-  'window',
-  'document',
-  'navigator',
-  'location',
-  'history',
-  'localStorage',
-  'sessionStorage',
-  'indexedDB',
-  'crypto',
-  'Temporal',
-  'WebAssembly',
-  'Worker',
-  'Notification',
-  'DOMParser',
-  'Buffer',
-];
+/** What Hermes, React Native and Expo provide of the browser's and Node's globals, as far as the app needs. */
+const ON_PHONES =
+  /^((set|clear)(Timeout|Interval)|(request|cancel)AnimationFrame|queueMicrotask|Text(En|De)coder|URL|URLSearchParams|Abort(Controller|Signal)|fetch|btoa|atob|structuredClone|performance|console|Intl|require)$/;
+const NOT_ON_PHONES = [
+  ...new Set([...Object.keys({ ...globals.browser, ...globals.node }), ...missing.globals]),
+]
+  .filter((name) => !ON_PHONES.test(name))
+  .map((name) => ({ name, message: 'A phone lacks this. Put it in a .web file in src/platform.' }));
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', '.tools', 'test-results', 'src/data/migrations'] },
@@ -137,7 +128,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
-    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
+    rules: { 'no-restricted-globals': ['error', { globals: NOT_ON_PHONES, checkGlobalObject: true }] },
   },
   forbidImports(['src/core/**'], REACT, SQL, DEVICE),
   forbidImports(['src/data/**'], REACT, DEVICE),
