@@ -37,6 +37,8 @@ function phoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker that has run the app holds a gigabyte, and can take longer than Jest's half a second to give it back.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...common,
