@@ -1,23 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { act } from 'react';
 import { readSavedReports } from '@/data/reports';
-import { PATIENCE, press, see, startFresh } from '../phone/app';
+import { press, see, startFresh } from '../phone/app';
+import { sharedFile } from '../phone/sharing';
 import { seedThirtyDays } from '../report';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-
-async function sharedFile(times: number) {
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times), PATIENCE);
-  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
-  return {
-    name: decodeURIComponent(uri).split('/').at(-1),
-    options,
-    text: new TextDecoder().decode(await new File(uri).bytes()),
-  };
-}
 
 test('check 10: a report of 30 days reaches the share sheet as a PDF, and can be shared again', async () => {
   const { store } = await startFresh('2026-03-31 21:00');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 const NATIVE = 'node_modules/react-native';
 const { default: STYLES } = jest.requireActual(
@@ -48,6 +48,12 @@ function faultsOf({ type, props }): string[] {
 /** What is mounted that only a browser accepts. Text outside a Text is refused by the renderer itself. */
 export function webOnlyParts(): string[] {
   return [...new Set(screen.container.queryAll(() => true).flatMap(faultsOf))];
+}
+
+/** Jest's own window is as wide as a tablet, with text at twice its size. Call this before the app is installed. */
+export function setPhoneWindow(fontScale: number) {
+  const window = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window, screen: window });
 }
 
 const laidOut = new WeakSet();
