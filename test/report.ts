@@ -81,7 +81,7 @@ const putSessions = (tx: Tx, exerciseId: string, dates: string[], answer: Partia
     })),
   );
 
-async function putMedication(tx: Tx, { medication, versions }: MedicationPlan) {
+export async function putMedication(tx: Tx, { medication, versions }: MedicationPlan) {
   await tx.put(tables.medications, medication);
   await tx.putAll(
     tables.medicationVersions,

@@ -1,13 +1,17 @@
+import { planOf, regimenAt } from '@test/medications';
 import { march } from '@test/programs';
 import {
   putAppointment,
   putCondition,
   putMarks,
+  putMedication,
   reportOf,
   seedThirtyDays,
   storeWith,
   THIRTY_DAYS,
 } from '@test/report';
+import type { Program } from '@/core/exercises';
+import { planTime } from '@/core/medications';
 import {
   PART_NAMES,
   paperFor,
@@ -17,7 +21,10 @@ import {
   type ReportPart,
 } from '@/core/report';
 import { seedDemo } from './demo';
+import { readPrograms } from './exercises';
 import { changeReportChoices, deleteReport, keepReport, readReportSetup, readSavedReports } from './reports';
+import { medicationInterruptions, programPauses } from './schema';
+import type { Tx } from './store';
 
 const NOW = '2026-04-01 09:00';
 const wordsOf = ({ html }: { html: string }) =>
@@ -117,6 +124,39 @@ test('a report for one condition leaves the other out and says so', async () => 
   expect(words).toContain('LEFT Achilles, Tendinopathy');
   expect(words).not.toMatch(/hip/i);
   expect(words).toContain('other conditions and their exercises, marks on 1 other body region');
+});
+
+describe('a plan’s wording', () => {
+  const wordsWith = async (edit: (tx: Tx) => Promise<unknown>) => {
+    const { store } = await storeWith(NOW, async (tx) => {
+      await seedThirtyDays(tx);
+      await edit(tx);
+    });
+    return wordsOf(await reportOf(store, THIRTY_DAYS)).replace(/&nbsp;/g, ' ');
+  };
+
+  test('ends a medicine’s pause on the day before it resumed', async () => {
+    const [startsAt, endsAt] = [planTime(march(10)), planTime(march(15))];
+    const pause = { id: 'p', medicationId: 'paracetamol', kind: 'pause' as const, startsAt, endsAt };
+    expect(await wordsWith((tx) => tx.put(medicationInterruptions, pause))).toContain(
+      'paused 10 Mar – 14 Mar',
+    );
+  });
+
+  test('does not call a new time of day a change of dose', async () => {
+    const changes = { [`${march(20)} 00:00`]: regimenAt(['10:00'], '5 mg') };
+    const plan = planOf(regimenAt(['08:00'], '5 mg'), { id: 'moved', name: 'Ramipril', changes });
+    const words = await wordsWith((tx) => putMedication(tx, plan));
+    expect(words.match(/Ramipril(?! 5 mg started).{0,14}/g)).toEqual(['Ramipril 5 mg daily 0%']);
+  });
+
+  test('says until when an archived program’s exercises ran', async () => {
+    const words = await wordsWith(async (tx) => {
+      const [{ id: programId }] = (await readPrograms(tx)) as [Program];
+      await tx.put(programPauses, { id: 'a', programId, kind: 'archive', from: march(31) });
+    });
+    expect(words).toContain('Ankle pumps 20 reps Daily · until 30 Mar');
+  });
 });
 
 test('the person’s text never becomes a tag', async () => {

@@ -1,5 +1,12 @@
 import type { ExerciseFigures } from '../exercises';
-import { doseStepsIn, type DoseStep, type DoseTally, type MedicationTally } from '../medications';
+import {
+  doseStepsIn,
+  regimenInWords,
+  type DoseStep,
+  type DoseTally,
+  type MedicationTally,
+} from '../medications';
+import type { Formats } from '../time';
 
 /** The least done is the one to talk about. Exercises with nothing scheduled come last. */
 export function lowestFirst(exercises: readonly ExerciseFigures[]): ExerciseFigures[] {
@@ -13,11 +20,22 @@ export interface MedicineInUse {
   steps: DoseStep[];
 }
 
+/** Moving a dose's time of day is no change of dose, so steps that read the same are one. */
+function distinctSteps(steps: DoseStep[], formats: Formats): DoseStep[] {
+  const words = steps.map(({ version }) => regimenInWords(version.regimen, formats));
+  const distinct: DoseStep[] = [];
+  steps.forEach((step, index) => {
+    const before = words[index] === words[index - 1] ? distinct.pop() : undefined;
+    distinct.push({ ...step, from: before?.from ?? step.from });
+  });
+  return distinct;
+}
+
 /** Those prescribed or logged in the range. Any that ended within it come last. */
-export function medicinesInUse({ medications, range }: DoseTally): MedicineInUse[] {
+export function medicinesInUse({ medications, range }: DoseTally, formats: Formats): MedicineInUse[] {
   const hasEnded = ({ steps }: MedicineInUse): number => Number((steps.at(-1)?.to ?? range.to) < range.to);
   return medications
-    .map((tally) => ({ tally, steps: doseStepsIn(tally.plan, range) }))
+    .map((tally) => ({ tally, steps: distinctSteps(doseStepsIn(tally.plan, range), formats) }))
     .filter(({ tally, steps }) => steps.length > 0 || Object.values(tally.counts).some((count) => count > 0))
     .sort((a, b) => hasEnded(a) - hasEnded(b));
 }

@@ -38,6 +38,11 @@ export interface Draft extends ReportContent {
   flags: Flag<Marker>[];
 }
 
+/** A check-in's score belongs to no one condition, which must be said when the report is for one of several. */
+export function painName({ figures: { condition }, conditions }: ReportContent): string {
+  return condition && conditions.some(({ id }) => id !== condition.id) ? 'Overall pain' : 'Pain';
+}
+
 /** The chosen condition, or without a choice every one that was open. */
 export function coveredConditions(chosen: Condition | null, open: Condition[]): Condition[] {
   return chosen ? [chosen] : open;

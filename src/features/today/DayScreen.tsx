@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { earlierOf } from '@/core/time';
 import { CheckInSummary, PainCard } from '@/features/check-in';
 import { HealthTiles } from '@/features/health';
@@ -11,6 +11,7 @@ import { dateParam, type ScreenProps } from '@/state/routes';
 import { DayStepper } from '@/ui/DayStepper';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
+import { Cards, useHaveCardsRead } from './Cards';
 import { DayNotes } from './DayNotes';
 
 /** All that was logged on one day, editable. */
@@ -18,6 +19,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
   const today = useToday();
   const formats = useFormats();
   const date = earlierOf(dateParam(route.params.date) ?? today, today);
+  const areRead = useHaveCardsRead(date);
   return (
     <Screen
       title={formats.relativeDay(date, today)}
@@ -26,7 +28,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         <DayStepper date={date} latest={today} onChange={(day) => navigation.setParams({ date: day })} />
       }
     >
-      <Fragment key={date}>
+      <Cards key={date} areRead={areRead}>
         <DosesCard date={date} />
         <PainCard date={date} />
         <CheckInSummary date={date} />
@@ -35,7 +37,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         <DayRecords date={date} />
         <DayNotes date={date} />
         <HealthTiles date={date} />
-      </Fragment>
+      </Cards>
     </Screen>
   );
 }

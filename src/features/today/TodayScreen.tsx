@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
+import { Cards, useHaveCardsRead } from './Cards';
 import { LookBackCard } from './LookBackCard';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
@@ -25,6 +26,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
   const [condition, another] =
     useRead(readConditions)?.filter(({ endDate }) => !endDate || today <= endDate) ?? [];
   const elapsed = condition && timeSinceStart(condition, today);
+  const areRead = useHaveCardsRead('today');
   return (
     <Screen
       title="Today"
@@ -45,15 +47,21 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
           />
         </>
       }
+      beside={
+        <Cards areRead={areRead}>
+          <ExercisesCard date={today} />
+          <NextAppointmentCard />
+          <HealthTiles date={today} />
+          <LookBackCard today={today} />
+          <BackupSuggestion />
+        </Cards>
+      }
     >
-      <SyncQuestionBanner />
-      <DosesCard date={today} />
-      <PainCard date={today} />
-      <ExercisesCard date={today} />
-      <NextAppointmentCard />
-      <HealthTiles date={today} />
-      <LookBackCard today={today} />
-      <BackupSuggestion />
+      <Cards areRead={areRead}>
+        <SyncQuestionBanner />
+        <DosesCard date={today} />
+        <PainCard date={today} />
+      </Cards>
     </Screen>
   );
 }

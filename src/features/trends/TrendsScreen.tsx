@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import type { Figures } from '@/core/figures';
-import { readTrends, shownOverlays, type Span } from '@/data/trends';
+import { readTrends, shownOverlays, type Overlay, type Span } from '@/data/trends';
 import { useRead, useSteadyRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
@@ -24,21 +24,31 @@ const SPANS: { value: Span; label: string }[] = [
   { value: 'all', label: 'All' },
 ];
 
-/** Kept as it is while another range is being read. */
-const Cards = memo(function Cards({ figures }: { figures: Figures }): ReactElement | null {
+// Both columns stay as they are while another range is being read.
+
+const FirstColumn = memo(function FirstColumn(props: {
+  figures: Figures;
+  overlays: Overlay[];
+}): ReactElement {
+  const { figures, overlays } = props;
   const formats = useFormats();
-  const overlays = useRead(shownOverlays.read);
   const adherence = useMemo(
-    () => [exerciseTrend(figures.exercises, formats), doseTrend(figures.doses)],
+    () => [exerciseTrend(figures.exercises, formats), doseTrend(figures.doses, formats)],
     [figures, formats],
   );
-  if (!overlays) return null;
   return (
     <>
       <ScoreCard figures={figures} shown={overlays} />
       {adherence.map(
         (trend) => trend && <AdherenceCard key={trend.name} trend={trend} range={figures.range} />,
       )}
+    </>
+  );
+});
+
+const SecondColumn = memo(function SecondColumn({ figures }: { figures: Figures }): ReactElement {
+  return (
+    <>
       <HeatCard figures={figures} />
       <ComparisonCard figures={figures} />
       <ProgressCard figures={figures} />
@@ -51,6 +61,7 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
   const span = SPANS.find(({ value }) => String(value) === route.params?.days)?.value ?? 30;
   const setSpan = (days: Span): void => navigation.setParams({ days: String(days) });
   const [conditionId, setConditionId] = useState<string | null>(null);
+  const overlays = useRead(shownOverlays.read);
   const trends = useSteadyRead(readTrends, span, conditionId);
   return (
     <Screen
@@ -68,6 +79,7 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
         </>
       }
       toolbar={trends && <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />}
+      beside={trends && <SecondColumn figures={trends.figures} />}
     >
       {trends === null && (
         <EmptyState
@@ -84,7 +96,7 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
           onChoose={setConditionId}
         />
       )}
-      {trends && <Cards figures={trends.figures} />}
+      {trends && overlays && <FirstColumn figures={trends.figures} overlays={overlays} />}
     </Screen>
   );
 }

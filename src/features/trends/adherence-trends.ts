@@ -87,8 +87,8 @@ function doseDetails(tally: MedicationTally): string {
 }
 
 /** Null when no medicine was in use in the range. */
-export function doseTrend(doses: DoseTally): AdherenceTrend | null {
-  const medicines = medicinesInUse(doses);
+export function doseTrend(doses: DoseTally, formats: Formats): AdherenceTrend | null {
+  const medicines = medicinesInUse(doses, formats);
   if (medicines.length === 0) return null;
   return {
     name: 'Doses',

@@ -29,7 +29,7 @@ const drawn = (chart: Chart) =>
 
 test('each exercise and medicine is listed with its own counts, the least done first', async () => {
   const { exercises, doses } = await figuresFor(seedThirtyDays);
-  const parts = [...exerciseTrend(exercises, british)!.parts(), ...doseTrend(doses)!.parts()];
+  const parts = [...exerciseTrend(exercises, british)!.parts(), ...doseTrend(doses, british)!.parts()];
   expect(parts.map(({ name, adherence, details }) => [name, adherenceText(adherence), details])).toEqual([
     ['Squats', '20% · 1 of 5', '1 done, 4 with no entry\nPain during 6.0 (1 rating), peak 6'],
     ['Ankle pumps', '92% · 27.5 of 30', '27 done, 1 partial, 1 skipped, 1 with no entry'],
@@ -64,7 +64,10 @@ test('overlays read a day or a week, and days without steps are not zeros', asyn
 test('with only a check-in there are no overlays, exercises or doses to show', async () => {
   const figures = await figuresFor((tx) => putCheckIns(tx, [{ date: march(9), pain: 6 }]));
   expect(Object.values(overlaysOf(figures, british)).filter(Boolean)).toEqual([]);
-  expect([exerciseTrend(figures.exercises, british), doseTrend(figures.doses)]).toEqual([null, null]);
+  expect([exerciseTrend(figures.exercises, british), doseTrend(figures.doses, british)]).toEqual([
+    null,
+    null,
+  ]);
 });
 
 test('left and right readings get a chart each, on one scale', async () => {

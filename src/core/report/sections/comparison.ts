@@ -6,7 +6,7 @@ import { doseCountsIn } from '../../medications';
 import { measureTitle, valueInWords, type MeasureSeries } from '../../progress';
 import { includesDate, type DateRange, type Formats } from '../../time';
 import { countOf } from '../../wording';
-import type { Draft } from '../content';
+import { painName, type Draft } from '../content';
 import { table, type Section } from '../layout/blocks';
 import type { Text } from '../layout/text';
 
@@ -31,7 +31,8 @@ function readingText(
 }
 
 /** First week against last, as plain numbers. A range under 14 days has one column for all of it. */
-export function comparisonSection({ figures, formats, includes, width }: Draft): Section | null {
+export function comparisonSection(draft: Draft): Section | null {
+  const { figures, formats, includes, width } = draft;
   const { weeks, range, scores, heat, otherRegions, progress, doses } = figures;
   const periods = weeks ? [weeks.first, weeks.last] : [range];
   const meanRow = (name: Text, values: DatedValue[]): Text[][] => {
@@ -44,7 +45,8 @@ export function comparisonSection({ figures, formats, includes, width }: Draft):
   const names: string[] = [];
   if (includes('symptoms')) {
     for (const key of ['pain', 'stiffness'] as const) {
-      rows.push(...meanRow(`${SCALES[key].name}, mean (${directionText(key)})`, scores[key].values));
+      const name = key === 'pain' ? painName(draft) : SCALES[key].name;
+      rows.push(...meanRow(`${name}, mean (${directionText(key)})`, scores[key].values));
     }
   }
   // When other regions hurt too, overall pain says little about this condition.

@@ -1,6 +1,6 @@
 import { countsText, percentText } from '../../adherence';
 import {
-  lastDateOf,
+  lastDayInUse,
   prescriptionText,
   REASON_WORDS,
   scheduleText,
@@ -26,6 +26,11 @@ const COLUMNS: Column[] = [
   { head: 'Pain during', width: 98 },
 ];
 
+function untilText({ plan }: ExerciseFigures, range: DateRange, formats: Formats): string | null {
+  const lastDay = lastDayInUse(plan, range.to);
+  return lastDay < range.to ? `until ${formats.day(lastDay)}` : null;
+}
+
 function countCells(tally: SessionTally): Text[] {
   return [
     ...[tally.done, tally.partial, tally.skipped, tally.noEntry].map(String),
@@ -36,11 +41,11 @@ function countCells(tally: SessionTally): Text[] {
 function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Formats): Text[] {
   const { plan, prescription, tally, painDuring, pausedDays } = figures;
   const { trackFrom, startDate } = plan.program;
-  const lastDate = lastDateOf(plan);
+
   const details = joinDetails(
     scheduleText(prescription.schedule, formats),
     trackFrom && trackFrom > startDate && trackFrom > range.from && `tracked from ${formats.day(trackFrom)}`,
-    lastDate && lastDate < range.to && `until ${formats.day(lastDate)}`,
+    untilText(figures, range, formats),
     pausedDays > 0 && `${countOf(pausedDays, 'day')} paused`,
     tally.moved > 0 && `${tally.moved} moved`,
     tally.extra > 0 && `${tally.extra} ${tally.scheduled === 0 ? 'logged' : 'extra'}`,
@@ -56,13 +61,12 @@ function exerciseRow(figures: ExerciseFigures, range: DateRange, formats: Format
 }
 
 /** One line, without the prescription. */
-function briefRow(
-  { plan, prescription, tally, painDuring, pausedDays }: ExerciseFigures,
-  formats: Formats,
-): Text[] {
+function briefRow(figures: ExerciseFigures, range: DateRange, formats: Formats): Text[] {
+  const { plan, prescription, tally, painDuring, pausedDays } = figures;
   const { side } = prescription;
   const details = joinDetails(
     side && SIDE_WORDS[side],
+    untilText(figures, range, formats),
     pausedDays > 0 && `${countOf(pausedDays, 'day')} paused`,
   );
   return [
@@ -93,7 +97,7 @@ export function exercisesSection({ figures, formats, width }: Draft): Section {
   const listed = lowestFirst(exercises);
   const names = listed.map(({ plan, tally }) => `${plan.exercise.name} ${percentText(tally)}`);
   const rows = listed.map((exercise) => exerciseRow(exercise, figures.range, formats));
-  const briefRows = listed.map((exercise) => briefRow(exercise, formats));
+  const briefRows = listed.map((exercise) => briefRow(exercise, figures.range, formats));
   return {
     ...table({ title, columns: COLUMNS, rows, note: reasonsNote(exercises) }, width),
     brief: table(

@@ -5,9 +5,10 @@ import {
   dateOfPlanTime,
   doseAdherence,
   doseSplitInWords,
+  lastDayBefore,
   regimenInWords,
 } from '../../medications';
-import { includesDate, type DateRange, type Formats } from '../../time';
+import { earlierOf, includesDate, type DateRange, type Formats } from '../../time';
 import { countOf, joinDetails } from '../../wording';
 import type { Draft } from '../content';
 import { paragraph, table, titled, type Section } from '../layout/blocks';
@@ -21,8 +22,10 @@ function regimenText({ tally: { plan }, steps }: MedicineInUse, range: DateRange
   if (!first || !last) return '';
   const trackFrom = plan.medication.trackFrom && dateOfPlanTime(plan.medication.trackFrom);
   const gaps = plan.interruptions.flatMap(({ kind, startsAt, endsAt }) => {
-    const [from, to] = [dateOfPlanTime(startsAt), endsAt && dateOfPlanTime(endsAt)];
-    if (from > range.to || (to && to < range.from) || (kind === 'stop' && !to)) return [];
+    const [from, to] = [dateOfPlanTime(startsAt), endsAt && lastDayBefore(endsAt)];
+    const isEmpty = endsAt !== null && endsAt <= startsAt;
+    const isOutside = from > earlierOf(last.to ?? range.to, range.to) || (to && to < range.from);
+    if (isEmpty || isOutside || (kind === 'stop' && !to)) return [];
     return `paused ${to ? formats.range({ from, to }) : `from ${formats.day(from)}`}`;
   });
   return joinDetails(
@@ -51,7 +54,7 @@ function countsCell({ tally, steps }: MedicineInUse): Text {
 
 export function medicinesSection(draft: Draft): Section {
   const { figures, formats, width } = draft;
-  const medicines = medicinesInUse(figures.doses);
+  const medicines = medicinesInUse(figures.doses, formats);
   if (medicines.length === 0) {
     return titled('Medicines', null, [paragraph('No medicines were entered for this period.', width)], width);
   }
@@ -71,7 +74,7 @@ export function medicinesSection(draft: Draft): Section {
 /** Each step of every medicine whose dose changed, such as a taper. */
 export function doseStepsSection(draft: Draft): Section | null {
   const { formats, width } = draft;
-  const rows = medicinesInUse(draft.figures.doses)
+  const rows = medicinesInUse(draft.figures.doses, formats)
     .filter(({ steps }) => steps.length > 1)
     .flatMap(({ tally, steps }) =>
       steps.map(({ from, to, version }): Text[] => [

@@ -4,7 +4,7 @@ import { coverageText, markersOf, type Marker, type MarkerKind } from '../../fig
 import type { LocalDate } from '../../time';
 import { countOf, joinDetails } from '../../wording';
 import type { ReportPart } from '../choices';
-import type { Draft } from '../content';
+import { painName, type Draft } from '../content';
 import { BODY_MAP_WIDTH, bodyMap, PIN_LETTERS } from '../drawings/body-map';
 import { painChart, painChartAxis } from '../drawings/pain-chart';
 import {
@@ -53,11 +53,11 @@ export function flagsFor(draft: Unflagged): Flag<Marker>[] {
 }
 
 function chartColumn(draft: Draft, width: number): Block {
-  const { range, scores, condition } = draft.figures;
+  const { range, scores } = draft.figures;
   const mean = draft.formats.number(scores.pain.mean ?? 0, 1);
   const isDaily = periodUnitFor(range) === 'day';
-  const isOneOfSeveral = condition !== null && draft.conditions.some(({ id }) => id !== condition.id);
-  const title = `${isOneOfSeveral ? 'Overall pain' : 'Pain'} by ${isDaily ? 'day' : 'week'}`;
+
+  const title = `${painName(draft)} by ${isDaily ? 'day' : 'week'}`;
   const remark = `Mean ${mean}, ${coverageText(scores.pain.values.length, range)}${isDaily ? '' : '. Grey: lowest to highest'}`;
   return stack(heading(title, remark, width), painChart(draft, width, `${title}. ${remark}.`));
 }

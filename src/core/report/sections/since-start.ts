@@ -2,7 +2,7 @@ import { binsOf, fixedAxis } from '../../charts';
 import { startLabel } from '../../conditions';
 import { addDays, earlierOf, lengthInDays } from '../../time';
 import { capitalised } from '../../wording';
-import { coveredConditions, type Draft } from '../content';
+import { coveredConditions, painName, type Draft } from '../content';
 import { box, drawing, label, rule } from '../drawings/svg';
 import { heading, paragraph, sideBySide, stack, underRule, type Section } from '../layout/blocks';
 import { markup } from '../layout/markup';
@@ -20,13 +20,8 @@ const STEPS = [
 ];
 
 /** Mean pain from the start of the condition, which puts the report's few days in their place. */
-export function sinceStartSection({
-  figures,
-  conditions,
-  painSinceStart,
-  formats,
-  width,
-}: Draft): Section | null {
+export function sinceStartSection(draft: Draft): Section | null {
+  const { figures, conditions, painSinceStart, formats, width } = draft;
   const { range } = figures;
   const [condition] = coveredConditions(figures.condition, conditions);
   const start = condition?.startDate;
@@ -60,7 +55,7 @@ export function sinceStartSection({
     ];
   });
 
-  const title = `Pain since ${startLabel(condition.startKind).toLowerCase()}`;
+  const title = `${painName(draft)} since ${startLabel(condition.startKind).toLowerCase()}`;
   const reading =
     step.units === 1
       ? `Mean by ${step.unit}, 0–10`
