@@ -22,6 +22,8 @@ export interface Facts {
   intervals?: Interval[];
   /** A time that the text calls neither a hold nor a duration. */
   seconds?: Amount;
+  /** "2 km", as written. A prescription has no field for it, so it stays in the note too. */
+  distance?: string;
   /** A number that the text does not call reps. */
   count?: Amount;
   /** "10x3", which could be either way round. */
@@ -41,6 +43,8 @@ export interface Facts {
   everyMinutes?: number;
   timesPerWeek?: Amount;
   weekdays?: Weekday[];
+  /** "Except Sundays" */
+  daysOff?: Weekday[];
   everyDays?: number;
   asNeeded?: true;
   /** "Most days", "biweekly", "3/7", as written. */
@@ -59,7 +63,7 @@ type Key = keyof Facts;
 
 const REPS: Key[] = ['reps', 'repsBySet', 'pair'];
 const TIMES: Key[] = ['holdSec', 'durationSec', 'intervals', 'seconds'];
-const AMOUNTS: Key[] = ['sets', ...REPS, ...TIMES, 'bareTimes'];
+const AMOUNTS: Key[] = ['sets', ...REPS, ...TIMES, 'bareTimes', 'distance'];
 const WHICH_DAYS: Key[] = ['timesPerWeek', 'weekdays', 'everyDays'];
 const FREQUENCY: Key[] = [...WHICH_DAYS, 'daily', 'timesPerDay', 'namedRounds', 'everyMinutes', 'asNeeded'];
 
@@ -101,7 +105,7 @@ export function hasFrequency(facts: Facts): boolean {
 }
 
 export function frequencyIn(facts: Facts): Facts {
-  return only(facts, (key) => hasFrequency({ [key]: facts[key] }) || key === 'hours');
+  return only(facts, (key) => hasFrequency({ [key]: facts[key] }) || key === 'hours' || key === 'daysOff');
 }
 
 /** Whether both state the same thing, so that they cannot be about one exercise or the second adds nothing. */

@@ -105,7 +105,7 @@ describe('for any text', () => {
   test('every number that is read stands in the text', () => {
     holds((text) => {
       const stated = readHandout(text).exercises.flatMap(({ stages }) =>
-        stages.map(({ facts: { weekdays, everyDays, everyMinutes, ...numbered } }) => numbered),
+        stages.map(({ facts: { weekdays, everyDays, everyMinutes, weeks, ...numbered } }) => numbered),
       );
       expect(text.match(/\d+/g) ?? []).toEqual(
         expect.arrayContaining(JSON.stringify(stated).match(/\d+/g) ?? []),

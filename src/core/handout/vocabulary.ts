@@ -142,15 +142,16 @@ export const ADMIN_WORDS =
   nhs ward ref mrn invoice booked book questions opening closed diagnosis surgeon consultant`);
 
 export const GREETINGS = wordSet(
-  'hi hello hey hiya dear thanks thank cheers regards sincerely wishes luck bye',
+  'hi hello hey hiya dear thanks thank cheers regards sincerely wishes luck bye kind best many',
 );
 
 /** Care that is no exercise, though it may come with a time and a frequency. */
 export const OTHER_CARE =
   wordSet(`ice icing heat hot cold wear apply elevate elevation sling brace boot splint
-  crutches tens sleep drink eat compression stockings dressing wound tape shower rice`);
+  crutches tens sleep drink eat compression stockings dressing wound tape shower`);
 
 /** An exercise with one of these in its name is held still, so its time is a hold. */
 export const HELD_STILL =
   wordSet(`stretch stretches plank planks hold sit sits balance stand stands stance standing
-  isometric isometrics iso pose squeeze squeezes setting bridge bridges sls squat squats tuck tucks contraction`);
+  isometric isometrics iso pose squeeze squeezes setting bridge bridges sls squat squats tuck tucks contraction
+  hug hugs hang chest`);

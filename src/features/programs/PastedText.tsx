@@ -3,8 +3,8 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
-export function PastedText({ text }: { text: string }): ReactElement {
-  const [isShown, setShown] = useState(false);
+export function PastedText({ text, isOpen = false }: { text: string; isOpen?: boolean }): ReactElement {
+  const [isShown, setShown] = useState(isOpen);
   return (
     <Card
       title="Pasted text"

@@ -1,6 +1,6 @@
 import type { Amount, Interval } from '@/core/exercises';
 import type { Facts } from '../facts';
-import { isExerciseWord } from '../vocabulary';
+import { namesAnExercise } from '../vocabulary';
 import { wordSet } from '../text/word-set';
 import { amountIn, notedRule, rule, type Match, type Rule } from './pattern';
 
@@ -8,6 +8,7 @@ import { amountIn, notedRule, rule, type Match, type Rule } from './pattern';
 const MANY = 6;
 /** More steps than this are a distance to walk. */
 const MOST_STEPS = 50;
+const DISTANCES = wordSet('km k m metres meters mile miles yards laps lengths flights');
 const PACE = 'jog|jogging|run|running|walk|walking|easy|hard|fast|slow|on|off|sprint|work|brisk|steady|cycle';
 const THEN = ',|/|and|then|:|-';
 const ROUNDS_OF = 'N x|set|round|rep of|:? (?';
@@ -89,7 +90,10 @@ export const AMOUNT_RULES: Rule[] = [
   rule('N hold of|x|for TIME', ({ first, second }) => ({ reps: first, holdSec: second })),
   notedRule('N x|set of? MEASURE|max|amrap', ({ first }) => ({ sets: first })),
   notedRule('N x|set of? N steps', ({ first, second }) => ({ sets: first, reps: second })),
-  notedRule('N steps', ({ first }) => (first.min <= MOST_STEPS ? { reps: first } : {})),
+  notedRule('N steps', ({ first, text }) => (first.min <= MOST_STEPS ? { reps: first } : { distance: text })),
+  notedRule('for? MEASURE', ({ tokens, text }) =>
+    DISTANCES.has(tokens.at(-1)?.key ?? '') ? { distance: text } : null,
+  ),
   rule('x? N set|round', ({ first }) => ({ sets: first })),
   rule('set x|-? N', ({ first, after, trail }) =>
     after === 'x' || (after === 'rep' && !trail[1]?.values.length) ? null : { sets: first },
@@ -135,8 +139,10 @@ export const AMOUNT_RULES: Rule[] = [
 const NUMBERED_THINGS =
   wordSet(`level figure fig phase stage step page ward room week day month of to by than at on
   number no # count exercise exercises resistance speed incline grade zone rpe rir age size pain position part
-  and or / - version x setting`);
-const COUNTED_THINGS = wordSet('slow ones each per gentle good quick deep');
+  and or / - version x setting for rest relax`);
+const COUNTED_THINGS = wordSet(
+  'slow ones each per gentle good quick deep clockwise anticlockwise counterclockwise forwards backwards',
+);
 
 /** A number on its own counts reps only where nothing else could be meant. */
 export const LONE_NUMBER_RULES: Rule[] = [
@@ -151,7 +157,7 @@ export const LONE_NUMBER_RULES: Rule[] = [
     if (number?.key === 'one' || /^0/.test(number?.text ?? '')) return null;
     if (next?.kind === 'word') {
       const counts =
-        COUNTED_THINGS.has(next.key) || (startsCount && trail.some(({ key }) => isExerciseWord(key)));
+        COUNTED_THINGS.has(next.key) || (startsCount && namesAnExercise(trail.map(({ key }) => key)));
       return counts && (startsCount || !NUMBERED_THINGS.has(before.key)) ? { count: first } : null;
     }
     const isGlued =

@@ -1,7 +1,8 @@
 import { amountOf, type NamedRound } from '@/core/exercises';
-import { wallTimeOfMinutes, WEEKDAYS, type Weekday } from '@/core/time';
+import { wallTimeOfMinutes } from '@/core/time';
 import { capitalised } from '@/core/wording';
 import type { Facts } from '../facts';
+import { WEEKDAY_RULES } from './days';
 import { notedRule, rule, type Match, type Rule } from './pattern';
 
 const TIMES = 'x|times|session';
@@ -9,16 +10,6 @@ const PER = 'a|an|per|/|each|every|p';
 /** More than this before "a day" is a count of reps: "ankle pumps x20 a day". */
 const MOST_TIMES_A_DAY = 6;
 
-const DAY_NAMES = [
-  'sun sunday sundays su',
-  'mon monday mondays mo m',
-  'tue tues tuesday tuesdays tu t',
-  'wed weds wednesday wednesdays w',
-  'thu thur thurs thursday thursdays th',
-  'fri friday fridays fr f',
-  'sat saturday saturdays sa',
-].map((names) => names.split(' '));
-const DAY = DAY_NAMES.flat().join('|');
 const PART_OF_DAY = new Map(
   Object.entries({
     morning: 'morning mornings am mane',
@@ -29,23 +20,6 @@ const PART_OF_DAY = new Map(
   }).flatMap(([name, words]) => words.split(' ').map((word) => [word, name])),
 );
 const PART = [...PART_OF_DAY.keys()].join('|');
-
-function weekdays({ tokens, trail }: Match): Facts | null {
-  const named = tokens.flatMap(({ key }) => WEEKDAYS.filter((day) => DAY_NAMES[day]?.includes(key)));
-  const [first, last] = named;
-  if (first === undefined) return null;
-  if (last === undefined) {
-    // "Sat on a chair" and "Prone T" name no day.
-    const isSpeltOut = tokens.some(({ key }) => key.length > 2) && trail[0]?.kind !== 'word';
-    return isSpeltOut ? { weekdays: named } : null;
-  }
-  if (tokens.some(({ key }) => /^[tw]$/.test(key)) && named.join() === '2,3') return null;
-  const isRun = named.length === 2 && tokens.some(({ key }) => /^(-|to|through|thru)$/.test(key));
-  const days = isRun
-    ? Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, index) => ((first + index) % 7) as Weekday)
-    : named;
-  return { weekdays: WEEKDAYS.filter((day) => days.includes(day)) };
-}
 
 function partsOfDay({ tokens, before, after }: Match): Facts | null {
   const names = [...new Set(tokens.flatMap(({ key }) => PART_OF_DAY.get(key) ?? []))];
@@ -121,12 +95,7 @@ export const FREQUENCY_RULES: Rule[] = [
   rule('every N day', ({ first, text }) =>
     first.max ? { unclearFrequency: text } : { everyDays: first.min },
   ),
-  rule(`on|every|each? ${DAY} ${DAY}|,|/|-|and|to|through|thru+ ${DAY}`, weekdays),
-  rule(`on|every|each? ${DAY} ${DAY}?`, weekdays),
-  rule('mwf', { weekdays: [1, 3, 5] }),
-  rule('tth|tuth', { weekdays: [2, 4] }),
-  rule('on|every? weekdays|weekday only?', { weekdays: [1, 2, 3, 4, 5] }),
-  rule('on|at|every? weekends only?', { weekdays: [0, 6] }),
+  ...WEEKDAY_RULES,
 
   rule(`every|each|per|an|/ waking? hour ${WAKING}`, () => hourly(60)),
   rule(`N times every|each|per|an|/ hour ${WAKING}`, ({ first }) => (first.min === 1 ? hourly(60) : null)),
@@ -162,9 +131,11 @@ export const FREQUENCY_RULES: Rule[] = [
   rule('throughout the day', unclear),
   rule('as often as possible|you can?', unclear),
 
-  rule('for the? next? N day|week', ({ first, tokens }) => ({
+  rule('for the? next|first? N day|week', ({ first, tokens }) => ({
     lengthInDays: first.min * (tokens.at(-1)?.key === 'week' ? 7 : 1),
   })),
+  rule('for the|a first|next? week', { lengthInDays: 7 }),
+  rule('for the|a first|next? fortnight', { lengthInDays: 14 }),
   rule('x N week', ({ first, lead }) => (lead[0]?.kind === 'N' ? null : { lengthInDays: first.min * 7 })),
   rule('for|x FRACTION', ({ first: { min, max } }) => (max === 52 ? { lengthInDays: min * 7 } : null)),
 ];

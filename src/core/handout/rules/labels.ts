@@ -25,7 +25,9 @@ function weight({ tokens, first }: Match): Facts | null {
 /** "Reps: 12  Sets: 2". These go first, so that the 12 is never read as "12 sets". */
 export const LABEL_RULES: Rule[] = [
   rule(`set ${IS} N x!`, ({ first }) => ({ sets: first })),
-  rule(`rep ${IS} N x!`, ({ first }) => ({ reps: first })),
+  rule(`rep ${IS} N x!`, ({ first, after, trail }) =>
+    after === 'set' && trail[1]?.key === 'of' ? null : { reps: first },
+  ),
   rule(`rep ${IS} x? N x|times|rep END`, ({ first }) => ({ reps: first })),
   rule(`hold times|duration? ${UNIT} ${IS} N`, (match) =>
     namesUnit(match) ? { holdSec: inSeconds(match) } : null,
@@ -46,7 +48,10 @@ export const LABEL_RULES: Rule[] = [
   ),
   rule(`hold|rest|weight|load|resistance|tempo ${IS} none|nil|- END`, {}),
   rule(`daily ${IS}? N ${NEXT_LABEL}`, ({ first, after, tokens, lead }) => {
-    const countsWhatFollows = tokens.length === 2 && (after !== 'weekly' || lead[0]?.key === 'x');
+    const endsRowOfLabels =
+      after === '' && lead[0]?.values.length && /^(set|rep|hold)$/.test(lead[1]?.key ?? '');
+    const countsWhatFollows =
+      tokens.length === 2 && !endsRowOfLabels && (after !== 'weekly' || lead[0]?.key === 'x');
     return countsWhatFollows || after === 'times' ? null : { timesPerDay: first };
   }),
   rule(`weekly ${IS}? N ${NEXT_LABEL}`, ({ first, after, tokens }) =>

@@ -1,11 +1,10 @@
+import { OTHER_DAY_RULES, SPELT_DAY } from './days';
 import { notedRule, rule, type Match, type Rule } from './pattern';
 import type { Facts } from '../facts';
 
 const QUANTITY = 'TIME|WEIGHT|MEASURE|FRACTION';
 const A_DAY = 'x|times|session? a|per|/|each|in? the|a? day|daily';
 const MONTH = `jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december`;
-const WEEKDAY =
-  'mon|monday|tue|tues|tuesday|wed|wednesday|thu|thur|thurs|thursday|fri|friday|sat|saturday|sun|sunday';
 
 function dailyMaximum({ first }: Match): Facts {
   return { maxPerDay: first.max ?? first.min };
@@ -24,14 +23,17 @@ export const REMARK_RULES: Rule[] = [
   notedRule(`${QUANTITY} max END`),
   notedRule('hold? for? up to TIME'),
   notedRule('over|within|after|in|before TIME'),
-  notedRule('TIME before|after|later|ago|apart', ({ before }) =>
-    before === 'for' || before === 'hold' ? null : {},
+  notedRule('TIME before|after|later|ago|apart', ({ before, after }) =>
+    /^(for|hold|x|of)$/.test(before) || after === 'bed' ? null : {},
   ),
   notedRule('if|as|where possible|able|tolerated|comfortable END|N|x|daily'),
   notedRule('if you can END'),
-  notedRule(`${WEEKDAY}? ,? the? N|MEASURE of? ${MONTH} N?`),
-  notedRule(`${WEEKDAY}? ,? ${MONTH} N|MEASURE x! ,? N?`),
-  notedRule(`${WEEKDAY} ,? the? SERIES|MEASURE|FRACTION`),
+  notedRule(`${SPELT_DAY}? ,? the? N|MEASURE of? ${MONTH} N?`),
+  notedRule(`${SPELT_DAY}? ,? ${MONTH} N|MEASURE x! ,? N?`),
+  notedRule(`${SPELT_DAY} ,? the? SERIES|MEASURE|FRACTION`),
+  ...OTHER_DAY_RULES,
+  // The old dose in "from 3x10 to 3x15".
+  rule('N|TIME|WEIGHT x|set? of? N|TIME? rep? to', ({ before }) => (before === 'from' ? {} : null)),
   notedRule('day N'),
   rule('week N onwards|on|onward|and END', ({ first }) => ({ weeks: { first: first.min, last: null } })),
   rule('from week N', ({ first }) => ({ weeks: { first: first.min, last: first.max } })),

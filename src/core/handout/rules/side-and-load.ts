@@ -1,3 +1,4 @@
+import { NAME_LIMIT } from '@/core/fields';
 import type { Facts } from '../facts';
 import { isExerciseWord } from '../vocabulary';
 import { notedRule, rule, type Match, type Rule } from './pattern';
@@ -12,13 +13,14 @@ const WITH = 'with|using|use|w|holding|hold|at? a|an|the|your?';
 
 function oneSide(match: Match): Facts | null {
   const { tokens, before, after } = match;
-  // "Turn to the left", "right angle" and "L-sit" name no side.
+  // "Turn to the left", "right angle", "S/L" and "L-sit" name no side.
   if (/^(to|towards|toward|your|the|all|thats)$/.test(before)) return null;
   if (
     /^(angle|angles|away|now|up|down|back|through)$/.test(after) &&
     !isExerciseWord(match.trail[1]?.key ?? '')
   )
     return null;
+  if (before === '/' && tokens[0]?.spaced === false && match.lead[1]?.key.length === 1) return null;
   if (after === '-' && match.trail[0]?.spaced === false && match.trail[1]?.spaced === false) return null;
   return { side: tokens.some(({ key }) => LEFT.split('|').includes(key)) ? 'left' : 'right' };
 }
@@ -68,6 +70,9 @@ export const SIDE_AND_LOAD_RULES: Rule[] = [
   notedRule(`${WITH} WEIGHT dumbbell|dumbbells|db|dbs|kettlebell|kb`, weight),
   rule(`${WITH} ${COLOUR} resistance|exercise|mini|thera|t? -? band band?`, band),
   rule(`band :|( ${COLOUR} )?`, band),
+  rule('MEASURE of? your? body? weight|bodyweight|bw', ({ tokens, text }) =>
+    tokens[0]?.key === '%' && text.length <= NAME_LIMIT ? { load: { kind: 'words', text } } : null,
+  ),
   rule('bodyweight|bw only?', { load: { kind: 'words', text: 'body weight' } }),
   rule('body weight only? END', { load: { kind: 'words', text: 'body weight' } }),
 ];

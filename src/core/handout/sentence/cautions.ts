@@ -49,7 +49,7 @@ function cueAt(tokens: Token[], index: number): Cue | null {
     !PROHIBITIONS.has(key) &&
     !CONDITIONS.has(key) &&
     !PROGRESSIONS.has(key) &&
-    !/^(work|working|next|after)$/.test(key)
+    !/^(work|working|next|after|skip)$/.test(key)
   )
     return null;
 
@@ -65,7 +65,7 @@ function cueAt(tokens: Token[], index: number): Cue | null {
     return null;
   const endsAnExercise = key === 'stop' || (key === 'no' && next === 'more' && third !== 'than');
   if (endsAnExercise && !isConditional && namesAnExercise(rest) && !rest.includes('before')) return null;
-  if (PROHIBITIONS.has(key)) return 'prohibition';
+  if (PROHIBITIONS.has(key) || (key === 'skip' && namesAnExercise(rest))) return 'prohibition';
   if (!/^(increase|progress|reduce|decrease|add|drop)$/.test(key)) return null;
   const isAboutDose = key === 'drop' ? /^(to|back)$/.test(next) : !namesAnExercise(rest) && key !== 'add';
   return isAboutDose || isConditional || speaksOfLater(rest) || next === 'to' ? 'progression' : null;

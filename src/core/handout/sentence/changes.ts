@@ -1,5 +1,6 @@
+import { hasAmount, hasFrequency } from '../facts';
 import { ADD_VERBS, END_VERBS, namesAnExercise, SWAP_VERBS } from '../vocabulary';
-import { keysOf, type Piece } from './pieces';
+import { factsIn, keysOf, type Piece } from './pieces';
 
 const LONGEST_NAME = 8;
 
@@ -13,20 +14,46 @@ function swapLink(pieces: Piece[], verb: number): number | null {
   return ahead[link]?.role === 'word' && namesBoth ? verb + 1 + link : null;
 }
 
-/** Rewrites "swap A for B" as "drop A, add B", and "New: B" as "new B", which the rest of the reader knows. */
-export function withPlainChanges(sentence: Piece[]): Piece[] {
-  const [first, second, third] = sentence;
-  const isLabel =
-    first && second?.key === ':' && third && (ADD_VERBS.has(first.key) || END_VERBS.has(first.key));
-  const pieces = isLabel ? [first, ...sentence.slice(2)] : sentence;
+/** The pieces change in place, since notes are later cut from these same ones. */
+function startingClause(pieces: Piece[], index: number, changes: Partial<Piece>): Piece[] {
+  return pieces.flatMap((piece, place): Piece[] =>
+    place === index ? [{ ...piece, role: 'break', key: ',' }, Object.assign(piece, changes)] : [piece],
+  );
+}
+
+/** "Swap A for B" is "drop A, add B". */
+function withoutSwap(pieces: Piece[]): Piece[] {
   const verb = pieces.findIndex(({ key }) => SWAP_VERBS.has(key));
   const link = verb < 0 ? null : swapLink(pieces, verb);
   if (link === null) return pieces;
-  // The keys change in place, since notes are later cut from these same pieces.
-  return pieces.flatMap((piece, index): Piece[] => {
-    if (index === verb) return [Object.assign(piece, { key: 'drop' })];
-    return index === link
-      ? [{ ...piece, role: 'break', key: ',' }, Object.assign(piece, { key: 'add' })]
-      : [piece];
-  });
+  Object.assign(pieces[verb] ?? {}, { key: 'drop' });
+  return startingClause(pieces, link, { key: 'add' });
+}
+
+/** "New: B" is "new B". */
+function withoutLabel(pieces: Piece[]): Piece[] {
+  const [first, second, third] = pieces;
+  const isLabel =
+    first && second?.key === ':' && third && (ADD_VERBS.has(first.key) || END_VERBS.has(first.key));
+  return isLabel ? [first, ...pieces.slice(2)] : pieces;
+}
+
+/** "3x10 for 2 weeks, then 3x15" is "weeks 1-2: 3x10, from week 3: 3x15". */
+function withWeeksNumbered(pieces: Piece[]): Piece[] {
+  const length = pieces.findIndex(({ facts }) => facts.lengthInDays);
+  const weeks = (pieces[length]?.facts.lengthInDays ?? NaN) / 7;
+  const then = pieces.findIndex(
+    ({ key, role }, index) => index > length && role === 'word' && key === 'then',
+  );
+  if (!Number.isInteger(weeks) || then < 0) return pieces;
+  const afterwards = pieces.slice(then + 1);
+  const isNewDose = hasAmount(factsIn(afterwards)) || hasFrequency(factsIn(afterwards));
+  if (!isNewDose || namesAnExercise(keysOf(afterwards))) return pieces;
+  Object.assign(pieces[length] ?? {}, { facts: { weeks: { first: 1, last: weeks } } });
+  return startingClause(pieces, then, { role: 'fact', facts: { weeks: { first: weeks + 1, last: null } } });
+}
+
+/** Rewrites the ways of stating a change into those that the rest of the reader knows. */
+export function withPlainChanges(sentence: Piece[]): Piece[] {
+  return withWeeksNumbered(withoutSwap(withoutLabel(sentence)));
 }

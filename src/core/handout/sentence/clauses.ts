@@ -1,4 +1,4 @@
-import { hasAmount, hasFrequency, overlaps, without, type Facts } from '../facts';
+import { contradicts, hasAmount, hasFrequency, overlaps, without, type Facts } from '../facts';
 import { factsIn, keysOf, type Piece } from './pieces';
 import { hasCommonName, subjectOf, type Subject } from './subjects';
 import { asideOf, type Aside } from './asides';
@@ -69,7 +69,17 @@ function factsOfInstruction(pieces: Piece[]): Facts {
   };
 }
 
+/** Of two values for one thing the first is read, and the second stays in the note. */
+function markSecondValues(pieces: Piece[]): void {
+  const facts: Facts = {};
+  for (const piece of pieces.filter(({ role }) => role === 'fact')) {
+    if (contradicts(facts, piece.facts)) Object.assign(piece, { role: 'remark', facts: {} });
+    else Object.assign(facts, piece.facts);
+  }
+}
+
 function clauseOf(joint: string, pieces: Piece[], line: string): Clause {
+  markSecondValues(pieces);
   const subject = subjectOf(pieces);
   const isAboutHolding = subject.kind === 'none' && keysOf(pieces).includes('hold');
   const facts =

@@ -33,11 +33,19 @@ function unknownNameBeginsAnother({ head, facts }: Group, clause: Clause, dose: 
   return dose.sets !== undefined && clause.joint === ':' && head.subject.kind !== 'exercise';
 }
 
-function exerciseBeginsAnother({ head: { subject }, facts }: Group, clause: Clause, dose: Facts): boolean {
+function exerciseBeginsAnother(
+  { head: { subject, pieces }, facts }: Group,
+  clause: Clause,
+  dose: Facts,
+): boolean {
   const isCommon = hasCommonName(clause.subject);
   if (subject.change === 'end') return true;
   if (subject.kind === 'instruction')
-    return isCommon && hasAmount(dose) && (hasAmount(facts) || clause.joint === ':');
+    return (
+      isCommon &&
+      hasAmount(dose) &&
+      (hasAmount(facts) || clause.joint === ':' || pieces[0]?.role === 'caution')
+    );
   if (hasAmount(facts) && subject.name.length > 0) {
     if (!hasAmount(dose)) return hasFrequency(dose) && isCommon;
     return overlaps(facts, dose) || isPlainlyAnExercise(clause) || hasFrequency(dose);
@@ -56,6 +64,9 @@ function beginsAnother(open: Group, clause: Clause, next: Clause | undefined): b
   if (head.aside) return subject.kind === 'exercise' || (isAboutSeveral(clause) && !isEmpty(facts));
   if (subject.change || (facts.weeks && (isNamed || open.facts.weeks))) return true;
   if (isAboutSeveral(clause) && hasFrequency(facts)) return hasAmount(open.facts) && isNamed;
+
+  const isWholeDose = hasAmount(facts) && hasFrequency(facts);
+  if (subject.kind === 'instruction') return isNamed && isWholeDose && hasFrequency(open.facts);
 
   // In "lunges: 3x8" the dose is a clause of its own.
   const dose = !hasAmount(facts) && next?.subject.kind === 'none' ? { ...next.facts, ...facts } : facts;

@@ -1,4 +1,4 @@
-import { isEmpty, type Facts } from '../facts';
+import { frequencyIn, hasFrequency, isEmpty, type Facts } from '../facts';
 import type { Line } from '../text/lines';
 import { sentencesOf } from '../text/sentences';
 import { speaksOfSeveral, SYMPTOM_WORDS } from '../vocabulary';
@@ -48,6 +48,10 @@ function withoutLastBreaks(pieces: Piece[]): Piece[] {
   );
 }
 
+function withoutJoiningWord(pieces: Piece[]): Piece[] {
+  return /^(and|then|also)$/.test(pieces[0]?.key ?? '') ? pieces.slice(1) : pieces;
+}
+
 function statementOf(group: Group, pieces: Piece[], line: Line): Statement {
   const { head, clauses, unread, variants, facts } = group;
   const { kind, change } = head.subject;
@@ -55,7 +59,7 @@ function statementOf(group: Group, pieces: Piece[], line: Line): Statement {
   const isProse = kind === 'instruction' || kind === 'talk';
   const isCaution =
     pieces.some(({ role }) => role === 'caution') || keys.some((key) => SYMPTOM_WORDS.has(key));
-  const named = piecesOfName(isProse ? head.pieces : head.subject.name);
+  const named = piecesOfName(isProse ? withoutJoiningWord(head.pieces) : head.subject.name);
   const bracket = bracketOfName(group);
   const qualifiers = variants.map((clause) => qualifierOf(clause) ?? []);
   const inName = new Set([...named, ...head.subject.spent, ...(bracket?.pieces ?? []), ...qualifiers.flat()]);
@@ -67,7 +71,9 @@ function statementOf(group: Group, pieces: Piece[], line: Line): Statement {
   const explains =
     isProse || (kind === 'none' && clauses.some(({ subject }) => subject.kind === 'instruction'));
   const notes = notesFrom(explains ? pieces : kept);
-  const isAllInName = head.pieces.every((piece) => piece.role === 'fact' || inName.has(piece));
+  const isAllInName = head.pieces.every(
+    (piece) => piece.role === 'fact' || inName.has(piece) || piece.key === 'and',
+  );
   const name = nameInWords(line.text, named);
   return {
     line,
@@ -110,6 +116,18 @@ function shareWithinList(statements: Statement[]): void {
   }
 }
 
+/** "Ten heel slides and ten quad sets, three times a day" shares its frequency. */
+function shareLastFrequency(statements: Statement[], groups: Group[]): void {
+  const last = groups.findIndex(({ facts }) => hasFrequency(facts));
+  const upToLast = statements.slice(0, last + 1);
+  const list = upToLast.slice(
+    upToLast.findLastIndex(({ kind, change }) => kind !== 'exercise' || change) + 1,
+  );
+  const closing = groups[last];
+  if (closing?.head.joint !== 'and') return;
+  for (const statement of list) statement.facts = { ...frequencyIn(closing.facts), ...statement.facts };
+}
+
 function statementsOfSentence(sentence: Piece[], line: Line): Statement[] {
   const groups = groupsOf(clausesOf(sentence, line.text));
   const places = new Map(sentence.map(({ start }, index) => [start, index]));
@@ -118,6 +136,7 @@ function statementsOfSentence(sentence: Piece[], line: Line): Statement[] {
     statementOf(group, sentence.slice(starts[index], starts[index + 1]), line),
   );
   shareWithinList(statements);
+  shareLastFrequency(statements, groups);
   return statements;
 }
 

@@ -1,4 +1,4 @@
-import { hasAmount, hasFirmAmount } from '../facts';
+import { hasAmount, hasFirmAmount, hasFrequency } from '../facts';
 import { factsIn, keysOf, type Piece } from './pieces';
 import { wordSet } from '../text/word-set';
 import {
@@ -196,7 +196,9 @@ export function subjectOf(clause: Piece[]): Subject {
   const earlier = clause.filter((piece) => !run || piece.start < start);
   const isCaution = earlier.some(({ role }) => role === 'caution') && !hasAmount(factsIn(earlier));
   if (isCaution) return { ...NO_SUBJECT, kind: 'instruction' };
-  if (!run) return NO_SUBJECT;
+  const goesOnTalking =
+    run?.[0]?.key === 'and' && hasFrequency(factsIn(earlier)) && !namesAnExercise(keysOf(run));
+  if (!run || goesOnTalking) return NO_SUBJECT;
   if (!hasAmount(factsIn(earlier))) return subjectInRun(run, clause);
 
   // After the dose, as in "3 sets of 10 squats", only a word of the trade makes a name.

@@ -1,6 +1,6 @@
 import type { Amount } from '@/core/exercises';
 import { WEEKDAYS } from '@/core/time';
-import { hasReps, withDefaults, without, type Facts } from '../facts';
+import { hasClearFrequency, hasReps, withDefaults, without, type Facts } from '../facts';
 import { joinNotes } from '../sentence/notes';
 import type { Entry } from './entry';
 import type { Statement } from '../sentence/statements';
@@ -29,7 +29,8 @@ const MOST_STAGES = 26;
 function isHold(name: string, seconds: Amount, facts: Facts): boolean {
   const keys = tokensOf(name).map(({ key }) => key);
   const isStill =
-    keys.some((key) => HELD_STILL.has(key)) && !keys.some((key) => /^(walk|bike|march|jump|to)/.test(key));
+    keys.some((key) => HELD_STILL.has(key)) &&
+    !keys.some((key) => /^(walk.*|bike|march.*|jump.*|to)$/.test(key));
   return (
     seconds.min <= LONGEST_HOLD && (isStill || (hasReps(facts) && seconds.min < 60) || !!facts.bareTimes)
   );
@@ -37,8 +38,11 @@ function isHold(name: string, seconds: Amount, facts: Facts): boolean {
 
 /** Gives each bare number its meaning, now that the name and the rest of the dose are known. */
 function settled(name: string, stated: Facts): Facts {
-  const { count, seconds } = stated;
-  const facts = without(stated, 'count', 'seconds');
+  const { count, seconds, daysOff } = stated;
+  const facts = without(stated, 'count', 'seconds', 'daysOff');
+  const isEveryDay = hasClearFrequency(facts) && !facts.timesPerWeek && !facts.everyDays && !facts.asNeeded;
+  const weekdays = (facts.weekdays ?? WEEKDAYS).filter((day) => !daysOff?.includes(day));
+  if (daysOff && isEveryDay && weekdays.length > 0) facts.weekdays = weekdays;
   if (count && !hasReps(facts)) facts.reps = count;
   if (seconds && !facts.holdSec && isHold(name, seconds, facts)) facts.holdSec = seconds;
   else if (seconds && !facts.intervals && (!facts.holdSec || seconds.min >= 60))
@@ -55,6 +59,7 @@ function writtenOf(statements: Statement[]): string {
 function exercisesOfEntry({ opening, facts, lent, notes, stages, statements }: Entry): HandoutExercise[] {
   const variants = opening.variants.length > 0 ? opening.variants : [{ qualifier: '', facts: {} }];
   const written = writtenOf(statements);
+  const spans = facts.weeks && stages.length > 0 ? [undefined, ...stages] : stages;
   return variants.map((variant) => {
     const name = variant.qualifier ? `${opening.name}, ${variant.qualifier}` : opening.name;
     const stageOf = (stage: Entry['stages'][number] = { facts: {}, notes: [] }): Stage => ({
@@ -66,7 +71,7 @@ function exercisesOfEntry({ opening, facts, lent, notes, stages, statements }: E
       name,
       change,
       written,
-      stages: [stageOf(stages[0]), ...stages.slice(1, MOST_STAGES).map(stageOf)],
+      stages: [stageOf(spans[0]), ...spans.slice(1, MOST_STAGES).map(stageOf)],
     };
   });
 }

@@ -70,7 +70,10 @@ function knownNameOpens(statement: Statement, context: Context): boolean {
 function instructionOpens(statement: Statement, { current, doseAhead, afterOtherCare }: Context): boolean {
   const { facts, line, startsLine, name, isCaution, isAboutSeveral } = statement;
   const dose = hasAmount(facts) ? facts : doseAhead;
-  if (!startsLine || !dose || !name || isAboutSeveral || DOSE_VERB.test(name)) return false;
+  if (!dose || !name || isAboutSeveral || DOSE_VERB.test(name)) return false;
+  const hasWholeDose = hasAmount(facts) && hasFrequency(facts) && !isCaution;
+  if (hasWholeDose && current && hasAmount(current.facts) && hasFrequency(current.facts)) return true;
+  if (!startsLine) return hasWholeDose && !current;
   if (isCaution && !hasAmount(facts) && !line.marker) return false;
   if (afterOtherCare && !line.marker && !line.afterBlank) return false;
   if (!current) return true;

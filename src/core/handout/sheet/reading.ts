@@ -36,6 +36,8 @@ export class Reading {
   private section = { facts: {} as Facts, firstEntry: 0, endsExercises: false };
   /** What was said of all the exercises before any of them, and so outlasts the headings of sections. */
   private preface: Facts = {};
+  /** The headings since the last exercise. */
+  private idleHeadings: Statement[] = [];
   private lineFacts: { line: Line; facts: Facts } | null = null;
 
   constructor(statements: readonly Statement[]) {
@@ -51,6 +53,7 @@ export class Reading {
       if (role === 'unread') this.leave(statement);
       else this[role](statement);
     });
+    for (const statement of this.idleHeadings) this.closing(statement);
   }
 
   private exercise(statement: Statement): void {
@@ -66,6 +69,7 @@ export class Reading {
     const lent = withDefaults(ofLine, withDefaults(this.section.facts, this.preface));
     this.current = { opening: statement, facts, lent, notes: [], stages: [], statements: [] };
     this.entries.push(this.current);
+    this.idleHeadings = [];
     this.keepNotes(this.current, this.current, statement, statement.notesBesideName);
   }
 
@@ -85,9 +89,17 @@ export class Reading {
     const isPreface = this.entries.length === 0 && kind !== 'section' && !endsWithColon;
     if (isPreface && keys.some((key) => EVERY_EXERCISE.test(key)))
       this.preface = withDefaults(facts, this.preface);
+    this.idleHeadings.push(statement);
     this.current = null;
     this.afterOtherCare = false;
     this.leaveUnlessSpent(statement, facts);
+  }
+
+  /** A heading that no exercise follows was about those above, or is left for the person to read. */
+  private closing(statement: Statement): void {
+    const looksBack = statement.isAboutSeveral && !statement.endsWithColon && !isEmpty(statement.facts);
+    if (looksBack) this.aboutEarlier(statement);
+    else this.unread.add(statement);
   }
 
   private lineHeading(statement: Statement): void {

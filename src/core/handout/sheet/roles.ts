@@ -100,6 +100,8 @@ export function roleOf(statement: Statement, context: Context): Role {
   const isProse = kind === 'instruction' || kind === 'talk';
   if (!isEmpty(facts) && (kind === 'none' || (isProse && isAboutSeveral)))
     return roleOfFacts(statement, context);
+  if (kind === 'none' && statement.endsWithColon && statement.startsLine && isNamed(context.next))
+    return 'heading';
   const asTitle = isProse || kind === 'none' ? null : roleOfTitle(statement, context);
   return asTitle ?? (continuesExercise(statement, context) ? 'detail' : 'unread');
 }

@@ -27,10 +27,12 @@ const PREAMBLE = /^(?:\[[\d/.:, apm]{4,24}\] [^:]{1,30}: |#{1,6} |\*\*(?=\d))/i;
 const DANGLING = wordSet(
   'and or the a an for to of your with on in at is are not per than until if every each',
 );
-const LABEL_ALONE = /^(?:sets?|reps?|repetitions|hold|rest|frequency|duration|daily|weekly|weight|load):?$/i;
+const LABEL_ALONE =
+  /^(?:sets?|reps?|repetitions|hold|rest|frequency|duration|daily|weekly|weight|load|(?:days|times) per (?:day|week)):?$/i;
 const NOTE_LABEL_ALONE = /^(?:set ?up|movement|tips?|notes?|instructions?|preparation|execution):?$/i;
 const STARTS_WITH_UNIT = /^(?:seconds?|secs?|minutes?|mins?|times|reps|repetitions|sets)\b(?!\s?[:\d])/;
 const SEVERAL_SENTENCES = /[a-z]\. [A-Z]/;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const WRAPPED_LENGTH = 50;
 
 function withoutMarker(text: string): Pick<Line, 'text' | 'marker'> {
@@ -47,7 +49,7 @@ function continues(above: Line, line: Line): boolean {
   if (line.marker || line.afterBlank || PREAMBLE.test(line.written[0] ?? '')) return false;
   const tail = above.written.at(-1) ?? '';
   if (NOTE_LABEL_ALONE.test(tail)) return line.text.endsWith('.');
-  if (LABEL_ALONE.test(tail)) return /^\d[\d\s–-]*(?:[a-z]+)?$/i.test(line.text);
+  if (LABEL_ALONE.test(tail)) return /^\d[\d\s–-]{0,9}(?:(?:to|sets of) \d+ ?)?[a-z]*$/i.test(line.text);
   const lastWord = /[a-z]*$/.exec(tail.slice(-12))?.[0] ?? '';
   if (/\d$/.test(tail) && STARTS_WITH_UNIT.test(line.text)) return true;
   if (/^(?:Repeat|Hold|Do)$/.test(tail.slice(-7).split(' ').at(-1) ?? '')) return tail.includes('. ');
@@ -60,8 +62,19 @@ function continues(above: Line, line: Line): boolean {
   return isProse && /^[a-z]/.test(line.text) && (/[.,]/.test(line.text) || !/\d/.test(line.text));
 }
 
+/** "1. bridges 3x12 2. clams 3x8" is a list that lost its line breaks. */
+function itemsOf(line: string): string[] {
+  const numbers = [...line.matchAll(/(?:^|\s)(\d\d?)[.)] (?=[a-z])/gi)];
+  if (numbers.length < 2 || numbers.some(([, number], index) => Number(number) !== index + 1)) return [line];
+  const cuts = [0, ...numbers.map(({ index }) => index)];
+  return cuts.map((cut, index) => line.slice(cut, cuts[index + 1]).trim()).filter(Boolean);
+}
+
 export function linesOf(text: string): Line[] {
-  const pasted = text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
+  const pasted = text
+    .replace(FULL_WIDTH, (letter) => letter.normalize('NFKC'))
+    .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
+    .flatMap(itemsOf);
   const isBlank = (index: number): boolean => !pasted[index]?.replace(/[\u200b-\u200f]/g, '').trim();
   // Where every line is followed by a blank one, the blanks say nothing, except before a paragraph.
   const isDoubleSpaced = pasted.every((_, index) => isBlank(index) || isBlank(index + 1));

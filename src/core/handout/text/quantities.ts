@@ -18,7 +18,8 @@ const AFTER_ONCE_AS_CONDITION = wordSet(
 
 const SECONDS_IN = new Map(Object.entries({ sec: 1, s: 1, '"': 1, min: 60, "'": 60, hour: 3600, h: 3600 }));
 const MEASURE_UNITS = wordSet(`° % cm mm m km k metre metres meter meters mile miles yards inch inches ft feet
-  laps lengths mg mcg µg g ml iu units bpm rpm watts st nd rd th`);
+  laps lengths flights mg mcg µg g ml iu units bpm rpm watts st nd rd th`);
+const CHANGE_VERBS = wordSet('take increase bump progress change up move put go');
 const MEASURED_IN_INCHES = wordSet('step box block high height');
 
 /** Joins the token at `index` to those after it, and says how many tokens it took. */
@@ -56,13 +57,21 @@ function dashSeparates(tokens: Token[], index: number): boolean {
   return isNamedTime || /^(kg|lb|x|°|times)$/.test(unit?.key ?? '');
 }
 
+/** "Take it from 10 to 15" is a change, not a range. */
+function changesFrom(tokens: Token[], index: number): boolean {
+  const before = tokens.slice(Math.max(0, index - 16), index).map(({ key }) => key);
+  return before.at(-1) === 'from' && before.some((key) => CHANGE_VERBS.has(key));
+}
+
 function rangeOf(kind: Token['kind']): Joiner {
   return (tokens, index) => {
     const [low, link, high] = tokens.slice(index, index + 3);
     if (low?.kind !== kind || high?.kind !== kind || !/^(-|to|or)$/.test(link?.key ?? '')) return null;
     const values = [...low.values, ...high.values];
     const [min = 0, max = 0] = values;
-    return values.length === 2 && min < max && !dashSeparates(tokens, index) ? [{ values }, 3] : null;
+    return values.length === 2 && min < max && !dashSeparates(tokens, index) && !changesFrom(tokens, index)
+      ? [{ values }, 3]
+      : null;
   };
 }
 
@@ -82,13 +91,14 @@ const numberWithUnit: Joiner = (tokens, index) => {
   return null;
 };
 
-/** "1 min 30 s" */
+/** "1 min 30 s", "1 hour 30 min" */
 const minutesAndSeconds: Joiner = (tokens, index) => {
   const [minutes, seconds, next] = tokens.slice(index, index + 3);
   if (minutes?.kind !== 'TIME' || seconds?.kind !== 'TIME' || /^(rest|hold)$/.test(next?.key ?? ''))
     return null;
   const [whole = 0, part = 0] = [...minutes.values, ...seconds.values];
-  return whole % 60 === 0 && part < 60 ? [{ values: [whole + part] }, 2] : null;
+  const unit = whole % 3600 === 0 ? 3600 : 60;
+  return whole % unit === 0 && part < unit ? [{ values: [whole + part] }, 2] : null;
 };
 
 /** "8am" and "20:00" are times of day, but "0:30" and "hold 1:30" are lengths of time. */

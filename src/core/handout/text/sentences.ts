@@ -3,6 +3,7 @@ import { tokensOf, type Token } from './tokens';
 import { wordSet } from './word-set';
 
 const TITLES = wordSet('dr mr mrs ms st approx incl vs');
+const SHORT_FORMS = wordSet('hams ham quad ext int flex abd add rot ant post lat med iso ecc scap');
 const ABBREVIATIONS = wordSet(
   'rep each week max ext int abd rot lt rt mon tue tues wed thu thur thurs fri sat',
 );
@@ -15,7 +16,10 @@ const MUSCLES_THAT_SET =
 function isAbbreviation(word: Token | undefined, next: Token | undefined): boolean {
   if (!word || !next) return false;
   const mayBeShort = word.kind === 'TIME' || word.kind === 'WEIGHT' || ABBREVIATIONS.has(word.key);
-  return TITLES.has(word.key) || (mayBeShort && /^(hold|rest|x|each|per|and|[,/)-])$/.test(next.key));
+  const goesOn = SHORT_FORMS.has(word.key) && /^[a-z\d]/.test(next.text) && next.key !== 'do';
+  return (
+    goesOn || TITLES.has(word.key) || (mayBeShort && /^(hold|rest|x|each|per|and|[,/)-])$/.test(next.key))
+  );
 }
 
 /** Asterisks and underscores that mark bold text, where "3*10" multiplies. */

@@ -27,7 +27,7 @@ const TOKEN = new RegExp(
     String.raw`(\d{1,4}/\d+)`,
     // A comma is a decimal only before a unit: "32,5kg", but "3x10,2x daily".
     String.raw`(\d{1,3},\d{3}(?!\d)|\d{1,4},\d\d?(?= ?(?:k|lb|min))|\d+(?:\.\d+| ?½)?|½|\B\.\d+)`,
-    String.raw`((?:[a-z]\.){1,2}[a-z]\b\.?|x(?=da[iy]|w[ek]|per)|(?:rep|set|sec|min)?s(?=x\d)|[${LETTER}]+(?:['’][a-z]+)?)`,
+    String.raw`((?:[a-z]\.){1,2}[a-z]\b\.?|x(?=da[iy]|w[ek]|per)|(?:rep|set|sec|min)?s(?=x\d)|[${LETTER}]+(?:['’][a-z]+|\(s\))?)`,
     String.raw`''|’’|->|[\t]|[^\s\u200b-\u200f\u2060\u00ad\ufe0f]`,
   ].join('|'),
   'gi',
@@ -38,7 +38,7 @@ const SPELLINGS: Record<string, string> = {
   '-': '– — ‐ ‑ ‒ − ~ -> →',
   '"': `” “ ″ '' ’’`,
   "'": '’ ‘ ′',
-  '°': 'º ˚ deg degree degrees',
+  '°': 'º ˚ ℃ deg degree degrees',
   '|': '│ • · ●',
   '(': '[',
   ')': ']',
@@ -71,7 +71,7 @@ const KEYS = new Map(
 ).set('\t', '|');
 
 function keyOf(text: string): string {
-  const plain = text.length === 1 ? text.toLowerCase() : text.toLowerCase().replace(/\b['’]\b|\./g, '');
+  const plain = text.length === 1 ? text.toLowerCase() : text.toLowerCase().replace(/\b['’]\b|\.|\(s\)/g, '');
   return KEYS.get(plain) ?? searchForm(plain.normalize('NFKC'));
 }
 

@@ -90,6 +90,7 @@ export function PastePreview({
       title="Check it"
       subtitle={`${countOf(proposals.length, 'exercise')} found`}
       onBack={() => onEditText(hasChoices)}
+      beside={<PastedText text={text} isOpen />}
       footer={
         <>
           {isInsistent && missing && <FieldError message={missing} />}
@@ -152,7 +153,6 @@ export function PastePreview({
         onChange={(exercises) => choose({ added: exercises })}
       />
       {!program && <ProgramDetailsFields control={form.control} saved={null} />}
-      <PastedText text={text} />
     </Screen>
   );
 }
