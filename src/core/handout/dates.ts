@@ -38,20 +38,21 @@ export function datesOf(
   { stages }: HandoutExercise,
   calendar: Calendar,
   earlier?: Prescription,
-): Pick<ExerciseDraft, 'versions' | 'until'> {
+): Pick<ExerciseDraft, 'versions' | 'until'> & { stageOfVersion: number[] } {
   const { start, weekOne } = calendar;
-  const spans = stages.map((stage) => {
+  const spans = stages.map((stage, index) => {
     const { weeks, lengthInDays } = stage.facts;
     const from = weeks ? laterOf(start, firstDayOfWeek(weeks.first, calendar)) : start;
     const afterItsLength = lengthInDays ? addDays(from, lengthInDays - 1) : null;
     const until = weeks?.last ? addDays(weekOne, weeks.last * 7 - 1) : afterItsLength;
-    return { from, until, prescription: prescriptionOf(stage, earlier) };
+    return { index, from, until, prescription: prescriptionOf(stage, earlier) };
   });
   const ahead = spans
     .filter(({ from, until }) => !until || from <= until)
     .sort((a, b) => a.from.localeCompare(b.from));
   return {
     versions: ahead.map(({ from, prescription }) => ({ effectiveFrom: from, prescription })),
+    stageOfVersion: ahead.map(({ index }) => index),
     until: ahead.at(-1)?.until ?? null,
   };
 }

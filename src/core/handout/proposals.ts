@@ -11,7 +11,7 @@ import type { HandoutExercise } from './sheet/exercises';
 export interface Decision {
   /** By the question's prompt. */
   answers?: Record<string, Choice | undefined>;
-  /** By the place of the version in the draft. */
+  /** By stage of the text, which stays the same when the dates change. */
   edits?: Record<number, ExerciseValue>;
   isLeftOut?: boolean;
   /** The exercise of the program that the text means, or null for none of them. */
@@ -26,6 +26,8 @@ export interface Proposal {
   written: string;
   /** Its versions are empty unless there is something to prescribe. */
   draft: ExerciseDraft;
+  /** For each version, the stage of the text that it came from. */
+  stageOfVersion: number[];
   plan: ExercisePlan | null;
   /** Set where the text's name is not exactly the program's. Undecided while no exercise resembles it. */
   match: 'exact' | 'chosen' | 'undecided';
@@ -86,6 +88,7 @@ function prescribed(
   const dated = datesOf(exercise, calendar, plan ? versionOn(plan, calendar.start).prescription : undefined);
   const [edit] = Object.values(edits);
   const { name, videoLink } = edit ?? plan?.exercise ?? { name: read.name, videoLink: null };
+  const editsInUse = dated.stageOfVersion.map((stage) => edits[stage]);
   const draft = {
     name,
     videoLink,
@@ -93,14 +96,15 @@ function prescribed(
     until: dated.until ?? plan?.exercise.until ?? null,
     versions: dated.versions.map((version, index) => ({
       ...version,
-      prescription: edits[index]?.prescription ?? version.prescription,
+      prescription: editsInUse[index]?.prescription ?? version.prescription,
     })),
   };
   // The form shows every value, so saving it settles whatever the text left open.
-  const isSettled = draft.versions.every((_, index) => edits[index]);
+  const isSettled = editsInUse.every(Boolean);
   return {
     action: actionOf(draft, plan),
     written: read.written,
+    stageOfVersion: dated.stageOfVersion,
     draft,
     holdUnitAssumed: !isSettled && exercise.stages.some(({ facts }) => facts.holdUnitAssumed),
     asked: isSettled ? [] : asked,
@@ -137,6 +141,7 @@ export function proposalsOf(
       action: claimed.plan ? 'end' : 'absent',
       written,
       draft,
+      stageOfVersion: [],
       holdUnitAssumed: false,
       asked: [],
     };

@@ -65,7 +65,10 @@ export function ProposalCard({
       index,
       { ...value, prescription },
     ]);
-    onDecide({ ...decision, edits: { ...Object.fromEntries(others), [editedIndex ?? 0]: value } });
+    onDecide({
+      ...decision,
+      edits: { ...Object.fromEntries(others), [proposal.stageOfVersion[editedIndex ?? 0] ?? 0]: value },
+    });
     setEditedIndex(null);
   };
 

@@ -21,6 +21,9 @@ export function ProposedVersions({ proposal, start, onEdit }: ProposedVersionsPr
   const { action, draft, plan, holdUnitAssumed } = proposal;
   const { name, versions, until } = draft;
 
+  const lastChange = versions.at(-1)?.effectiveFrom ?? start;
+  const planned =
+    action === 'update' && plan?.versions.slice(1).find(({ effectiveFrom }) => effectiveFrom > lastChange);
   const isOpen = (...topics: Question['topic'][]): boolean =>
     proposal.asked.some(({ question, answer }) => !answer && topics.includes(question.topic));
 
@@ -68,6 +71,9 @@ export function ProposedVersions({ proposal, start, onEdit }: ProposedVersionsPr
           </Stack>
         );
       })}
+      {planned && (
+        <Text variant="secondary">{`It applies until the change from ${formats.day(planned.effectiveFrom)}.`}</Text>
+      )}
       {until && <Text variant="secondary">{`Last day ${formats.fullDate(until)}`}</Text>}
       {holdUnitAssumed && (
         <Text variant="secondary">The text gives the hold no unit. It is read as seconds.</Text>

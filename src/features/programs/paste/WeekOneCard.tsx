@@ -20,7 +20,7 @@ export function WeekOneCard({ start, value, isInsistent, onChange }: WeekOneCard
   const formats = useFormats();
   const today = useToday();
   const onsets = (useRead(readConditions) ?? []).flatMap(({ title, startDate, endDate }) =>
-    startDate && !endDate ? [[startDate, `${title}, ${formats.day(startDate)}`] as const] : [],
+    startDate && !endDate ? [[startDate, `${formats.day(startDate)}: ${title}`] as const] : [],
   );
   const labels = new Map([[start, start === today ? 'Today' : formats.day(start)], ...onsets]);
   return (
