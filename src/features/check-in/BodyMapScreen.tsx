@@ -128,14 +128,21 @@ export function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>): Re
               />
             )}
             {marks.map((mark) => (
-              <ListRow
-                key={mark.id}
-                leading={mark.intensity !== null && <ScorePin score={mark.intensity} />}
-                title={placeName(mark.region, mark.view)}
-                value={mark.kind && capitalised(mark.kind)}
-                spokenLabel={marksInWords([mark])}
-                onPress={() => setEditing(mark)}
-              />
+              <Row key={mark.id} gap="cards" wrap={false}>
+                {mark.intensity !== null && (
+                  <View aria-hidden>
+                    <ScorePin score={mark.intensity} />
+                  </View>
+                )}
+                <Stack grow>
+                  <ListRow
+                    title={placeName(mark.region, mark.view)}
+                    value={mark.kind && capitalised(mark.kind)}
+                    spokenLabel={marksInWords([mark])}
+                    onPress={() => setEditing(mark)}
+                  />
+                </Stack>
+              </Row>
             ))}
           </Card>
         )}
