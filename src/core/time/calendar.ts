@@ -18,8 +18,13 @@ export function dayNumber(date: LocalDate): number {
   return Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10)) / DAY_MS;
 }
 
+/** Writing a date is several times slower than finding it, and screens ask for the same few again and again. */
+const writtenDates = new Map<number, LocalDate>();
+
 export function dateOfDayNumber(day: number): LocalDate {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+  let date = writtenDates.get(day);
+  if (!date) writtenDates.set(day, (date = new Date(day * DAY_MS).toISOString().slice(0, 10)));
+  return date;
 }
 
 export function isLocalDate(text: string): boolean {

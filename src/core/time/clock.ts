@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DAY_MS, dayNumber, type LocalDate } from './calendar';
+import { dateOfDayNumber, DAY_MS, dayNumber, type LocalDate } from './calendar';
 
 /** Milliseconds since 1970, UTC. */
 export type Instant = number;
@@ -23,6 +23,7 @@ export interface Moment {
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
+const DAY_MINUTES = 24 * 60;
 
 const DAY_AND_TIME: Intl.DateTimeFormatOptions = {
   day: 'numeric',
@@ -33,7 +34,7 @@ const DAY_AND_TIME: Intl.DateTimeFormatOptions = {
 };
 
 const zoneClocks = new Map<Zone, Intl.DateTimeFormat>();
-const offsetsAtUtcMidnight = new Map<string, number>();
+const offsetsAtUtcMidnight = new Map<Zone, Map<number, number>>();
 
 /**
  * Reads the zone's clock from digits alone. Date libraries use `formatToParts`, which mislabels the parts on iOS as
@@ -51,9 +52,11 @@ function lookUpOffset(instant: Instant, zone: Zone): number {
 }
 
 function offsetAtUtcMidnight(day: number, zone: Zone): number {
-  const key = `${zone} ${day}`;
-  const offset = offsetsAtUtcMidnight.get(key) ?? lookUpOffset(day * DAY_MS, zone);
-  offsetsAtUtcMidnight.set(key, offset);
+  const offsets = offsetsAtUtcMidnight.get(zone) ?? new Map<number, number>();
+  const known = offsets.get(day);
+  if (known !== undefined) return known;
+  const offset = lookUpOffset(day * DAY_MS, zone);
+  offsetsAtUtcMidnight.set(zone, offsets.set(day, offset));
   return offset;
 }
 
@@ -65,16 +68,20 @@ function offsetAt(instant: Instant, zone: Zone): number {
 }
 
 export function wallClockAt(instant: Instant, zone: Zone): { date: LocalDate; time: WallTime } {
-  const written = new Date(instant + offsetAt(instant, zone)).toISOString();
-  return { date: written.slice(0, 10), time: written.slice(11, 16) };
+  const wall = instant + offsetAt(instant, zone);
+  return { date: dateOfDayNumber(Math.floor(wall / DAY_MS)), time: wallTimeOfMinutes(wall / MINUTE_MS) };
 }
 
 export function minutesIntoDay(time: WallTime): number {
   return +time.slice(0, 2) * 60 + +time.slice(3, 5);
 }
 
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+/** It goes round the clock in either direction. */
 export function wallTimeOfMinutes(minutes: number): WallTime {
-  return new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+  const intoDay = ((Math.floor(minutes) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  return `${twoDigits(Math.floor(intoDay / 60))}:${twoDigits(intoDay % 60)}`;
 }
 
 /** A time that the clocks skip moves forward by the gap; one that they repeat is the first. */
