@@ -64,7 +64,7 @@ export function Navigation(): ReactElement | null {
   }, [colors, isDark]);
 
   useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { causeOf } from '@/core/wording';
+import { todayRoutes } from '@/features/today';
 import { claimDatabase } from '@/platform/database';
 import { applyFetchedUpdate } from '@/platform/offline';
 import { hideSplash } from '@/platform/splash';
 import { openRealServices, type Services } from '@/state/services';
+import { preloadScreens } from './lazy-screens';
 import { OpenApp } from './OpenApp';
 import { OpenElsewhereScreen, RecoveryScreen } from './UnopenedScreens';
 
@@ -13,6 +15,9 @@ type Opening =
 export function StartUp(): ReactElement | null {
   const [opening, setOpening] = useState<Opening>({ is: 'opening' });
   const [tries, setTries] = useState(0);
+
+  // While the database opens.
+  useEffect(() => void preloadScreens([todayRoutes]), []);
 
   useEffect(() => {
     claimDatabase(() => setOpening({ is: 'elsewhere' }))

@@ -32,7 +32,7 @@ export const SCREENS = ROUTE_GROUPS.flatMap((group) =>
   Object.keys(group.paths).map((name) => ({ name, component: lazyScreen(group, name) })),
 );
 
-/** Fetches every screen's code ahead of need. One that fails is tried again, and reported, when it is opened. */
-export async function preloadScreens(): Promise<void> {
-  for (const group of ROUTE_GROUPS) await Promise.allSettled([load(group)]);
+/** Fetches screens' code ahead of need. One that fails is tried again, and reported, when it is opened. */
+export async function preloadScreens(groups = ROUTE_GROUPS): Promise<void> {
+  for (const group of groups) await Promise.allSettled([load(group)]);
 }

@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Unsubscribe } from '@/core/listeners';
 import type { Db, Traced } from '@/data/store';
 import { usePulse } from './moment';
 import { useServices } from './services';
@@ -7,9 +8,17 @@ import { useServices } from './services';
 type Reader<Args extends unknown[], Value> = (db: Db, ...args: Args) => Promise<Value>;
 type Reading<Value> = Traced<Value> & { key: string };
 
-/** The latest reading, which may be of earlier arguments. An inactive one rests, and catches up when it is active again. */
+interface Screen {
+  isFocused(): boolean;
+  addListener(event: 'focus', listener: () => void): Unsubscribe;
+}
+
+/**
+ * The latest reading, which may be of earlier arguments. Given a screen, it rests while that is out of view and then
+ * catches up. It listens for that, because `useIsFocused` would render both screens again on every navigation.
+ */
 export function useLiveReading<Args extends unknown[], Value>(
-  active: boolean,
+  active: boolean | Screen,
   read: Reader<Args, Value>,
   args: Args,
 ): { value: Value | undefined; matchesArgs: boolean } {
@@ -22,9 +31,11 @@ export function useLiveReading<Args extends unknown[], Value>(
 
   useEffect(() => {
     if (!active) return;
+    const screen = active === true ? null : active;
     let state: 'idle' | 'reading' | 'stopped' = 'idle';
     const refresh = (): void => {
-      if (state !== 'idle' || (latest.current?.key === key && !latest.current.isStale())) return;
+      const isFresh = latest.current?.key === key && !latest.current.isStale();
+      if (state !== 'idle' || isFresh || screen?.isFocused() === false) return;
       state = 'reading';
       run().then(
         (traced) => {
@@ -41,11 +52,11 @@ export function useLiveReading<Args extends unknown[], Value>(
           }),
       );
     };
-    const unsubscribe = pulse.subscribe(refresh);
+    const stops = [pulse.subscribe(refresh), screen?.addListener('focus', refresh)];
     refresh();
     return () => {
       state = 'stopped';
-      unsubscribe();
+      stops.forEach((stop) => stop?.());
     };
   }, [active, key, pulse]);
 
@@ -60,7 +71,7 @@ export function useRead<Args extends unknown[], Value>(
   read: Reader<Args, Value>,
   ...args: Args
 ): Value | undefined {
-  const { value, matchesArgs } = useLiveReading(useIsFocused(), read, args);
+  const { value, matchesArgs } = useLiveReading(useNavigation(), read, args);
   return matchesArgs ? value : undefined;
 }
 
@@ -69,5 +80,5 @@ export function useSteadyRead<Args extends unknown[], Value>(
   read: Reader<Args, Value>,
   ...args: Args
 ): Value | undefined {
-  return useLiveReading(useIsFocused(), read, args).value;
+  return useLiveReading(useNavigation(), read, args).value;
 }

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { createListeners } from '@/core/listeners';
 import type { Database } from '@/core/storage';
 import { MINUTE_MS, type Clock, type Moment } from '@/core/time';
@@ -18,6 +18,8 @@ export interface StoreOptions {
   version?: { tables: ReadonlyMap<string, SyncedTable>; migrations: readonly string[] };
 }
 
+const READS_AT_ONCE = 32;
+
 export const currentVersion = { tables: syncedTables, migrations: bundledMigrations };
 
 export async function openStore({
@@ -28,8 +30,11 @@ export async function openStore({
 }: StoreOptions): Promise<Store> {
   await migrate(database, openSession(database, clock).db, version.migrations, version.tables.values());
 
-  // One connection serves everything, so no statement may slip into another's transaction.
-  const queue = new Mutex();
+  // One connection serves everything, so no statement may slip into another's transaction. Reads may overlap, which
+  // spares each of a screen's cards from waiting out the others' trips to the database.
+  const queue = new Semaphore(READS_AT_ONCE);
+  const alone = <Value>(work: () => Promise<Value>): Promise<Value> =>
+    queue.runExclusive(work, READS_AT_ONCE);
   const listeners = createListeners<Commit>();
   const lastCommitTo = new Map<string, number>();
   let commits = 0;
@@ -52,7 +57,7 @@ export async function openStore({
     const { db, footprint } = openSession(database, clock);
     const edits: Edit[] = [];
     const tx = Object.assign(db, createLogWriter(db, { tables: version.tables, newId }, edits));
-    const value = await queue.runExclusive(async () => {
+    const value = await alone(async () => {
       const result = await inTransaction(database, () => work(tx));
       commits += 1;
       for (const table of footprint.written) lastCommitTo.set(table, commits);
@@ -66,7 +71,8 @@ export async function openStore({
     trace,
     write,
     read: async (work) => (await trace(work)).value,
+    afterQueued: () => alone(async () => {}),
     onCommit: listeners.add,
-    compact: () => queue.runExclusive(() => database.execute('vacuum; pragma wal_checkpoint(truncate)')),
+    compact: () => alone(() => database.execute('vacuum; pragma wal_checkpoint(truncate)')),
   };
 }

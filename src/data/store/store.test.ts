@@ -182,6 +182,20 @@ test('a read goes stale only when its own tables change, or its minute passes', 
   expect(profileRead.isStale()).toBe(true);
 });
 
+test('reads overlap each other, but never a write', async () => {
+  const { store } = await testServices();
+  const slow = Promise.withResolvers<void>();
+  const before = store.read(async (db) => slow.promise.then(() => readScan(db)));
+  expect(await store.read(readScan)).toBeNull();
+  const ended: string[] = [];
+  const saving = store.write((tx) => saveRecord(tx, scan));
+  const after = store.read(readScan).finally(() => ended.push('read'));
+  const all = store.afterQueued().finally(() => ended.push('all'));
+  slow.resolve();
+  await Promise.all([saving, all]);
+  expect([await before, (await after).title, ended]).toEqual([null, 'MRI', ['read', 'all']]);
+});
+
 describe('migrating', () => {
   const next = {
     ...currentVersion,

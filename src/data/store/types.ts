@@ -48,12 +48,14 @@ export interface Commit {
   tables: ReadonlySet<string>;
 }
 
-/** Work runs one piece at a time, so never await the store from inside its own `read` or `write`. */
+/** A write runs alone and in its turn, so never await the store from inside its own `read` or `write`. */
 export interface Store {
   read<Value>(work: (db: Db) => Promise<Value>): Promise<Value>;
   trace<Value>(work: (db: Db) => Promise<Value>): Promise<Traced<Value>>;
   /** All of the work is stored, or none of it. */
   write<Value>(work: (tx: Tx) => Promise<Value>): Promise<Saved<Value>>;
+  /** Resolves once all that was asked for before it has ended. */
+  afterQueued(): Promise<void>;
   onCommit(listener: (commit: Commit) => void): Unsubscribe;
   /** Rewrites the file, so that nothing deleted lingers in free pages or the write-ahead log. */
   compact(): Promise<void>;

@@ -9,7 +9,10 @@ const HANDOVER_MS = 700;
 const POOL = { folder: 'expo-sqlite', pathBytes: 512, headerBytes: 4096 };
 
 export function openDatabase(): Promise<Database> {
-  return openStoredDatabase('pragma cache_size = -16000');
+  // This tab alone holds the file, so SQLite need not look for another's changes before each statement.
+  return openStoredDatabase(
+    'pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma cache_size = -16000',
+  );
 }
 
 let claim: Promise<void> | undefined;
