@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useRead } from '@/state/read';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useServices } from '@/state/services';
 import { Stack } from '@/ui/Stack';
 
-const readNothing = async (_: unknown, key: string): Promise<string> => key;
-
 /**
- * True once a screen's cards have had their first answers, and false again for a new `key`. Reads are answered in
- * turn, and a screen asks after its cards do, so it only has to wait for its own turn.
+ * True once a screen's cards have had their first answers, and false again for a new `key`. A screen's effects run
+ * after its cards', so their reads are already queued.
  */
 export function useHaveCardsRead(key: string): boolean {
-  return useRead(readNothing, key) !== undefined;
+  const { store } = useServices();
+  const [readKey, setReadKey] = useState<string | null>(null);
+  useFocusEffect(useCallback(() => void store.afterQueued().then(() => setReadKey(key)), [store, key]));
+  return readKey === key;
 }
 
 /** Cards that appear together, so that a late one never pushes another from under a thumb. */
