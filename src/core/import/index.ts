@@ -1,7 +1,6 @@
 export type { HealthExport } from './apple-health/read-export';
 export { quoted } from './diary/cells';
 export { columnName, sampleCells } from './diary/columns';
-export type { OrderQuestion } from './diary/dates';
 export { DIARY_FIELDS, fieldName, type DiaryField } from './diary/headings';
 export { changesFrom, type DayChange, type DiaryEntry } from './diary/merge';
 export { readDiary, type Diary, type DiaryChoices } from './diary/read-diary';

@@ -3,7 +3,7 @@ import { sizeInWords, type PickedFile } from '../storage';
 import { Refusal } from '../wording';
 import type { AttachmentType } from './model';
 
-export const ATTACHMENT_LIMIT_BYTES = 20 * 1024 * 1024;
+const ATTACHMENT_LIMIT_BYTES = 20 * 1024 * 1024;
 
 const TYPE_BY_SIGNATURE: Record<string, AttachmentType> = {
   'image/jpeg': 'image/jpeg',

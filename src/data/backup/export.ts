@@ -57,7 +57,7 @@ async function readTable(
   return rows;
 }
 
-export async function readBackup(db: Db, onProgress?: OnProgress): Promise<Backup> {
+async function readBackup(db: Db, onProgress?: OnProgress): Promise<Backup> {
   const [{ total } = { total: 0 }] = await db.select({ total: count() }).from(changes);
   let read = 0;
   const tables: Backup['tables'] = {};

@@ -9,7 +9,7 @@ import { useServices } from '@/state/services';
 const PIECE_BYTES = 16_384;
 const LONGEST_TURN_MS = 25;
 
-export type Reading =
+type Reading =
   | { is: 'reading'; name: string; percent: number }
   | { is: 'refused'; name: string; reason: string }
   | { is: 'read'; name: string; content: Exclude<ImportFile, { kind: 'backup' }> };

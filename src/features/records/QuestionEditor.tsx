@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { NOTE_LIMIT } from '@/core/fields';
 import { QuestionSchema } from '@/core/records';
 import { deleteQuestion, saveQuestion } from '@/data/records';
+import { editedValues } from '@/state/edited-values';
 import { useCloseGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
 import { useSave } from '@/state/save';
@@ -13,7 +14,6 @@ import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
-import { editedValues } from './edited-values';
 
 const FormSchema = v.omit(QuestionSchema, ['id', 'addedAt']);
 type FormValues = v.InferOutput<typeof FormSchema>;

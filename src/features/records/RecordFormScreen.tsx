@@ -14,6 +14,7 @@ import { attach, type StoredFile } from '@/data/attachments';
 import { readRecord, saveRecord } from '@/data/records';
 import { reminderPreferences } from '@/data/reminders';
 import type { Db } from '@/data/store';
+import { editedValues } from '@/state/edited-values';
 import { useLeaveGuard } from '@/state/leave-guard';
 import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
@@ -30,7 +31,6 @@ import { TimeField } from '@/ui/TimeField';
 import { bound } from '@/ui/bound';
 import { Attachments } from './Attachments';
 import { AttachmentsCard } from './AttachmentsCard';
-import { editedValues } from './edited-values';
 import { ZoneField } from './ZoneField';
 
 const FormSchema = v.omit(CareRecordSchema, ['id', 'at']);
