@@ -71,6 +71,7 @@ test.each([
   ['Take the bridges from 10 to 15 reps', 'Bridges | 15 reps | ?'],
   ['Leg press 3x10 50% body weight', 'Leg press | 3 × 10 · 50% body weight | ?'],
   ['Walk 1 hour 30 minutes daily', 'Walk | 90 min | Daily'],
+  ['Ankle pumps 3x/day 20 reps', 'Ankle pumps | 20 reps | 3 times a day'],
   ['Walk 2 km daily', 'Walk |  | Daily'],
   ['Skip squats today, bridges 2x15 daily', 'Bridges | 2 × 15 | Daily'],
   ['S/L hip abd. 3 x 10, t.i.d.', 'S/L hip abd | 3 × 10 | 3 times a day'],

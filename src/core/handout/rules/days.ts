@@ -6,7 +6,7 @@ const DAY_NAMES = [
   'sun sunday sundays su',
   'mon monday mondays mo m',
   'tue tues tuesday tuesdays tu t',
-  'wed weds wednesday wednesdays w',
+  'wed weds wednesday wednesdays we w',
   'thu thur thurs thursday thursdays th',
   'fri friday fridays fr f',
   'sat saturday saturdays sa',
@@ -37,7 +37,8 @@ function weekdays(match: Match): Facts | null {
     return isInFull || standsAlone ? { weekdays: named } : null;
   }
   const isShapeOfArms = tokens.some(({ key }) => /^[tw]$/.test(key)) && named.join() === '2,3';
-  if (isShapeOfArms) return null;
+  const hasPronoun = named.length === 2 && tokens.some(({ text }) => text === 'we');
+  if (isShapeOfArms || hasPronoun) return null;
   const isRun = named.length === 2 && tokens.some(({ key }) => /^(-|to|through|thru)$/.test(key));
   const isInRun = (day: Weekday): boolean => (day - first + 7) % 7 <= (last - first + 7) % 7;
   return { weekdays: WEEKDAYS.filter((day) => (isRun ? isInRun(day) : named.includes(day))) };

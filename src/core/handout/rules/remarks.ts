@@ -5,6 +5,8 @@ import type { Facts } from '../facts';
 const QUANTITY = 'TIME|WEIGHT|MEASURE|FRACTION';
 const A_DAY = 'x|times|session? a|per|/|each|in? the|a? day|daily';
 const MONTH = `jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december`;
+/** Before "day 20" or "week 3", these show that the number belongs to what follows. */
+const ENDS_A_FREQUENCY = /^(a|per|\/|each|every|other|x|times|this|next)$/;
 
 function dailyMaximum({ first }: Match): Facts {
   return { maxPerDay: first.max ?? first.min };
@@ -29,16 +31,17 @@ export const REMARK_RULES: Rule[] = [
   notedRule('if|as|where possible|able|tolerated|comfortable END|N|x|daily'),
   notedRule('if you can END'),
   notedRule(`${SPELT_DAY}? ,? the? N|MEASURE of? ${MONTH} N?`),
-  notedRule(`${SPELT_DAY}? ,? ${MONTH} N|MEASURE x! ,? N?`),
+  notedRule(`${SPELT_DAY}? ,? ${MONTH} N|MEASURE x|times|rep|set|steps! ,? N?`),
   notedRule(`${SPELT_DAY} ,? the? SERIES|MEASURE|FRACTION`),
   ...OTHER_DAY_RULES,
+  notedRule('rest|wait|off for N day|week'),
   // The old dose in "from 3x10 to 3x15".
   rule('N|TIME|WEIGHT x|set? of? N|TIME? rep? to', ({ before }) => (before === 'from' ? {} : null)),
-  notedRule('day N'),
+  notedRule('day N', ({ before }) => (ENDS_A_FREQUENCY.test(before) ? null : {})),
   rule('week N onwards|on|onward|and END', ({ first }) => ({ weeks: { first: first.min, last: null } })),
   rule('from week N', ({ first }) => ({ weeks: { first: first.min, last: first.max } })),
   rule('in|for|during? week N x|set|rep|times!', ({ first, before }) =>
-    /^(a|per|\/|each|every|x|this|next)$/.test(before) || first.min > 104 || !Number.isInteger(first.min)
+    ENDS_A_FREQUENCY.test(before) || first.min > 104 || !Number.isInteger(first.min)
       ? null
       : { weeks: { first: first.min, last: first.max ?? first.min } },
   ),

@@ -1,6 +1,6 @@
 import type { Amount } from '@/core/exercises';
 import { WEEKDAYS } from '@/core/time';
-import { hasClearFrequency, hasReps, withDefaults, without, type Facts } from '../facts';
+import { frequencyIn, hasClearFrequency, hasReps, withDefaults, without, type Facts } from '../facts';
 import { joinNotes } from '../sentence/notes';
 import type { Entry } from './entry';
 import type { Statement } from '../sentence/statements';
@@ -80,7 +80,11 @@ function exercisesOfEntry({ opening, facts, lent, notes, stages, statements }: E
 function absorbs(earlier: HandoutExercise, later: HandoutExercise): boolean {
   const [before, [after]] = [earlier.stages.at(-1) ?? earlier.stages[0], later.stages];
   const [a, b] = [before.facts, after.facts];
-  if (a.weeks && b.weeks && a.weeks.first < b.weeks.first) return earlier.stages.push(...later.stages) > 0;
+  if (b.weeks && (a.weeks?.first ?? 1) < b.weeks.first) {
+    if (!a.weeks) after.facts = withDefaults(b, frequencyIn(a));
+    earlier.stages.push(...later.stages);
+    return true;
+  }
   const areAlikeBut = (key: keyof Facts): boolean =>
     before.note === after.note && JSON.stringify(without(a, key)) === JSON.stringify(without(b, key));
   if (a.weekdays && b.weekdays && areAlikeBut('weekdays')) {
