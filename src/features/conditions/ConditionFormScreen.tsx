@@ -12,6 +12,7 @@ import {
 import { capitalised } from '@/core/wording';
 import { deleteCondition, readConditions, saveCondition } from '@/data/conditions';
 import { saveProgram } from '@/data/exercises';
+import { editedValues } from '@/state/edited-values';
 import { useLeaveGuard } from '@/state/leave-guard';
 import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
@@ -56,10 +57,16 @@ function ConditionForm({ conditions, saved }: { conditions: Condition[]; saved?:
   const [links, setLinks] = useState<ProgramLinks>({});
   const leave = useLeaveGuard(formState.isDirty || Object.keys(links).length > 0);
 
+  const { dirtyFields } = formState;
+
   const submit = handleSubmit(async (fields) => {
     const done = await save(
       async (tx) => {
-        const conditionId = await saveCondition(tx, { ...fields, id: saved?.id });
+        const conditionId = await saveCondition(tx, {
+          ...fields,
+          ...saved,
+          ...editedValues(fields, dirtyFields),
+        });
         for (const [id, isLinked] of Object.entries(links))
           await saveProgram(tx, { id, conditionId: isLinked ? conditionId : null });
       },

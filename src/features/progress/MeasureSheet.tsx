@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { MeasureFormSchema, type Measure, type MeasureFields } from '@/core/progress';
 import { saveMeasure } from '@/data/progress';
+import { editedValues } from '@/state/edited-values';
 import { bound } from '@/ui/bound';
 import { Chips, type Option } from '@/ui/Chips';
 import { Stack } from '@/ui/Stack';
@@ -32,12 +33,13 @@ export function MeasureSheet({ measure, onClose }: MeasureSheetProps): ReactElem
     defaultValues: { name, unit, side },
     resolver: valibotResolver(MeasureFormSchema),
   });
+  const { dirtyFields } = form.formState;
   return (
     <EntrySheet
       title={`${id ? 'Edit' : 'New'} ${kind}`}
       noun={kind}
       form={form}
-      write={(tx, fields) => saveMeasure(tx, { ...fields, kind, id })}
+      write={(tx, fields) => saveMeasure(tx, { ...fields, ...measure, ...editedValues(fields, dirtyFields) })}
       onClose={onClose}
     >
       <Controller
