@@ -59,7 +59,8 @@ export function PickerField(props: PickerFieldProps): ReactElement {
           <Button
             label="Clear"
             spokenLabel={`Clear ${label.toLowerCase()}`}
-            {...(!isLarge && { icon: X, iconOnly: true })}
+            icon={X}
+            iconOnly={!isLarge}
             variant="neutral"
             onPress={clear}
           />
