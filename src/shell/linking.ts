@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { basePath } from '@/platform/address';
 import type { ParamList } from '@/state/routes';
 import { ROUTE_GROUPS } from './route-groups';
@@ -17,6 +17,11 @@ export function linkingFor(isDemo: boolean): LinkingOptions<ParamList> {
   return {
     // With no prefix, a phone opens no link from another app.
     prefixes: [],
+    getPathFromState(state, config) {
+      const path = getPathFromState(state, config);
+      // Without its last slash, the home address is outside the folder that opens offline.
+      return `${path}/` === basePath ? basePath : path;
+    },
     config: {
       path: homePath(isDemo).replace(/^\/|\/$/g, '') || undefined,
       // A screen opened by its address has the tabs behind it, so that Back has somewhere to go.
