@@ -42,6 +42,7 @@ test('delete-all leaves no row, file, alert or copy, and no trace in the databas
   await device.files.write('reports/april.pdf', new Uint8Array(1));
   await database.saveMigrationCopy();
   expect(onDisk()).toContain('A private worry');
+  jest.spyOn(device, 'clearAlerts');
 
   await deleteAll(device);
 
@@ -63,7 +64,7 @@ test('a step that fails is named, stops no other, and is finished later without 
   const clear = jest
     .spyOn(device.engine.files, 'clear')
     .mockRejectedValueOnce(new Error('The disk is busy.'));
-  device.clearAlerts.mockRejectedValueOnce(new Error('No alerts service.'));
+  jest.spyOn(device, 'clearAlerts').mockRejectedValueOnce(new Error('No alerts service.'));
   await device.ask('old');
   await expect(deleteAll(device)).rejects.toThrow(/entries are deleted.*No alerts service. The disk is busy/);
   expect(await device.asked()).toEqual([]);
@@ -109,6 +110,7 @@ describe.each(['webdav', 'icloud'] as const)('with %s', (kind) => {
     await deleteAndSync(a);
     await a.connect();
     await a.ask('new').then(a.sync).then(b.sync);
+    jest.spyOn(b, 'clearAlerts');
     await eraseHereToo(b);
     await b.connect().then(b.sync).then(a.sync);
     expect([await a.asked(), await b.asked()]).toEqual([['new'], ['new']]);

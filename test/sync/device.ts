@@ -49,7 +49,7 @@ export async function syncingDevice(
     ...services,
     engine,
     kept,
-    clearAlerts: jest.fn(async () => {}),
+    clearAlerts: async () => {},
     connect: async (credentials = CREDENTIALS) =>
       kind === 'webdav' ? connectWebDav(engine, credentials) : undefined,
     sync: () => engine.sync().then(() => kept.activity),
@@ -58,11 +58,11 @@ export async function syncingDevice(
     /** Adds a question for the clinic: the simplest entry there is. */
     ask: (text: string) => store.write((tx) => tx.put(questions, { id: text, text, addedAt: tx.moment.now })),
     asked: async () => (await store.read((db) => db.select().from(questions))).map(({ text }) => text).sort(),
-    async attach(text: string) {
+    async attach(text: string, ownerId = 'scan') {
       const content = new TextEncoder().encode(text);
       const hash = await engine.cipher.sha256(content);
       await files.write(attachmentPath(hash), content);
-      const row = { id: text, ownerId: 'scan', name: text, bytes: content.length, hash, addedAt: 0 };
+      const row = { id: text, ownerId, name: text, bytes: content.length, hash, addedAt: 0 };
       await store.write((tx) => tx.put(attachments, { ...row, mime: 'application/pdf' }));
       return attachmentPath(hash);
     },
