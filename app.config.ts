@@ -91,7 +91,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
-        imageWidth: 160,
+        // Android crops the picture to a circle 192 wide.
+        imageWidth: 144,
         backgroundColor: LIGHT_BACKGROUND,
         dark: { backgroundColor: DARK_BACKGROUND },
       },
