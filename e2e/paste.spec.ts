@@ -1,4 +1,14 @@
-import { button, card, expect, expectAccessible, openTab, returnAt, startFresh, test } from './app';
+import {
+  button,
+  card,
+  expect,
+  expectAccessible,
+  openTab,
+  returnAt,
+  startDemo,
+  startFresh,
+  test,
+} from './app';
 import { pasteText, typeExercise } from './programs';
 
 const SHEET = `Clamshells 2x15
@@ -52,4 +62,20 @@ test('an unclear sheet is asked about before it is saved, and a later message ch
   await expect(card(page, 'Sessions done')).toContainText('0 of 42');
   await button(page, 'Show the pasted text').click();
   await expect(card(page, 'Pasted text')).toContainText(/Good work today!.*Naproxen/s);
+});
+
+test('a pasted program joins the only condition, and its hourly rounds are folded in the log', async ({
+  page,
+}) => {
+  await startDemo(page, '', '2026-04-27 17:05');
+  await openTab(page, 'Programs');
+  await button(page, /^Paste a program/).click();
+  await pasteText(page, 'Ankle pumps x20 hourly');
+  await page.getByRole('radio', { name: 'Count every round' }).click();
+  await expect(page.getByRole('radio', { name: /^ACL/ })).toBeChecked();
+  await button(page, 'Save program').click();
+  await button(page, 'Session log').click();
+  await expect(button(page, /^Mark Ankle pumps/)).toHaveCount(1);
+  await button(page, /^Round 13 of 13/).click();
+  await expect(card(page, /^Round 13 of 13/)).toContainText('Ankle pumps');
 });

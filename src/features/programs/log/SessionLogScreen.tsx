@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { currentRound, isOpen, type ExerciseDay } from '@/core/exercises';
+import { isOpen, type ExerciseDay } from '@/core/exercises';
 import { earlierOf } from '@/core/time';
-import { joinDetails } from '@/core/wording';
 import { readExerciseDay } from '@/data/exercises';
-import { useMoment, useToday } from '@/state/moment';
+import { useToday } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { dateParam, type ScreenProps } from '@/state/routes';
 import { Card } from '@/ui/Card';
@@ -11,23 +10,19 @@ import { DayStepper } from '@/ui/DayStepper';
 import { useFormats } from '@/ui/formats';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { DayRounds } from './DayRounds';
 import { ExtraEntryRow } from './ExtraEntryRow';
 import { ExtraRow } from './ExtraRow';
 import { NoPrograms } from './NoPrograms';
-import { RoundRows } from './RoundRows';
-import { nothingDueText, roundName } from '../wording';
+import { nothingDueText } from '../wording';
 
 function DayLog({ day }: { day: ExerciseDay }): ReactElement {
-  const formats = useFormats();
-  const { today, time } = useMoment();
   const rounds = day.rounds.filter(({ kind }) => kind !== 'reminderOnly');
   const stillOwed = new Set(rounds.flatMap(({ slots }) => slots.filter(isOpen).map(({ plan }) => plan)));
   const unscheduled = day.prescribed.filter(({ plan }) => !stillOwed.has(plan));
   const extras = day.prescribed.flatMap(({ plan, extras }) =>
     extras.map((entry) => ({ name: plan.exercise.name, entry })),
   );
-  const unfinished = rounds.filter(({ slots }) => slots.some(isOpen));
-  const current = currentRound(unfinished, day.date === today ? time : null);
 
   return (
     <>
@@ -36,15 +31,7 @@ function DayLog({ day }: { day: ExerciseDay }): ReactElement {
           <Text variant="secondary">{nothingDueText(day)}</Text>
         </Card>
       )}
-      {rounds.map((round) => {
-        const name = roundName(round, day.rounds, formats);
-        const title = round.kind === 'due' ? (name ?? 'Scheduled') : joinDetails('Any day this week', name);
-        return (
-          <Card key={round.key} title={title}>
-            <RoundRows round={round} day={day} isPrimary={round === current} />
-          </Card>
-        );
-      })}
+      <DayRounds rounds={rounds} day={day} />
       {unscheduled.length > 0 && (
         <Card title="Outside the schedule">
           {unscheduled.map((exercise) => (
