@@ -1,4 +1,13 @@
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  closeSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+  readSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { chromium, test, type BrowserContext } from '@playwright/test';
@@ -6,8 +15,8 @@ import { addDays } from '../src/core/time';
 import { button, expect, heading, onboard } from './app';
 import { chooseFile, openImport } from './import-file';
 
-/** More than SQLite's cache holds, so that the database file is written long before the commit. */
-const DAYS = 14_000;
+/** Enough that writing the commit's pages takes long enough to be cut short. */
+const DAYS = 6000;
 const DIARY = `date,pain,note\n${Array.from(
   { length: DAYS },
   (_, day) => `${addDays('1985-01-01', day)},5,${'sore '.repeat(190)}\n`,
@@ -20,6 +29,14 @@ function databaseFileIn(profile: string) {
   return readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .map((name) => join(folder, name))
     .find((path) => statSync(path).isFile() && /^[^\0]*recovery\.db\0/.test(readFileSync(path, 'latin1')));
+}
+
+/** SQLite's own header, which a commit writes before its other pages. */
+function sqliteHeaderOf(file: string) {
+  const [descriptor, header] = [openSync(file, 'r'), Buffer.alloc(100)];
+  readSync(descriptor, header, { position: HEADER_BYTES });
+  closeSync(descriptor);
+  return header.toString('hex');
 }
 
 /** Playwright starts the browser in a process group of its own, which has the browser's id. */
@@ -49,9 +66,9 @@ test('a browser killed in the middle of a write keeps all of it or none, and all
   const processGroup = await processGroupOf(first.context);
   await expect(button(first.page, 'Import')).toBeEnabled();
   const file = databaseFileIn(profile);
-  const { size } = statSync(file);
+  const before = sqliteHeaderOf(file);
   await button(first.page, 'Import').click();
-  await expect.poll(() => statSync(file).size, { intervals: [5], timeout: 60_000 }).toBeGreaterThan(size);
+  await expect.poll(() => sqliteHeaderOf(file), { intervals: [1], timeout: 60_000 }).not.toBe(before);
   const ended = first.context.waitForEvent('close');
   process.kill(processGroup, 'SIGKILL');
   await ended;
