@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gte, isNotNull, isNull, lt, lte } from 'drizzle-orm';
 import {
   isUpcoming,
   searchRecords,
@@ -17,16 +17,39 @@ export async function readRecord(db: Db, id: string): Promise<CareRecord | null>
   return (await db.select().from(records).where(eq(records.id, id)))[0] ?? null;
 }
 
-/** One kind's records or, with a query, the matches of every kind. */
+/** A record's own zone may be a day behind this device's. */
+const firstUpcomingDate = (db: Db): LocalDate => addDays(db.moment.today, -1);
+
+/** All that may be upcoming, and the latest `count` of the rest. */
+async function readLatestOfKind(db: Db, kind: RecordKind, count: number): Promise<CareRecord[]> {
+  const [isKind, since] = [eq(records.kind, kind), firstUpcomingDate(db)];
+  const [near, earlier] = await Promise.all([
+    db
+      .select()
+      .from(records)
+      .where(and(isKind, gte(records.date, since))),
+    db
+      .select()
+      .from(records)
+      .where(and(isKind, lt(records.date, since)))
+      .orderBy(desc(records.date), desc(records.at))
+      .limit(count),
+  ]);
+  return [...near, ...earlier];
+}
+
+/** One kind's records or, with a query, the matches of every kind. Of the past ones it gives the latest `mostPast`. */
 export async function readRecordList(
   db: Db,
   kind: RecordKind,
   query: string,
-): Promise<ReturnType<typeof splitAtNow>> {
+  mostPast: number,
+): Promise<ReturnType<typeof splitAtNow> & { hasMore: boolean }> {
   const listed = query.trim()
     ? searchRecords(await db.select().from(records), query)
-    : await db.select().from(records).where(eq(records.kind, kind));
-  return splitAtNow(listed, db.moment);
+    : await readLatestOfKind(db, kind, mostPast + 1);
+  const { upcoming, past } = splitAtNow(listed, db.moment);
+  return { upcoming, past: past.slice(0, mostPast), hasMore: past.length > mostPast };
 }
 
 /** Oldest first. */
@@ -40,12 +63,10 @@ export function readRecordsIn(db: Db, { from, to }: DateRange): Promise<CareReco
 
 /** Records of any kind that have not begun, soonest first. */
 export async function readUpcomingRecords(db: Db): Promise<CareRecord[]> {
-  const { today } = db.moment;
-  // A record's own zone may be a day behind this device's.
   const near = await db
     .select()
     .from(records)
-    .where(gte(records.date, addDays(today, -1)))
+    .where(gte(records.date, firstUpcomingDate(db)))
     .orderBy(asc(records.at));
   return near.filter((record) => isUpcoming(record, db.moment));
 }

@@ -1,4 +1,4 @@
-import { asc, eq, gt, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, gt, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { datesListedOn, planTime, type MedicationPlan } from '@/core/medications';
 import { addDays, type LocalDate } from '@/core/time';
 import { Refusal, searchForm } from '@/core/wording';
@@ -15,10 +15,12 @@ async function readPlans(db: Db, filters: Filters): Promise<MedicationPlan[]> {
   const rows = await db.select().from(medications).where(filters.medication);
   if (rows.length === 0) return [];
   const versions = await db
-    .select()
-    .from(medicationVersions)
-    .where(filters.version)
-    .orderBy(asc(medicationVersions.medicationId), asc(medicationVersions.startsAt));
+    .select(getTableColumns(medicationVersions))
+    // SQLite keeps a cross join's order, and so looks each medication's versions up in their index.
+    .from(medications)
+    .crossJoin(medicationVersions)
+    .where(and(eq(medicationVersions.medicationId, medications.id), filters.version))
+    .orderBy(asc(medicationVersions.startsAt));
   const interruptions = await db.select().from(medicationInterruptions).where(filters.interruption);
 
   return rows
@@ -42,7 +44,7 @@ export function readPlansSince(db: Db, date: LocalDate): Promise<MedicationPlan[
   // A day's doses depend on the night before it.
   const since = planTime(addDays(date, -1));
   const versionInForce = sql`coalesce((select max(earlier.startsAt) from ${medicationVersions} earlier
-    where earlier.medicationId = ${medicationVersions}.medicationId and earlier.startsAt <= ${since}), '')`;
+    where earlier.medicationId = ${medications}.id and earlier.startsAt <= ${since}), '')`;
   return readPlans(db, {
     version: gte(medicationVersions.startsAt, versionInForce),
     interruption: or(isNull(medicationInterruptions.endsAt), gt(medicationInterruptions.endsAt, since)),

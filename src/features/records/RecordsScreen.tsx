@@ -18,7 +18,8 @@ import { Segmented } from '@/ui/Segmented';
 import { TextField } from '@/ui/TextField';
 import { RecordRow } from './RecordRow';
 
-const PAGE = 20;
+const PAST_AT_FIRST = 10;
+const PAGE = 30;
 const KINDS = RECORD_KINDS.map((kind) => ({ value: kind, label: RECORD_KIND_NAMES[kind].many }));
 const NONE_YET: Record<RecordKind, { title: string; message: string }> = {
   appointment: { title: 'No appointments yet', message: 'Add your next visit to see it on Today' },
@@ -36,31 +37,26 @@ function RecordGroup({
   showKind: boolean;
 }): ReactElement | null {
   const today = useToday();
-  const [shown, setShown] = useState(PAGE);
   if (records.length === 0) return null;
   return (
-    <>
-      <Card list title={title}>
-        {records.slice(0, shown).map((record) => (
-          <RecordRow
-            key={record.id}
-            record={record}
-            withoutTime={record.date < today}
-            extra={showKind && RECORD_KIND_NAMES[record.kind].one}
-          />
-        ))}
-      </Card>
-      {records.length > shown && (
-        <Button label="Show more" variant="card" onPress={() => setShown(shown + PAGE)} />
-      )}
-    </>
+    <Card list title={title}>
+      {records.map((record) => (
+        <RecordRow
+          key={record.id}
+          record={record}
+          withoutTime={record.date < today}
+          extra={showKind && RECORD_KIND_NAMES[record.kind].one}
+        />
+      ))}
+    </Card>
   );
 }
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElement {
   const [kind, setKind] = useState<RecordKind>('appointment');
   const [query, setQuery] = useState<string | null>(null);
-  const list = useSteadyRead(readRecordList, kind, query ?? '');
+  const [mostPast, setMostPast] = useState(PAST_AT_FIRST);
+  const list = useSteadyRead(readRecordList, kind, query ?? '', mostPast);
   const questions = useRead(readOpenQuestions);
   const isSearch = Boolean(query?.trim());
   const add = (): void => navigation.navigate('RecordForm', { kind });
@@ -117,7 +113,10 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElem
           />
         </Card>
       )}
-      {list && <RecordGroup key={kind} title="Earlier" records={list.past} showKind={isSearch} />}
+      {list && <RecordGroup title="Earlier" records={list.past} showKind={isSearch} />}
+      {list?.hasMore && (
+        <Button label="Show more" variant="card" onPress={() => setMostPast(mostPast + PAGE)} />
+      )}
     </Screen>
   );
 }
