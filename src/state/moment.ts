@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { createListeners, type Unsubscribe } from '@/core/listeners';
-import { MINUTE_MS, momentOf, type LocalDate, type Moment } from '@/core/time';
+import { hasPassed, MINUTE_MS, momentOf, type LocalDate, type Moment } from '@/core/time';
 import { onForeground } from '@/platform/clock';
 import { useServices, type Services } from './services';
 
@@ -18,9 +18,9 @@ function createPulse({ store, clock }: Services): Pulse {
   let sources: Unsubscribe[] = [];
 
   const beat = (): void => {
-    moment = momentOf(clock);
+    if (hasPassed(moment, clock)) moment = momentOf(clock);
     clearTimeout(timer);
-    timer = setTimeout(beat, MINUTE_MS - (moment.now % MINUTE_MS));
+    timer = setTimeout(beat, MINUTE_MS - (clock.now() % MINUTE_MS));
     listeners.notify();
   };
 
@@ -49,7 +49,7 @@ export function usePulse(): Pulse {
   return pulse;
 }
 
-/** Renders again each minute and after each save. Prefer `useToday` where the date is enough. */
+/** Right to the minute, and renders again each minute. Prefer `useToday` where the date is enough. */
 export function useMoment(): Moment {
   const pulse = usePulse();
   return useSyncExternalStore(pulse.subscribe, pulse.moment);

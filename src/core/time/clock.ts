@@ -102,6 +102,11 @@ export function momentOf(clock: Clock): Moment {
   return momentAt(clock.now(), clock.zone());
 }
 
+/** Whether the clock has left that moment's minute or zone. */
+export function hasPassed({ now, zone }: Moment, clock: Clock): boolean {
+  return Math.floor(now / MINUTE_MS) !== Math.floor(clock.now() / MINUTE_MS) || zone !== clock.zone();
+}
+
 function isZone(name: string): boolean {
   try {
     offsetAtUtcMidnight(0, name);

@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { createListeners } from '@/core/listeners';
 import type { Database } from '@/core/storage';
-import { MINUTE_MS, type Clock, type Moment } from '@/core/time';
+import { hasPassed, type Clock } from '@/core/time';
 import bundledMigrations from '../migrations/bundle.json';
 import { syncedTables, type SyncedTable } from '../schema/synced-table';
 import { createLogWriter, type Edit } from './log-writer';
@@ -39,9 +39,6 @@ export async function openStore({
   const lastCommitTo = new Map<string, number>();
   let commits = 0;
 
-  const hasPassed = ({ now, zone }: Moment): boolean =>
-    Math.floor(now / MINUTE_MS) !== Math.floor(clock.now() / MINUTE_MS) || zone !== clock.zone();
-
   const trace: Store['trace'] = (work) =>
     queue.runExclusive(async () => {
       const { db, footprint } = openSession(database, clock);
@@ -49,7 +46,7 @@ export async function openStore({
       const readAfter = commits;
       const isStale = (): boolean =>
         [...footprint.read].some((table) => (lastCommitTo.get(table) ?? 0) > readAfter) ||
-        (footprint.moment !== null && hasPassed(footprint.moment));
+        (footprint.moment !== null && hasPassed(footprint.moment, clock));
       return { value, isStale };
     });
 

@@ -68,7 +68,8 @@ export function startReminders(services: Services): Unsubscribe {
   const stops = [
     alertCenter.onPress(onPress),
     alertCenter.onRing(reconciler.refresh),
-    services.store.onCommit(reconciler.refreshIfDataChanged),
+    // The screen shows a save first.
+    services.store.onCommit(() => void services.store.afterQueued().then(reconciler.refreshIfDataChanged)),
     onForeground(() => {
       formats = null;
       void reconciler.refresh();
