@@ -44,6 +44,7 @@ test('after midnight last night’s dose is carried over, and tonight’s asks f
   await expect(button(page, 'Amitriptyline 10 mg, Taken Tue 00:30, due Yesterday 22:00')).toBeVisible();
 
   await button(page, 'Next at 22:00 · Amitriptyline').click();
+  await expect(page.getByRole('heading', { name: '22:00 · not due yet' })).toBeVisible();
   await button(page, 'Mark Amitriptyline 10 mg, 22:00, as taken').click();
   await expect(page.getByText('Not due until 22:00')).toBeVisible();
   await button(page, 'Cancel').click();

@@ -185,6 +185,15 @@ describe('around midnight', () => {
     expect(today(night, entries, moment)).toEqual(['03-02 22:00 taken', '03-03 22:00 later']);
   });
 
+  test('a dose taken in the evening stays in view for six hours', () => {
+    const entries = [entryOf('2026-03-02 22:00')];
+    expect(today(night, entries, momentOn('2026-03-03 03:59'))).toEqual([
+      '03-02 22:00 taken',
+      '03-03 22:00 later',
+    ]);
+    expect(today(night, entries, momentOn('2026-03-03 04:00'))).toEqual(['03-03 22:00 later']);
+  });
+
   test('a dose is early only when more than two hours away', () => {
     const [dose] = scheduledDoses([night], [], day('2026-03-03'), moment);
     expect([isEarly(dose!, at('2026-03-03 19:59')), isEarly(dose!, at('2026-03-03 20:00'))]).toEqual([

@@ -1,5 +1,6 @@
 import {
   addDays,
+  HOUR_MS,
   MINUTE_MS,
   wallClockAt,
   type DateRange,
@@ -20,6 +21,8 @@ import { currentInterruption, planTimeAt, versionAt } from './plan';
 import { dateOfPlanTime, planTime } from './plan-time';
 
 const JUST_ANSWERED_MS = 10 * MINUTE_MS;
+/** So that someone awake in the night can see that the evening's dose was taken. */
+const SHOWN_PAST_MIDNIGHT_MS = 6 * HOUR_MS;
 
 /** The doses that fall at one time. */
 export interface DoseGroup {
@@ -53,7 +56,9 @@ function isCarriedOver(dose: ScheduledDose, moment: Moment): boolean {
   const { entry, dueAt } = dose;
   if (entry === null) return isOpen(dose, moment);
   // Once answered it stays for the day, so that the next dose doesn't slide under the thumb.
-  if (wallClockAt(entry.takenAt ?? entry.recordedAt, moment.zone).date !== moment.today) return false;
+  const answeredAt = entry.takenAt ?? entry.recordedAt;
+  const isRecent = moment.now - answeredAt < SHOWN_PAST_MIDNIGHT_MS;
+  if (!isRecent && wallClockAt(answeredAt, moment.zone).date !== moment.today) return false;
   return entry.recordedAt < dueAt + MISSED_AFTER_MS || outlastsBeingMissed(dose, moment);
 }
 

@@ -5,6 +5,7 @@ import {
   nameWithDose,
   timeSinceInWords,
   type DoseEntry,
+  type DoseGroup,
   type DoseState,
   type PastDose,
   type ScheduledDose,
@@ -57,6 +58,17 @@ export function timeInView(
   return date === dateInView
     ? formats.time(time)
     : `${formats.relativeDay(date, today)} ${formats.time(time)}`;
+}
+
+/** A dose can be answered early, so its buttons alone don't tell it from one that is due. */
+export function groupHeading(
+  group: DoseGroup,
+  dateInView: LocalDate,
+  moment: Moment,
+  formats: Formats,
+): string {
+  const isAhead = group.doses.some(({ state }) => state === 'later');
+  return joinDetails(timeInView(group, dateInView, moment, formats), isAhead && 'not due yet');
 }
 
 /** "08:06", or "Tue 00:30" when that is not the dose's own day. It reads as the clock did where the person was. */

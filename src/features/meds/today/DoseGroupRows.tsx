@@ -10,7 +10,7 @@ import { useFormats } from '@/ui/formats';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { UndoButton } from '@/ui/UndoButton';
-import { spokenDose, timeInView } from '../dose-wording';
+import { groupHeading, spokenDose } from '../dose-wording';
 import { useEarlyDoseCheck } from '../early-dose-check';
 import { DoseRow } from './DoseRow';
 
@@ -76,7 +76,7 @@ export function DoseGroupRows({
     <>
       {hasHeading && (
         <Text variant="secondary" strong heading={3}>
-          {timeInView(group, date, moment, formats)}
+          {groupHeading(group, date, moment, formats)}
         </Text>
       )}
       {doses.map((dose) => (

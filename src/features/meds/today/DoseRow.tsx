@@ -29,7 +29,8 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
   const { name, instructions } = dose.plan.medication;
   const spoken = spokenDose(dose, moment, formats);
   const outcome = outcomeOf(dose, formats);
-  const remark = onAnswer && dose.state === 'missed' ? 'missed so far' : remarkOn(dose, moment, formats);
+  const isMissedSoFar = onAnswer && dose.state === 'missed';
+  const remark = isMissedSoFar ? 'missed so far' : remarkOn(dose, moment, formats);
   const detail = [joinDetails(dose.amount, instructions), remark && capitalised(remark)];
 
   return (
@@ -40,7 +41,7 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
       // It starts with the words on show, for people who control the phone by voice.
       spokenLabel={[
         `${name} ${detail.filter(Boolean).join(', ')}`,
-        ...(dose.state === 'due' ? [] : [outcome.text]),
+        ...(dose.state === 'due' || isMissedSoFar ? [] : [outcome.text]),
         `due ${timeInView(dose.local, moment.today, moment, formats)}`,
       ].join(', ')}
       onPress={() => navigation.navigate('Dose', addressOf(dose))}

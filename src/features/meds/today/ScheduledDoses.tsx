@@ -10,7 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { radius, size, space } from '@/ui/theme';
-import { STATE_LOOKS, timeInView } from '../dose-wording';
+import { groupHeading, STATE_LOOKS } from '../dose-wording';
 import { DoseGroupRows } from './DoseGroupRows';
 
 interface ScheduledDosesProps {
@@ -41,11 +41,11 @@ function stretchesOf(groups: DoseGroup[], isShown: (group: DoseGroup) => boolean
 /** "Next at 20:00 · Naproxen", "Earlier · 3 taken, 1 missed" */
 function foldedInWords({ first, groups }: Stretch, { now }: Moment, formats: Formats): string {
   const doses = groups.flatMap((group) => group.doses);
-  const next = doses.filter(({ state }) => state === 'later');
-  const [soonest] = next;
-  if (soonest && next.length === doses.length) {
-    const what = next.length === 1 ? soonest.plan.medication.name : `${countOf(next.length, 'dose')} to come`;
-    return joinDetails(`Next at ${formats.time(first.time)}`, what);
+  if (doses.every(({ state }) => state === 'later')) {
+    const [soonest, another] = first.doses;
+    const what = another ? countOf(first.doses.length, 'dose') : soonest?.plan.medication.name;
+    const later = doses.length - first.doses.length;
+    return joinDetails(`Next at ${formats.time(first.time)}`, what, later > 0 && `${later} more later`);
   }
   const words = doses.map(({ state }) => STATE_LOOKS[state].word.toLowerCase());
   const counts = [...new Set(words)].map((word) => `${words.filter((each) => each === word).length} ${word}`);
@@ -63,7 +63,7 @@ export function ScheduledDoses({ date, doses, moment, children }: ScheduledDoses
   const latestDue = groups.findLast((group) => group.doses.some(({ state }) => state === 'due'));
 
   return (
-    <Card title="Medicines" aside={alone && timeInView(alone, date, moment, formats)}>
+    <Card title="Medicines" aside={alone && groupHeading(alone, date, moment, formats)}>
       {stretches.map((stretch) =>
         stretch.isFolded ? (
           <Tappable
