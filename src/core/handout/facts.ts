@@ -59,6 +59,8 @@ export interface Facts {
   weeks?: { first: number; last: number | null };
 }
 
+export const LONGEST_HOLD = 120;
+
 type Key = keyof Facts;
 
 const REPS: Key[] = ['reps', 'repsBySet', 'pair'];
@@ -123,10 +125,13 @@ export function contradicts(a: Facts, b: Facts): boolean {
 export function withDefaults(own: Facts, heading: Facts): Facts {
   const frequency = frequencyIn(heading);
   const isTimed = hasAny(own, ['durationSec', 'intervals', 'seconds']);
+  // "2 sets of each" does not double a 20-minute walk.
+  const isLong = ((own.durationSec ?? own.seconds)?.min ?? 0) > LONGEST_HOLD;
   const isLent = (key: Key): boolean => {
     if (key in frequency) return !hasFrequency(own);
     if (REPS.includes(key) || key === 'count') return !hasReps(own) && !isTimed;
-    if (key === 'sets') return !hasAny(own, ['repsBySet', 'pair']) && !(isTimed && hasReps(heading));
+    if (key === 'sets')
+      return !hasAny(own, ['repsBySet', 'pair']) && !isLong && !(isTimed && hasReps(heading));
     return !TIMES.includes(key) || !hasAny(own, TIMES);
   };
   return { ...only(heading, isLent), ...own };

@@ -80,11 +80,23 @@ test.each([
     'Knee flexion to 90 degrees | 10 reps | 4 times a day',
   ],
   ['Knee hugs 3 x 20s before bed', 'Knee hugs | 3 × 20 s hold | Daily · Night'],
+  ['Lie on your front for 2 minutes every morning.', 'Lie on your front | 2 min | Daily · Morning'],
+  ['2 sets of each, daily:\nWalking 20 minutes', 'Walking | 20 min | Daily'],
+  ['Squats 3x12 M/W/F', 'Squats | 3 × 12 | Mon, Wed, Fri'],
+  ['Squats 3x12 M W F', 'Squats | 3 × 12 | Mon, Wed, Fri'],
+  ['Squats 3x12 M, Th', 'Squats | 3 × 12 | Mon, Thu'],
   ['Ice skaters 3x12 twice a week', 'Ice skaters | 3 × 12 | Twice a week'],
   ['Monday: squats 3x10\nFriday: squats 3x10', 'Squats | 3 × 10 | Mon, Fri'],
   ['Diagnosis: right ACL repair\nHeel slides 3 x 20 3/day', 'Heel slides | 3 × 20 | 3 times a day'],
 ])('%j is %j', (text, summary) => {
   expect(summaries(text)).toEqual([summary]);
+});
+
+test('a hold stays with the way of doing it that it follows', () => {
+  expect(summaries('Pelvic floor: 10 slow (hold 10 s) and 10 quick, 3 x day')).toEqual([
+    'Pelvic floor, slow | 10 reps, hold 10 s | 3 times a day',
+    'Pelvic floor, quick | 10 reps | 3 times a day',
+  ]);
 });
 
 test('a swap ends one exercise and adds another', () => {

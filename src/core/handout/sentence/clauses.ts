@@ -1,4 +1,4 @@
-import { contradicts, hasAmount, hasFrequency, overlaps, without, type Facts } from '../facts';
+import { contradicts, hasAmount, hasFirmAmount, hasFrequency, overlaps, without, type Facts } from '../facts';
 import { factsIn, keysOf, type Piece } from './pieces';
 import { hasCommonName, subjectOf, type Subject } from './subjects';
 import { asideOf, type Aside } from './asides';
@@ -60,11 +60,13 @@ function startOfNextDose(clause: Piece[], piece: Piece): number | null {
 function factsOfInstruction(pieces: Piece[]): Facts {
   const { seconds, side, ...facts } = without(factsIn(pieces), 'count', 'namedRounds');
   const rounds = factsIn(pieces).namedRounds;
+  // One part of the day is a schedule only beside a dose: "it is stiff in the morning" sets none.
+  const isSchedule = rounds && (rounds.length > 1 || hasFirmAmount(factsIn(pieces)));
   const isHold = keysOf(pieces).includes('hold') && !facts.holdSec;
   return {
     ...facts,
     ...(side === 'each' && { side }),
-    ...(rounds && rounds.length > 1 && { namedRounds: rounds }),
+    ...(isSchedule && { namedRounds: rounds }),
     ...(seconds && { [isHold ? 'holdSec' : 'seconds']: seconds }),
   };
 }

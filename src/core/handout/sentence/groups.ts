@@ -1,4 +1,4 @@
-import { contradicts, hasAmount, hasFrequency, isEmpty, overlaps, type Facts } from '../facts';
+import { contradicts, hasAmount, hasFrequency, isEmpty, overlaps, without, type Facts } from '../facts';
 import { speaksOfSeveral } from '../vocabulary';
 import type { Clause } from './clauses';
 import { qualifierOf } from './names';
@@ -74,13 +74,21 @@ function beginsAnother(open: Group, clause: Clause, next: Clause | undefined): b
   return subject.kind === 'exercise' && exerciseBeginsAnother(open, clause, dose);
 }
 
+/** In "10 slow (hold 10 s) and 10 quick" the hold is the first way's alone. */
+function startVariants(group: Group, first: Clause): void {
+  const holdSec = group.clauses.slice(group.clauses.indexOf(first) + 1, -1).find(({ facts }) => facts.holdSec)
+    ?.facts.holdSec;
+  group.variants.push(holdSec ? { ...first, facts: { holdSec, ...first.facts } } : first);
+  if (holdSec) group.facts = without(group.facts, 'holdSec');
+}
+
 function addTo(group: Group, clause: Clause): void {
   const { facts, subject } = clause;
   const dosed = group.clauses.find((earlier) => hasAmount(earlier.facts) && overlaps(earlier.facts, facts));
   const isAnotherWay = dosed && hasAmount(facts) && (qualifierOf(clause) || (facts.side && dosed.facts.side));
   group.clauses.push(clause);
   if (isAnotherWay && group.head.subject.name.length > 0) {
-    if (group.variants.length === 0) group.variants.push(dosed);
+    if (group.variants.length === 0) startVariants(group, dosed);
     group.variants.push(clause);
   } else if (contradicts(group.facts, facts) || (subject.kind === 'talk' && !isAboutSeveral(clause))) {
     group.unread.add(clause);

@@ -1,6 +1,14 @@
 import type { Amount } from '@/core/exercises';
 import { WEEKDAYS } from '@/core/time';
-import { frequencyIn, hasClearFrequency, hasReps, withDefaults, without, type Facts } from '../facts';
+import {
+  frequencyIn,
+  hasClearFrequency,
+  hasReps,
+  LONGEST_HOLD,
+  withDefaults,
+  without,
+  type Facts,
+} from '../facts';
 import { joinNotes } from '../sentence/notes';
 import type { Entry } from './entry';
 import type { Statement } from '../sentence/statements';
@@ -22,7 +30,6 @@ export interface HandoutExercise {
   written: string;
 }
 
-const LONGEST_HOLD = 120;
 const MOST_STAGES = 26;
 
 /** A stretch or a plank is held, and so is a rep; a walk or a swing lasts. */

@@ -19,6 +19,7 @@ const AFTER_ONCE_AS_CONDITION = wordSet(
 const SECONDS_IN = new Map(Object.entries({ sec: 1, s: 1, '"': 1, min: 60, "'": 60, hour: 3600, h: 3600 }));
 const MEASURE_UNITS = wordSet(`° % cm mm m km k metre metres meter meters mile miles yards inch inches ft feet
   laps lengths flights mg mcg µg g ml iu units bpm rpm watts st nd rd th`);
+const LATER_WEEKDAYS = wordSet('t tu w th f sa');
 const CHANGE_VERBS = wordSet('take increase bump progress change up move put go');
 const MEASURED_IN_INCHES = wordSet('step box block high height');
 
@@ -75,12 +76,19 @@ function rangeOf(kind: Token['kind']): Joiner {
   };
 }
 
+/** In "3x12 M/W/F" the M is Monday, not metres. */
+function beginsWeekdays([first, second, third]: Token[]): boolean {
+  const isJoined =
+    /^[/-]$/.test(second?.key ?? '') || (first?.text === 'M' && /^(,|and)$/.test(second?.key ?? ''));
+  return first?.key === 'm' && first.spaced && LATER_WEEKDAYS.has((isJoined ? third : second)?.key ?? '');
+}
+
 const numberWithUnit: Joiner = (tokens, index) => {
   const number = tokens[index];
   if (number?.kind !== 'N' || OCCASIONS.includes(number.key)) return null;
   const taken = tokens[index + 1]?.key === '-' && !tokens[index + 1]?.spaced ? 3 : 2;
   const [unit, next] = tokens.slice(index + taken - 1, index + taken + 1);
-  if (!unit) return null;
+  if (!unit || beginsWeekdays(tokens.slice(index + 1, index + 4))) return null;
   const { key } = unit;
   const seconds = SECONDS_IN.get(key);
   if (MEASURE_UNITS.has(key) || (key === '"' && MEASURED_IN_INCHES.has(next?.key ?? '')))

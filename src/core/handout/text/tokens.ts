@@ -43,7 +43,7 @@ const SPELLINGS: Record<string, string> = {
   '(': '[',
   ')': ']',
   and: '& +',
-  set: 'sets lots',
+  set: 'sets lots series',
   round: 'rounds circuits cycles',
   rep: 'reps repetition repetitions repeats rpts',
   times: 'time',
