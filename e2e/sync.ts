@@ -49,7 +49,7 @@ export async function enterCode(page: Page, code: string) {
   await button(page, 'Start syncing').click();
 }
 
-const shownCode = (page: Page) => page.getByText(/^(\w{4} ){6}\w{4}$/).innerText();
+export const shownCode = (page: Page) => page.getByText(/^(\w{4} ){6}\w{4}$/).innerText();
 
 /** From Today and back. Without a code it sets the folder up, and gives the new one. */
 export async function connect(page: Page, server: WebDavServer, knownCode?: string) {

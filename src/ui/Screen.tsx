@@ -3,6 +3,7 @@ import { useContext, useEffect, useRef, useState, type ReactElement, type ReactN
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { holdFocus, OUT_OF_REACH } from '@/platform/focus';
+import { useAndroidBack } from './android-back';
 import { useOutlet } from './feedback-state';
 import { useIsInFront } from './in-front';
 import { Notices } from './Notices';
@@ -41,9 +42,12 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isInTabs ? 0 : insets.bottom;
+  const { hasRail, hasTwoColumns } = useWindowSize();
+  // The tabs take the inset of whichever edge they are on.
+  const bottomInset = isInTabs && !hasRail ? 0 : insets.bottom;
+  const leftInset = isInTabs && hasRail ? 0 : insets.left;
   const topBarHeight = useContext(TopBarHeightContext);
-  const isSplit = useWindowSize().hasTwoColumns && Boolean(beside);
+  const isSplit = hasTwoColumns && Boolean(beside);
   const column = [styles.column, isSplit && styles.twoColumns];
   const [isScrolled, setScrolled] = useState(false);
   const isLarge = useLargeText();
@@ -52,6 +56,7 @@ export function Screen({
   const toastRoom = isLarge ? 2 * TOAST_ROOM : TOAST_ROOM;
 
   const isInFront = useIsInFront();
+  useAndroidBack(isInFront ? header.onBack : undefined);
   const frame = useRef<HostInstance>(null);
   useEffect(() => (isInFront ? holdFocus(frame.current) : undefined), [isInFront]);
 
@@ -90,7 +95,7 @@ export function Screen({
         {
           backgroundColor: colors.bg,
           paddingTop: topBarHeight === null ? insets.top : 0,
-          paddingLeft: insets.left,
+          paddingLeft: leftInset,
           paddingRight: insets.right,
         },
       ]}

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: size.control,
+    minWidth: size.control,
     maxWidth: '100%',
     padding: 3,
     borderRadius: radius.segmented,

@@ -17,14 +17,18 @@ interface TabBarProps<Key extends string> {
 export function TabBar<Key extends string>({ tabs, activeKey, onSelect }: TabBarProps<Key>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isRail = useWindowSize().hasRail;
+  const { hasRail: isRail, isRoomy } = useWindowSize();
   return (
     <View
       role="tablist"
       style={[
         { backgroundColor: colors.card, borderColor: colors.line },
         isRail
-          ? [styles.rail, { paddingTop: insets.top + space.page, paddingLeft: insets.left }]
+          ? [
+              styles.rail,
+              isRoomy && styles.spaced,
+              { paddingTop: insets.top + space.page, paddingLeft: insets.left },
+            ]
           : [styles.bar, { paddingBottom: insets.bottom }],
       ]}
     >
@@ -54,7 +58,8 @@ export function TabBar<Key extends string>({ tabs, activeKey, onSelect }: TabBar
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  rail: { borderRightWidth: 1, gap: space.buttons },
+  rail: { borderRightWidth: 1 },
+  spaced: { gap: space.buttons },
   tab: {
     minHeight: size.action,
     paddingVertical: space.keys,

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId } from 'react';
+import { createContext, useContext, useEffect, useId, useRef } from 'react';
 
 export interface Notice {
   id: number;
@@ -19,6 +19,8 @@ export interface Question {
 export interface Outlet {
   id: string;
   kind: 'screen' | 'sheet';
+  /** It has just been opened, rather than come back to. */
+  isNew: boolean;
 }
 
 export interface FeedbackState {
@@ -38,6 +40,12 @@ export function useOutlet(kind: Outlet['kind'], isShowing: boolean): FeedbackSta
   const id = useId();
   const addOutlet = useContext(AddOutletContext);
   const state = useContext(FeedbackStateContext);
-  useEffect(() => (isShowing ? addOutlet?.({ id, kind }) : undefined), [addOutlet, id, kind, isShowing]);
+  const hasShown = useRef(false);
+  useEffect(() => {
+    if (!isShowing) return;
+    const isNew = !hasShown.current;
+    hasShown.current = true;
+    return addOutlet?.({ id, kind, isNew });
+  }, [addOutlet, id, kind, isShowing]);
   return state?.frontOutlet?.id === id ? state : null;
 }

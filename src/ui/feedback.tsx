@@ -9,7 +9,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { onForeground } from '@/platform/clock';
 import { Announcer } from './Announcer';
 import {
   AddOutletContext,
@@ -61,7 +62,12 @@ function usePassingNotice(): [Notice | null, (notice: Notice | null) => void] {
   useEffect(() => {
     if (!notice) return;
     const timer = setTimeout(() => setNotice(null), notice.undo ? UNDO_MS : NOTICE_MS);
-    return () => clearTimeout(timer);
+    // A phone stops timers in the background, which would bring back an Undo that is hours old.
+    const stop = onForeground(() => notice.undo && setNotice(null));
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
   }, [notice]);
   return [notice, setNotice];
 }
@@ -89,11 +95,22 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     return () => clearTimeout(timer ?? undefined);
   }, [problem]);
 
-  const addOutlet = useCallback((outlet: Outlet) => {
-    if (outlet.kind === 'screen' && isProblemRead.current) setProblem(null);
-    setOutlets((others) => [outlet, ...others]);
-    return () => setOutlets((all) => all.filter((other) => other !== outlet));
-  }, []);
+  // A toast follows a form that closes itself. It stays out of the next task, where Undo would sit beside Save.
+  const isTouchedSinceToast = useRef(false);
+  const noteTouch = (): false => {
+    isTouchedSinceToast.current = true;
+    return false;
+  };
+
+  const addOutlet = useCallback(
+    (outlet: Outlet) => {
+      if (outlet.kind === 'screen' && isProblemRead.current) setProblem(null);
+      if (outlet.isNew && isTouchedSinceToast.current) setToast(null);
+      setOutlets((others) => [outlet, ...others]);
+      return () => setOutlets((all) => all.filter((other) => other !== outlet));
+    },
+    [setToast],
+  );
 
   const feedback = useMemo((): Feedback => {
     const choose: Feedback['choose'] = ({ cancelLabel = 'Cancel', ...asked }) =>
@@ -111,6 +128,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     return {
       toast: (notice) => {
         if (notice.undo) setProblem(null);
+        isTouchedSinceToast.current = false;
         setToast(spoken(notice));
       },
       problem: (message) => setProblem(spoken({ message })),
@@ -135,7 +153,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <FeedbackContext value={feedback}>
       <AddOutletContext value={addOutlet}>
-        <FeedbackStateContext value={state}>{children}</FeedbackStateContext>
+        <FeedbackStateContext value={state}>
+          <View style={{ flex: 1 }} onStartShouldSetResponderCapture={noteTouch}>
+            {children}
+          </View>
+        </FeedbackStateContext>
       </AddOutletContext>
       {!state.frontOutlet && <Notices state={state} edge={{ bottom: 2 * size.action }} />}
       <Announcer notice={isInSheet ? null : announcement} />

@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { doubleTextSize } from '../access/layout';
+import { button, card, expect, heading, openTab, returnAt, test } from '../app';
+import { chooseFile, download } from '../files';
+import { addMedicine, choose } from '../medicines';
+import { pasteText } from '../programs';
+import { describeCondition, install, log, look, recordPain } from './living';
+
+const SHEET = `Pendulums, out of sling: 30 seconds each direction, twice a day. Let it hang, do NOT lift the arm yourself
+Table slides 2x10, twice a day`;
+
+async function markShoulder(page: Page, intensity: number) {
+  await button(page, 'Where it hurts').tap();
+  await button(page, 'Show as a list').tap();
+  await button(page, 'Right shoulder').tap();
+  await choose(page, `Intensity ${intensity} of 10`);
+  await look(page, 'shoulder-mark');
+  await log(page, 'Save mark');
+  await button(page, 'Done').tap();
+}
+
+/** Pain 8 and 5, and the shoulder at 8 and 4. Of 8 sessions, 5 were done and one in part. */
+async function expectTheRecord(page: Page) {
+  await expect(button(page, /^Last 7 days/)).toContainText('Exercises 69% · 5.5 of 8');
+  await expect(card(page, 'Medicines')).toContainText('1 in 24 h');
+  await openTab(page, 'Trends');
+  await choose(page, '7 days');
+  await expect(card(page, 'Pain')).toContainText('Mean 6.5 · 2 of 7 days');
+  await expect(button(page, /Right shoulder/)).toContainText('Mean 6.0, peak 8');
+  await look(page, 'shoulder-trends');
+  await openTab(page, 'Today');
+}
+
+test.use({ viewport: { width: 360, height: 740 }, hasTouch: true });
+test.slow();
+
+test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ page, browser }) => {
+  await test.step('setting up', async () => {
+    await doubleTextSize(page);
+    await install(page, '2026-03-03 09:00');
+    await describeCondition(page, 'Rotator cuff repair', '2026-03-02', 'Surgery');
+    await addMedicine(page, 'Ibuprofen', '400 mg');
+    await openTab(page, 'Programs');
+    await button(page, /^Paste a program/).tap();
+    await pasteText(page, SHEET);
+    await look(page, 'shoulder-sheet');
+    await button(page, 'Save program').tap();
+    await openTab(page, 'Today');
+    await expect(card(page, 'Exercises')).toContainText('do NOT lift the arm yourself');
+  });
+
+  await test.step('two days with one thumb', async () => {
+    await recordPain(page, 8);
+    await markShoulder(page, 8);
+    await log(page, /^All done: mark 2 exercises, round 1/);
+    await returnAt(page, '2026-03-03 19:00');
+    await button(page, /^Table slides/).tap();
+    await choose(page, 'Partial');
+    await look(page, 'shoulder-partial');
+    await choose(page, 'Pain during 6 of 10');
+    await log(page, /^Mark Pendulums.*round 2/);
+
+    await returnAt(page, '2026-03-04 09:00');
+    await recordPain(page, 5);
+    await markShoulder(page, 4);
+    await log(page, /^All done: mark 2 exercises, round 1/);
+    await returnAt(page, '2026-03-04 22:00');
+    await button(page, 'Log dose of Ibuprofen 400 mg').dblclick();
+    await expect(card(page, 'Medicines')).toContainText('1 in 24 h');
+    await look(page, 'shoulder-today');
+    await returnAt(page, '2026-03-05 08:00');
+    await expectTheRecord(page);
+  });
+
+  await test.step('the new phone shows the same record, and carries it on', async () => {
+    await button(page, 'Settings').tap();
+    await button(page, /^Backup and export/).tap();
+    const backup = await download(page, 'Make a backup');
+    await page.close();
+
+    const newPhone = await (await browser.newContext()).newPage();
+    await doubleTextSize(newPhone);
+    await install(newPhone, '2026-03-05 09:00');
+    await button(newPhone, 'Restore a backup').tap();
+    await chooseFile(newPhone, 'Choose a backup', backup);
+    await expect(card(newPhone, 'Adds')).toBeVisible();
+    await look(newPhone, 'shoulder-restore');
+    await button(newPhone, 'Restore').tap();
+    await button(newPhone, 'Continue').tap();
+    await button(newPhone, 'Go to Today').tap();
+    await expect(heading(newPhone, 'Today')).toBeVisible();
+    await expect(newPhone.getByText('3 days since surgery')).toBeVisible();
+    await expectTheRecord(newPhone);
+    await log(newPhone, /^All done: mark 2 exercises, round 1/);
+    await expect(button(newPhone, /^Last 7 days/)).toContainText('Exercises 75% · 7.5 of 10');
+    await newPhone.context().close();
+  });
+});
