@@ -69,9 +69,9 @@ test('Today, Trends and the PDF give the same percentages', async ({ page, conte
   );
   await week.click();
   await expect(card(page, 'Exercises by day')).toContainText(
-    `All ${exercises.percent} · ${exercises.counts}`,
+    `All together: ${exercises.percent} · ${exercises.counts}`,
   );
-  await expect(card(page, 'Doses by day')).toContainText(`All ${doses.percent} · ${doses.counts}`);
+  await expect(card(page, 'Doses by day')).toContainText(`All together: ${doses.percent} · ${doses.counts}`);
   await button(page, /^Each medicine/).click();
   const naproxen = await sheet(page).getByRole('group', { name: 'Naproxen' }).innerText();
   const [, percent, due, split] = /(\d+%) · \d+ of (\d+)\s+(.+)/.exec(naproxen)!;

@@ -26,9 +26,8 @@ export interface Trends {
 /** Null until something has been logged. */
 export async function readTrends(db: Db, span: Span, conditionId: string | null): Promise<Trends | null> {
   const { today } = db.moment;
-  const first = await readFirstLoggedDate(db);
+  const [first, conditions] = await Promise.all([readFirstLoggedDate(db), readConditions(db)]);
   if (!first) return null;
-  const conditions = await readConditions(db);
   const range = span === 'all' ? { from: first, to: today } : lastDays(span, today);
   // With one condition there is no choice on screen, so an old one must not narrow the charts unseen.
   return { conditions, figures: await readFigures(db, range, conditions.length > 1 ? conditionId : null) };

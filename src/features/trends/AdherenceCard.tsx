@@ -82,7 +82,7 @@ export function AdherenceCard({ trend, range }: { trend: AdherenceTrend; range: 
       <Divider />
       <ListRow
         title={partsTitle}
-        value={total.scheduled > 0 ? `All ${adherenceText(total)}` : null}
+        detail={total.scheduled > 0 ? `All together: ${adherenceText(total)}` : null}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

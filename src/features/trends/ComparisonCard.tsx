@@ -44,11 +44,10 @@ export function ComparisonCard({
     .filter((key) => !scores[key].comparison)
     .map((key) => SCALES[key].name.toLowerCase());
   const isOneYear = weeks.first.from.slice(0, 4) === weeks.last.to.slice(0, 4);
-  const head = (from: string): string =>
-    `7 days from ${isOneYear ? formats.day(from) : formats.fullDate(from)}`;
+  const head = (from: string): string => `From ${isOneYear ? formats.day(from) : formats.fullDate(from)}`;
 
   return (
-    <Card title="First and last week" aside="Means">
+    <Card title="First and last week" aside="7-day means">
       {rows.length > 0 && (
         <Table
           label="First and last week"

@@ -58,8 +58,11 @@ const SecondColumn = memo(function SecondColumn({ figures }: { figures: Figures 
 
 export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): ReactElement {
   const formats = useFormats();
-  const span = SPANS.find(({ value }) => String(value) === route.params?.days)?.value ?? 30;
-  const setSpan = (days: Span): void => navigation.setParams({ days: String(days) });
+  // A choice stays out of the address, since changing that renders every open screen. A new link overrides it.
+  const [choice, setChoice] = useState<{ span: Span; since: unknown } | null>(null);
+  const linked = SPANS.find(({ value }) => String(value) === route.params?.days)?.value;
+  const span = choice && choice.since === route.params ? choice.span : (linked ?? 30);
+  const setSpan = (chosen: Span): void => setChoice({ span: chosen, since: route.params });
   const [conditionId, setConditionId] = useState<string | null>(null);
   const overlays = useRead(shownOverlays.read);
   const trends = useSteadyRead(readTrends, span, conditionId);

@@ -48,7 +48,7 @@ test('a week with nothing due has no bar', async () => {
 test('a long range reads each week with its spread and its days logged', async () => {
   const { scores, range } = await figuresFor(seedThirtyDays, lastDays(120, march(8)));
   const chart = scoreChart({ name: 'Pain', color: 'pain', values: scores.pain.values }, range, british);
-  expect(everyPoint(chart)?.slice(-2)).toEqual(['No entry', 'Mean 4.3, from 3 to 6, 6 of 7 days']);
+  expect(everyPoint(chart)?.slice(-2)).toEqual(['No entry', 'Mean 4.3 (3 to 6) · 6 days']);
   expect(read(chart, days(4), days(6))).toEqual(['No entry', '6 of 10']);
 });
 

@@ -4,5 +4,5 @@ import type { DateRange } from '@/core/time';
 /** How to read a score's chart. `gap` is what a day without a dot means. */
 export function dotsInWords(range: DateRange, gap: string): string {
   const unit = periodUnitFor(range);
-  return unit === 'day' ? gap : `A dot is a ${unit}’s mean, and its stroke runs from lowest to highest.`;
+  return unit === 'day' ? gap : `Each ${unit}’s mean, lowest and highest.`;
 }

@@ -19,6 +19,8 @@ import { Readout } from './Readout';
 import { Scrubber } from './Scrubber';
 
 const FLAG_SPACING = FLAG_SIZE + 8;
+/** With more, each flag would stand for dozens of changes. */
+const MOST_FLAGGED = 60;
 const DIGIT_WIDTH = 8;
 const NONE: readonly never[] = [];
 
@@ -49,8 +51,12 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
     () => lanes.map(({ name, pointsIn }) => ({ name, points: pointsIn(chart.periods) })),
     [chart, lanes],
   );
+  const flagged = useMemo(
+    () => (markers.length > MOST_FLAGGED ? markers.filter(({ kind }) => kind === 'milestone') : markers),
+    [markers],
+  );
   const marks = useMemo(() => {
-    const top = markers.length > 0 ? FLAG_SIZE + 10 : 8;
+    const top = flagged.length > 0 ? FLAG_SIZE + 10 : 8;
     const rows = { top, bottom: top + height };
     const axis = chart.axis(rows);
     const left = 8 + DIGIT_WIDTH * Math.max(...axis.ticks.map(({ value }) => formats.number(value).length));
@@ -61,9 +67,9 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
       dates,
       axis,
       drawing: chart.draw(dates, axis),
-      flags: flagsOf(markers, dates, FLAG_SPACING),
+      flags: flagsOf(flagged, dates, FLAG_SPACING),
     };
-  }, [chart, markers, formats, width, height]);
+  }, [chart, flagged, formats, width, height]);
   const { plot, dates, flags } = marks;
 
   const chosen = points.findIndex((point) => chosenDate && includesDate(point, chosenDate));
@@ -114,9 +120,9 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
         onStep={step}
       />
       {width > 0 && flags.length > 0 && <FlagKey flags={flags} x={dates.x(point.from, point.to)} />}
-      <Row spread>
+      <Row style={{ justifyContent: 'flex-end' }}>
         <Text variant="caption" style={{ flexGrow: 1, flexBasis: 150 }}>
-          {caption}
+          {flagged === markers ? caption : `${caption} Changes and events are in the table.`}
         </Text>
         <Row gap="keys">
           {actions}

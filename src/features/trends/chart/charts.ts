@@ -16,9 +16,10 @@ import {
   type PeriodUnit,
 } from '@/core/charts';
 import { loadText } from '@/core/exercises';
-import { coverageText, type LoadStretch } from '@/core/figures';
+import type { LoadStretch } from '@/core/figures';
 import { measureTitle, valueInWords, type MeasureSeries } from '@/core/progress';
 import { includesDate, lengthInDays, type DateRange, type Formats, type LocalDate } from '@/core/time';
+import { countOf } from '@/core/wording';
 import { isOneDay, NO_ENTRY, type Chart } from './model';
 
 const WIDEST_BAR = 24;
@@ -30,8 +31,8 @@ function scoreText(bin: Bin, formats: Formats): string {
   const { mean, low, high, count } = bin;
   if (mean === null) return NO_ENTRY;
   if (isOneDay(bin)) return `${mean} of 10`;
-  const spread = low === high ? '' : `, from ${low} to ${high}`;
-  return `Mean ${formats.number(mean, 1)}${spread}, ${coverageText(count, bin)}`;
+  const spread = low === high ? '' : ` (${low} to ${high})`;
+  return `Mean ${formats.number(mean, 1)}${spread} · ${countOf(count, 'day')}`;
 }
 
 export function scoreChart(
