@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { Figures } from '@/core/figures';
 import { readTrends, shownOverlays, type Overlay, type Span } from '@/data/trends';
 import { useRead, useSteadyRead } from '@/state/read';
@@ -66,6 +66,8 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
   const [conditionId, setConditionId] = useState<string | null>(null);
   const overlays = useRead(shownOverlays.read);
   const trends = useSteadyRead(readTrends, span, conditionId);
+  // On a phone these cards are out of sight, so the first chart does not wait for them.
+  const lower = useDeferredValue(trends);
   return (
     <Screen
       title="Trends"
@@ -82,7 +84,7 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
         </>
       }
       toolbar={trends && <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />}
-      beside={trends && <SecondColumn figures={trends.figures} />}
+      beside={trends && <>{lower && <SecondColumn figures={lower.figures} />}</>}
     >
       {trends === null && (
         <EmptyState

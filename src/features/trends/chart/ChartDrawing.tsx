@@ -1,6 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { dateTicks, type Bar, type DateAxis, type Flag, type Plot, type ValueAxis } from '@/core/charts';
+import {
+  dateTicks,
+  type Bar,
+  type DateAxis,
+  type Flag,
+  type Line as LineShape,
+  type Plot,
+  type ValueAxis,
+} from '@/core/charts';
 import type { DateRange } from '@/core/time';
 import { useFormats } from '@/ui/formats';
 import { fontFamily, typeScale, useTheme } from '@/ui/theme';
@@ -11,7 +19,6 @@ export const DATE_LABEL_ROOM = 24;
 const TICK_SPACING = 62;
 const HALF_A_LABEL = 22;
 const MOST_LARGE_DOTS = 45;
-const MOST_DOTS = 130;
 const LETTERING = { fontFamily, fontSize: typeScale.caption.fontSize };
 
 /** Many bars with rounded tops as one path: a shape for each would be slow to draw. */
@@ -43,6 +50,22 @@ export function Cursor(props: {
       fill={useTheme().colors.edge}
       fillOpacity={0.2}
     />
+  );
+}
+
+function DottedLine({ line: { spread, path, dots }, ink }: { line: LineShape; ink: string }): ReactElement {
+  const isDense = dots.length > MOST_LARGE_DOTS;
+  return (
+    <G stroke={ink} fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path d={spread} strokeOpacity={0.22} strokeWidth={isDense ? 1.5 : 5} />
+      <Path d={path} strokeWidth={isDense ? 1.5 : 2} />
+      {isDense ? (
+        // A very short stroke with round ends is a dot, and hundreds of them are still one shape.
+        <Path d={dots.map(({ x, y }) => `M${x} ${y}h0.01`).join('')} strokeWidth={3.6} />
+      ) : (
+        dots.map(({ x, y }, index) => <Circle key={index} cx={x} cy={y} r={3.5} fill={ink} stroke="none" />)
+      )}
+    </G>
   );
 }
 
@@ -111,21 +134,7 @@ const Marks = memo(function Marks({ drawing, color, dates, axis, plot, flags }: 
           <Path d={barsPath(bars)} fill={ink} />
         </>
       )}
-      {line && (
-        <G stroke={ink} fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path
-            d={line.spread}
-            strokeOpacity={0.22}
-            strokeWidth={line.dots.length > MOST_LARGE_DOTS ? 1.5 : 5}
-          />
-          <Path d={line.path} strokeWidth={line.dots.length > MOST_LARGE_DOTS ? 1.5 : 2} />
-        </G>
-      )}
-      {line &&
-        line.dots.length <= MOST_DOTS &&
-        line.dots.map(({ x, y }, index) => (
-          <Circle key={index} cx={x} cy={y} r={line.dots.length > MOST_LARGE_DOTS ? 1.8 : 3.5} fill={ink} />
-        ))}
+      {line && <DottedLine line={line} ink={ink} />}
     </>
   );
 });
