@@ -5,6 +5,9 @@ import { printToPdf, watchPrinting } from './report';
 const chart = (page: Page, name: string) => page.getByRole('slider', { name: `${name} chart` });
 const sheet = (page: Page) => page.getByRole('dialog').last();
 
+// A sheet that is still rising can move between the press and the release of a click.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function closeSheet(page: Page) {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -17,6 +20,7 @@ test('a point is read by touch or keyboard, and its day is opened and corrected'
     'aria-valuetext',
     /^Yesterday: \d+ of 10\. As-needed doses: .+ Steps: \d/,
   );
+  await expect(pain.locator('circle').first()).toBeVisible();
   await pain.click({ position: { x: 25, y: 80 } });
   await expect(pain).toHaveAttribute('aria-valuetext', /^Sun 29 Mar: /);
   await expect(card(page, 'Pain')).toContainText('30 Mar · Physio');

@@ -4,11 +4,11 @@ import { SCORE_KEYS } from '@/core/check-ins';
 import type { Condition } from '@/core/conditions';
 import type { ExerciseAdherence } from '@/core/exercises';
 import { figuresOf, type DayScores, type Figures } from '@/core/figures';
-import { earlierOf, type DateRange, type LocalDate } from '@/core/time';
+import { addDays, earlierOf, type DateRange, type LocalDate } from '@/core/time';
 import { readConditions } from './conditions';
 import { readExerciseAdherence, readPrograms } from './exercises';
 import { readHealthDays } from './health';
-import { readDoseTally } from './medications';
+import { readDoseTally, readPlansSince } from './medications';
 import { readPackedRows } from './packed-rows';
 import { readProgressIn } from './progress';
 import { readRecordsIn } from './records';
@@ -65,7 +65,8 @@ export async function readFigures(db: Db, range: DateRange, conditionId: string 
   // Together, so that one answer is counted while the database works on the next.
   const [exercises, doses, scores, marks, progress, records, health] = await Promise.all([
     readExercisesFor(db, range, condition && conditions.filter((other) => other !== condition)),
-    readDoseTally(db, range),
+    // From the day before, so that a change on the first day has something to be compared with.
+    readPlansSince(db, addDays(range.from, -1)).then((plans) => readDoseTally(db, range, plans)),
     readDayScores(db, range),
     readMarks(db, range),
     readProgressIn(db, range),

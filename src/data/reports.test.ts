@@ -150,6 +150,22 @@ describe('a plan’s wording', () => {
     expect(words.match(/Ramipril(?! 5 mg started).{0,14}/g)).toEqual(['Ramipril 5 mg daily 0%']);
   });
 
+  test('gives no start to a dose that began before the period, and keeps a change on its first day', async () => {
+    const changes = Object.fromEntries(
+      [
+        [5, '20 mg'],
+        [10, '10 mg'],
+        [20, '5 mg'],
+      ].map(([day, dose]) => [`${march(+day!)} 00:00`, regimenAt(['08:00'], `${dose}`)]),
+    );
+    const plan = planOf(regimenAt(['08:00'], '40 mg'), { name: 'Prednisolone', changes });
+    const { store } = await storeWith(NOW, (tx) => putMedication(tx, plan));
+    const from = async (day: number) => wordsOf(await reportOf(store, { from: march(day), to: march(31) }));
+    expect(await from(12)).toContain('Prednisolone until 19 Mar 10 mg daily Prednisolone from 20 Mar 5 mg');
+    expect(await from(10)).toContain('Prednisolone 10 Mar – 19 Mar 10 mg daily');
+    expect(await from(10)).toContain('Prednisolone 20 mg to 10 mg');
+  });
+
   test('says until when an archived program’s exercises ran', async () => {
     const words = await wordsWith(async (tx) => {
       const [{ id: programId }] = (await readPrograms(tx)) as [Program];

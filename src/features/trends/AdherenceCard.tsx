@@ -12,7 +12,7 @@ import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useLargeText } from '@/ui/text-size';
+import { useWindowSize } from '@/ui/window-size';
 import type { AdherenceTrend, Part } from './adherence-trends';
 import { adherenceChart, barUnitFor } from './chart/charts';
 import { ChartView } from './chart/ChartView';
@@ -62,8 +62,9 @@ export function AdherenceCard({ trend, range }: { trend: AdherenceTrend; range: 
   const unit = barUnitFor(range);
   const every = chart.periods.map((period) => ({ period, adherence: within(period) }));
   const bars = unit === 'day' ? every : every.slice(every.findIndex(isDue), every.findLastIndex(isDue) + 1);
+  const { isLargeText, isNarrow } = useWindowSize();
   const isLabelled =
-    !useLargeText() && (unit === 'day' || (unit === 'week' && bars.length <= MOST_LABELLED_WEEKS));
+    !isLargeText && !isNarrow && (unit === 'day' || (unit === 'week' && bars.length <= MOST_LABELLED_WEEKS));
 
   return (
     <Card title={`${name} by ${unit}`} aside={aside}>

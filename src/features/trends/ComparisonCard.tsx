@@ -44,15 +44,16 @@ export function ComparisonCard({
     .filter((key) => !scores[key].comparison)
     .map((key) => SCALES[key].name.toLowerCase());
   const isOneYear = weeks.first.from.slice(0, 4) === weeks.last.to.slice(0, 4);
-  const head = (from: string): string => `From ${isOneYear ? formats.day(from) : formats.fullDate(from)}`;
+  const head = (from: string): string =>
+    `Week from\n${isOneYear ? formats.day(from) : formats.fullDate(from)}`;
 
   return (
-    <Card title="First and last week" aside="7-day means">
+    <Card title="First and last week" aside="Means">
       {rows.length > 0 && (
         <Table
           label="First and last week"
           columns={[
-            { head: 'Logged', share: 2.2 },
+            { head: 'Logged', share: 2 },
             { head: head(weeks.first.from), share: 1 },
             { head: head(weeks.last.from), share: 1 },
           ]}

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row', marginHorizontal: -space.buttons },
   bar: { flex: 1, alignItems: 'center', gap: 4, borderRadius: radius.bar },
   track: { width: 30, height: 72, borderRadius: radius.bar, overflow: 'hidden', justifyContent: 'flex-end' },
-  words: { alignSelf: 'stretch', paddingHorizontal: 1 },
+  words: { alignSelf: 'stretch', paddingHorizontal: 3 },
 });

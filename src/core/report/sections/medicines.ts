@@ -7,6 +7,7 @@ import {
   doseSplitInWords,
   lastDayBefore,
   regimenInWords,
+  type DoseStep,
 } from '../../medications';
 import { earlierOf, includesDate, type DateRange, type Formats } from '../../time';
 import { countOf, joinDetails } from '../../wording';
@@ -71,16 +72,22 @@ export function medicinesSection(draft: Draft): Section {
   return table({ title, columns: [{ width: NAME_WIDTH }, {}], rows, names }, width);
 }
 
+/** Earlier versions are not read, so the start of a step that began before the range is not known. */
+function stepDates({ from, to }: DoseStep, range: DateRange, formats: Formats): string {
+  if (!to) return `from ${formats.day(from)}`;
+  return from < range.from ? `until ${formats.day(to)}` : formats.range({ from, to });
+}
+
 /** Each step of every medicine whose dose changed, such as a taper. */
 export function doseStepsSection(draft: Draft): Section | null {
   const { formats, width } = draft;
   const rows = medicinesInUse(draft.figures.doses, formats)
     .filter(({ steps }) => steps.length > 1)
     .flatMap(({ tally, steps }) =>
-      steps.map(({ from, to, version }): Text[] => [
+      steps.map((step): Text[] => [
         { bold: tally.plan.medication.name },
-        to ? formats.range({ from, to }) : `from ${formats.day(from)}`,
-        regimenInWords(version.regimen, formats),
+        stepDates(step, draft.figures.range, formats),
+        regimenInWords(step.version.regimen, formats),
       ]),
     );
   if (rows.length === 0) return null;

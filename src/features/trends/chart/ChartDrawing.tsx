@@ -9,14 +9,15 @@ import {
   type Plot,
   type ValueAxis,
 } from '@/core/charts';
-import type { DateRange } from '@/core/time';
+import { lengthInDays, type DateRange } from '@/core/time';
 import { useFormats } from '@/ui/formats';
 import { fontFamily, typeScale, useTheme } from '@/ui/theme';
 import type { Chart, Drawing } from './model';
 
 export const FLAG_SIZE = 20;
 export const DATE_LABEL_ROOM = 24;
-const TICK_SPACING = 62;
+const TICK_SPACING = 58;
+const CURSOR_WIDTH = { least: 5, most: 30 };
 const HALF_A_LABEL = 22;
 const MOST_LARGE_DOTS = 45;
 const LETTERING = { fontFamily, fontSize: typeScale.caption.fontSize };
@@ -39,7 +40,10 @@ export function Cursor(props: {
   bottom: number;
 }): ReactElement {
   const { period, dates, top, bottom } = props;
-  const width = Math.max(5, dates.x(period.to) - dates.x(period.from) + dates.dayWidth);
+  const width = Math.max(
+    CURSOR_WIDTH.least,
+    Math.min(lengthInDays(period) * dates.dayWidth, CURSOR_WIDTH.most),
+  );
   return (
     <Rect
       x={dates.x(period.from, period.to) - width / 2}

@@ -100,7 +100,7 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
         count={points.length}
         reading={[`${period}: ${point.text}`, ...beside].join('. ')}
         onStep={step}
-        onTouch={touch}
+        onTouch={(x) => width > 0 && touch(x)}
         onOpen={open}
         onLayout={onLayout}
       >
