@@ -30,6 +30,12 @@ export async function changeAppState(state: 'active' | 'inactive' | 'background'
   await act(async () => listening.forEach(([, listener]) => listener(state)));
 }
 
+export async function returnAt(time: string) {
+  await changeAppState('background');
+  setPhoneTime(time);
+  await changeAppState('active');
+}
+
 /** The real app, navigator and adapters on an empty database, at the first screen of onboarding. */
 export async function installApp(time = '2026-03-02 09:00') {
   setPhoneTime(time);

@@ -2,17 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { amountOf } from '@/core/exercises';
 import { addExerciseFrom, saveProgram } from '@/data/exercises';
 import { prescribed } from '../exercises';
-import { changeAppState, PATIENCE, press, see, setPhoneTime, startFresh } from './app';
+import { PATIENCE, press, returnAt, see, startFresh } from './app';
 import { sharedFile } from './sharing';
 import { layOut, setPhoneWindow, webOnlyParts } from './native-views';
 
 const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name }, PATIENCE);
-
-async function returnAt(time: string) {
-  await changeAppState('background');
-  setPhoneTime(time);
-  await changeAppState('active');
-}
 
 async function addProgram(tx) {
   const id = await saveProgram(tx, { name: 'Knee rehab', startDate: '2026-03-02' });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 import { prescribed } from '@test/exercises';
-import { changeAppState, installApp, onboard, PATIENCE, press, see, setPhoneTime } from '@test/phone/app';
+import { installApp, onboard, PATIENCE, press, returnAt, see } from '@test/phone/app';
 import { amountOf } from '@/core/exercises';
 import { addExerciseFrom, saveProgram } from '@/data/exercises';
 import { toneAddress } from '@/platform/session-cues/tone';
@@ -10,12 +10,6 @@ const { heard, livePlayers } = require('expo-audio');
 const { activeTags } = require('expo-keep-awake');
 
 const until = (check: () => void) => waitFor(check, PATIENCE);
-
-async function returnAt(time: string) {
-  await changeAppState('background');
-  setPhoneTime(time);
-  await changeAppState('active');
-}
 
 test('a guided hold sounds, vibrates, keeps the screen on and is right after the background', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate');
