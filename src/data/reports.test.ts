@@ -2,6 +2,7 @@ import { planOf, regimenAt } from '@test/medications';
 import { march } from '@test/programs';
 import {
   putAppointment,
+  putCheckIns,
   putCondition,
   putMarks,
   putMedication,
@@ -173,6 +174,18 @@ describe('a plan’s wording', () => {
     });
     expect(words).toContain('Ankle pumps 20 reps Daily · until 30 Mar');
   });
+});
+
+test('two entries in a fortnight are too few to compare', async () => {
+  const { store } = await storeWith(NOW, (tx) =>
+    putCheckIns(tx, [
+      { date: march(2), pain: 7 },
+      { date: march(15), pain: 3 },
+    ]),
+  );
+  expect(wordsOf(await reportOf(store, { from: march(2), to: march(15) }))).toContain(
+    'Pain, mean (10 = worst) too few entries to compare',
+  );
 });
 
 test('the person’s text never becomes a tag', async () => {
