@@ -2,7 +2,7 @@ import { asc, eq } from 'drizzle-orm';
 import { ATTACHMENT_FOLDER, attachmentFileName, attachmentPath, type Attachment } from '@/core/records';
 import type { FileStorage, PickedFile } from '@/core/storage';
 import { attachments } from './schema';
-import type { Db, Store, Tx } from './store';
+import { isAmong, type Db, type Store, type Tx } from './store';
 
 /** A file that is safely stored, but belongs to nothing yet. */
 export type StoredFile = Pick<Attachment, 'name' | 'mime' | 'bytes' | 'hash'>;
@@ -40,6 +40,17 @@ export function attach(tx: Tx, ownerId: string, file: StoredFile): Promise<void>
 
 export function detach(tx: Tx, id: string): Promise<void> {
   return tx.remove(attachments, id);
+}
+
+export async function detachAllFrom(tx: Tx, ownerIds: readonly string[]): Promise<void> {
+  const attached = await tx
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(isAmong(attachments.ownerId, ownerIds));
+  await tx.removeAll(
+    attachments,
+    attached.map(({ id }) => id),
+  );
 }
 
 /** A removed attachment's file stays until the next start, so that Undo can bring it back. */

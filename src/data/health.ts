@@ -1,5 +1,6 @@
 import { and, between, countDistinct, eq, max, min } from 'drizzle-orm';
 import * as v from 'valibot';
+import { inBatches } from '@/core/batches';
 import { fillGaps, HEALTH_METRICS, type HealthDay } from '@/core/health';
 import { InstantSchema, type DateRange, type LocalDate } from '@/core/time';
 import { healthDays } from './schema';
@@ -44,10 +45,8 @@ function differs(a: HealthDay | undefined, b: HealthDay | undefined): boolean {
 }
 
 async function writeDays(tx: Tx, origin: Origin, days: readonly HealthDay[]): Promise<void> {
-  for (let at = 0; at < days.length; at += BATCH_SIZE) {
-    const batch = days.slice(at, at + BATCH_SIZE).map((day) => ({ ...day, origin }));
-    await replaceRows(tx, healthDays, batch);
-  }
+  const rows = days.map((day) => ({ ...day, origin }));
+  for (const batch of inBatches(rows, BATCH_SIZE)) await replaceRows(tx, healthDays, batch);
 }
 
 /** The days that have any figure, oldest first; without a range, all of them. The store's figure beats a file's. */

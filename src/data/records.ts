@@ -8,7 +8,8 @@ import {
   type RecordKind,
 } from '@/core/records';
 import { addDays, instantAt, type DateRange, type LocalDate } from '@/core/time';
-import { attachments, questions, records } from './schema';
+import { detachAllFrom } from './attachments';
+import { questions, records } from './schema';
 import type { Db, Tx } from './store';
 
 export type RecordDraft = Omit<CareRecord, 'at'>;
@@ -88,14 +89,7 @@ export function saveRecord(tx: Tx, draft: RecordDraft): Promise<void> {
 }
 
 export async function deleteRecord(tx: Tx, id: string): Promise<void> {
-  const attached = await tx
-    .select({ id: attachments.id })
-    .from(attachments)
-    .where(eq(attachments.ownerId, id));
-  await tx.removeAll(
-    attachments,
-    attached.map((attachment) => attachment.id),
-  );
+  await detachAllFrom(tx, [id]);
   await tx.remove(records, id);
 }
 

@@ -11,8 +11,8 @@ import {
 } from '@/core/exercises';
 import { addDays, laterOf, type LocalDate } from '@/core/time';
 import { Refusal } from '@/core/wording';
-import { attach } from '../attachments';
-import { attachments, exercises, exerciseVersions, sessionEntries } from '../schema';
+import { attach, detachAllFrom } from '../attachments';
+import { exercises, exerciseVersions, sessionEntries } from '../schema';
 import { isAmong, type Db, type Tx } from '../store';
 import { readExercisePlan } from './plans';
 
@@ -158,19 +158,8 @@ export async function countLoggedSessions(db: Db, exerciseIds: readonly string[]
   return row?.sessions ?? 0;
 }
 
-export async function removePhotos(tx: Tx, exerciseIds: readonly string[]): Promise<void> {
-  const photos = await tx
-    .select({ id: attachments.id })
-    .from(attachments)
-    .where(isAmong(attachments.ownerId, exerciseIds));
-  await tx.removeAll(
-    attachments,
-    photos.map(({ id }) => id),
-  );
-}
-
 export async function deleteExercise(tx: Tx, id: string): Promise<void> {
-  await removePhotos(tx, [id]);
+  await detachAllFrom(tx, [id]);
   await tx.remove(exercises, id);
 }
 

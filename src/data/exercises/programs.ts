@@ -2,10 +2,11 @@ import { asc, desc, eq, min } from 'drizzle-orm';
 import type { ExercisePlan, Program, ProgramPause } from '@/core/exercises';
 import { addDays, type LocalDate } from '@/core/time';
 import { Refusal } from '@/core/wording';
+import { detachAllFrom } from '../attachments';
 import { exercises, programPauses, programs } from '../schema';
 import type { Db, Tx } from '../store';
 import { readPlansWhere } from './plans';
-import { removePhotos, replaceVersions } from './prescribing';
+import { replaceVersions } from './prescribing';
 
 export interface ProgramWithPlans {
   program: Program;
@@ -71,7 +72,7 @@ export async function saveProgram(tx: Tx, fields: Partial<Program>): Promise<str
 /** Only the program is marked; its exercises and sessions are hidden with it, and return with it on Undo. */
 export async function deleteProgram(tx: Tx, id: string): Promise<void> {
   const own = await tx.select({ id: exercises.id }).from(exercises).where(eq(exercises.programId, id));
-  await removePhotos(
+  await detachAllFrom(
     tx,
     own.map((exercise) => exercise.id),
   );
