@@ -1,3 +1,4 @@
+import { groupBy } from '../groups';
 import { meanOf } from '../mean';
 import type { LocalDate } from '../time';
 import { PAIN_KINDS, type PainKind, type PainMark } from './marks';
@@ -50,13 +51,7 @@ function heatOfRegion(region: Region, marks: readonly MarkedPlace[]): RegionHeat
 
 /** One entry per marked region, front and back together, the most often marked first. */
 export function heatOf(marks: readonly MarkedPlace[]): RegionHeat[] {
-  const byRegion = new Map<Region, MarkedPlace[]>();
-  for (const mark of marks) {
-    const ofRegion = byRegion.get(mark.region) ?? [];
-    ofRegion.push(mark);
-    byRegion.set(mark.region, ofRegion);
-  }
-  return [...byRegion]
+  return [...groupBy(marks, ({ region }) => region)]
     .map(([region, ofRegion]) => heatOfRegion(region, ofRegion))
     .sort(
       (a, b) =>

@@ -1,3 +1,4 @@
+import { groupBy } from '../groups';
 import {
   addDays,
   HOUR_MS,
@@ -81,14 +82,8 @@ export function dosesListedOn(
 }
 
 export function groupByTime(doses: readonly ScheduledDose[]): DoseGroup[] {
-  const groups = new Map<string, DoseGroup>();
-  for (const dose of doses) {
-    const key = planTime(dose.local.date, dose.local.time);
-    const group = groups.get(key) ?? { key, ...dose.local, doses: [] };
-    group.doses.push(dose);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  const byTime = groupBy(doses, ({ local }) => planTime(local.date, local.time));
+  return [...byTime].map(([key, group]) => ({ key, ...group[0].local, doses: group }));
 }
 
 export function wasJustAnswered({ doses }: DoseGroup, moment: Moment): boolean {

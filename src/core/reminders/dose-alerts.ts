@@ -1,3 +1,4 @@
+import { groupBy } from '../groups';
 import {
   currentInterruption,
   doseId,
@@ -36,17 +37,9 @@ export interface DoseAlerts {
   horizon: Instant | null;
 }
 
-function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): [Item, ...Item[]][] {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups.values()];
-}
-
-const byInstant = (doses: readonly ScheduledDose[]): Group[] => groupBy(doses, (dose) => dose.dueAt);
+const byInstant = (doses: readonly ScheduledDose[]): Group[] => [
+  ...groupBy(doses, (dose) => dose.dueAt).values(),
+];
 const keyOf = ({ medicationId, slotId, date }: DoseKey): DoseKey => ({ medicationId, slotId, date });
 
 function remindedPlans({ medications }: PlanningInput): MedicationPlan[] {
@@ -168,7 +161,7 @@ export function upcomingDoseAlerts(
   const upcoming = byInstant(doses.filter(({ state }) => state === 'later'));
   const daily: DailyAlert[] = [];
   const single: Group[] = [];
-  for (const groups of groupBy(upcoming, ([dose]) => dose.local.time)) {
+  for (const groups of groupBy(upcoming, ([dose]) => dose.local.time).values()) {
     if (daily.length < mostDaily && canRepeat(groups, plainPlans, input)) {
       daily.push(dailyAlertFor(groups[0], doses, input));
     } else single.push(...groups);
