@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { regionName } from '@/core/body';
 import { timeSinceStart, type Condition } from '@/core/conditions';
 import type { Program } from '@/core/exercises';
-import { joinDetails } from '@/core/wording';
+import { joinDetails, joinLines } from '@/core/wording';
 import { readConditions } from '@/data/conditions';
 import { readPrograms } from '@/data/exercises';
 import { useToday } from '@/state/moment';
@@ -30,7 +30,7 @@ function ConditionCard({ condition, programs }: { condition: Condition; programs
     <Card list>
       <ListRow
         title={title}
-        detail={lines.filter(Boolean).join('\n')}
+        detail={joinLines(...lines)}
         onPress={() => navigator.navigate('ConditionForm', { id })}
       />
     </Card>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nameWithDose, usualAmount } from '@/core/medications';
 import { MINUTE_MS, type Instant, type Moment } from '@/core/time';
-import { joinDetails } from '@/core/wording';
+import { joinDetails, joinLines } from '@/core/wording';
 import { logAsNeededDose, type AsNeededUse } from '@/data/medications';
 import type { Saved } from '@/data/store';
 import { useSave } from '@/state/save';
@@ -52,7 +52,7 @@ export function AsNeededRow({ use, moment, onPress }: AsNeededRowProps): ReactEl
     instructions,
   ];
   return (
-    <LogRow title={title} detail={detail.filter(Boolean).join('\n')} onPress={onPress && open}>
+    <LogRow title={title} detail={joinLines(...detail)} onPress={onPress && open}>
       <View style={styles.slot}>
         {logged ? (
           <UndoButton spokenLabel={`Undo ${title}`} onPress={undo} />

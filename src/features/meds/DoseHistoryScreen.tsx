@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { doseAdherence, type PastDose } from '@/core/medications';
 import { lengthInDays, type LocalDate } from '@/core/time';
-import { countOf, joinDetails } from '@/core/wording';
+import { countOf, joinDetails, joinLines } from '@/core/wording';
 import { readDoseHistory, type DoseHistory } from '@/data/medications';
 import { useSteadyRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
@@ -64,7 +64,7 @@ function Summary({ tally: { range, total } }: DoseHistory): ReactElement {
   return (
     <Card title={formats.range(range)} aside={range.to.slice(0, 4)}>
       <Text variant="secondary">
-        {[scheduled, unscheduled].filter(Boolean).join('\n') || 'No doses counted in these days.'}
+        {joinLines(scheduled, unscheduled) || 'No doses counted in these days.'}
       </Text>
     </Card>
   );

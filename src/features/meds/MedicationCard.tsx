@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { currentVersion, doseAdherence, doseScheduleInWords, type MedicationTally } from '@/core/medications';
-import { joinDetails } from '@/core/wording';
+import { joinDetails, joinLines } from '@/core/wording';
 import type { MedicineCabinet } from '@/data/medications';
 import { useNavigator } from '@/state/routes';
 import { Card } from '@/ui/Card';
@@ -36,7 +36,7 @@ export function MedicationCard({ tally: { plan, counts }, cabinet }: MedicationC
     <Card>
       <ListRow
         title={titleOf(plan, moment)}
-        detail={lines.filter(Boolean).join('\n')}
+        detail={joinLines(...lines)}
         onPress={() => navigator.navigate('Medication', { id })}
       />
       {doseAdherence(counts).scheduled > 0 && (

@@ -15,7 +15,7 @@ import {
   type SessionEntry,
 } from '@/core/exercises';
 import type { DateRange, Formats, LocalDate } from '@/core/time';
-import { capitalised, countOf, joinDetails } from '@/core/wording';
+import { capitalised, countOf, joinDetails, joinLines } from '@/core/wording';
 
 /** "Partial · pain 4" */
 export function answerText({ result, painDuring }: Pick<SessionEntry, 'result' | 'painDuring'>): string {
@@ -32,10 +32,6 @@ export function answerNotice(name: string, { result, painDuring, reason }: Sessi
   return `${name}: ${parts.filter(Boolean).join(', ').toLowerCase()}`;
 }
 
-export function lines(...texts: (string | null | undefined)[]): string {
-  return texts.filter(Boolean).join('\n');
-}
-
 /** The prescription, its count for the week or where it moved from, and under them the note. */
 export function slotDetail({ version, weeklyTarget, entry, date }: ExerciseSlot, formats: Formats): string {
   const moved = entry?.movedTo && `moved from ${formats.weekdayAndDay(date)}`;
@@ -43,7 +39,11 @@ export function slotDetail({ version, weeklyTarget, entry, date }: ExerciseSlot,
   const week =
     weeklyTarget &&
     `${weeklyTarget.logged} of ${days.kind === 'weeklyTarget' ? amountText(days.times) : weeklyTarget.target} this week`;
-  return lines(joinDetails(prescriptionText(version.prescription), moved), week, version.prescription.note);
+  return joinLines(
+    joinDetails(prescriptionText(version.prescription), moved),
+    week,
+    version.prescription.note,
+  );
 }
 
 /** "Round 1 of 2 · 08:00", or null for the only round of its kind. */
@@ -65,7 +65,7 @@ export function nothingDueText({ paused }: ExerciseDay): string {
 
 /** What to do, and under it how often. */
 export function prescriptionLines(prescription: Prescription, formats: Formats): string {
-  return lines(prescriptionText(prescription), scheduleText(prescription.schedule, formats));
+  return joinLines(prescriptionText(prescription), scheduleText(prescription.schedule, formats));
 }
 
 /** "83% (2.5 of 3)", or "—" */

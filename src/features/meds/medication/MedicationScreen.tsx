@@ -8,6 +8,7 @@ import {
   isFinished,
   planStatus,
 } from '@/core/medications';
+import { joinLines } from '@/core/wording';
 import { readMedicationDetail, resumeMedication, type MedicationDetail } from '@/data/medications';
 import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
@@ -79,7 +80,7 @@ function Counts({ plan, supply, lastMonth }: MedicationDetail): ReactElement {
   ]);
   return (
     <Card list>
-      <ListRow title="Last 30 days" detail={lines.filter(Boolean).join('\n') || 'No doses counted'} />
+      <ListRow title="Last 30 days" detail={joinLines(...lines) || 'No doses counted'} />
       <ListRow
         title="Supply"
         detail={supply ? supplyInWords(supply, formats) : 'Not counted'}

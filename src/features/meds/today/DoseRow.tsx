@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ScheduledDose } from '@/core/medications';
 import type { Moment } from '@/core/time';
-import { capitalised, joinDetails } from '@/core/wording';
+import { capitalised, joinDetails, joinLines } from '@/core/wording';
 import { useNavigator } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
@@ -36,7 +36,7 @@ export function DoseRow({ dose, moment, onAnswer, undo }: DoseRowProps): ReactEl
   return (
     <LogRow
       title={name}
-      detail={detail.filter(Boolean).join('\n')}
+      detail={joinLines(...detail)}
       logged={onAnswer || undo ? null : outcome}
       // It starts with the words on show, for people who control the phone by voice.
       spokenLabel={[

@@ -8,7 +8,7 @@ import {
   type ExerciseFigures,
 } from '@/core/exercises';
 import { addDays, type Formats } from '@/core/time';
-import { countOf, joinDetails } from '@/core/wording';
+import { countOf, joinDetails, joinLines } from '@/core/wording';
 import { cancelExerciseEnd, readExerciseWithFigures } from '@/data/exercises';
 import { exerciseVersions } from '@/data/schema';
 import { Attachments } from '@/features/records';
@@ -29,7 +29,7 @@ import { Gone } from '../Gone';
 import { PausedBanner, PausesCard } from '../PauseParts';
 import { PauseSheet, type PauseTarget } from '../PauseSheet';
 import { VideoButton } from '../VideoButton';
-import { countedPeriod, lines, prescriptionLines } from '../wording';
+import { countedPeriod, prescriptionLines } from '../wording';
 import { ExerciseActions } from './ExerciseActions';
 import { VersionHistory } from './VersionHistory';
 
@@ -37,7 +37,7 @@ function answersText({ painDuring, reasons, pausedDays }: ExerciseFigures, forma
   const given = SESSION_REASONS.map((reason) =>
     reasons[reason] ? `${REASON_WORDS[reason].toLowerCase()} ${reasons[reason]}` : null,
   );
-  return lines(
+  return joinLines(
     painDuring &&
       `Pain during: mean ${formats.number(painDuring.mean, 1)}, peak ${painDuring.peak} (${countOf(painDuring.ratings, 'rating')})`,
     given.some(Boolean) ? `Reasons: ${joinDetails(...given)}` : null,
@@ -102,7 +102,7 @@ export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>): 
         rowId={version.id}
         field="prescription"
         label="prescription"
-        describe={(other) => lines(prescriptionLines(other, formats), other.note)}
+        describe={(other) => joinLines(prescriptionLines(other, formats), other.note)}
       />
       <AdherenceCard tally={adherence.total} period={countedPeriod(adherence.range, plan.program, formats)}>
         {answers ? <Text variant="secondary">{answers}</Text> : null}

@@ -10,7 +10,7 @@ import {
   type ExerciseSlot,
 } from '@/core/exercises';
 import { weekdayOf } from '@/core/time';
-import { countOf, joinDetails } from '@/core/wording';
+import { countOf, joinDetails, joinLines } from '@/core/wording';
 import { logExtra, logSlot } from '@/data/exercises';
 import { useToday } from '@/state/moment';
 import { useNavigator } from '@/state/routes';
@@ -19,7 +19,6 @@ import { Button } from '@/ui/Button';
 import { useFeedback } from '@/ui/feedback';
 import { useFormats } from '@/ui/formats';
 import { LogRow } from '@/ui/LogRow';
-import { lines } from '../wording';
 
 interface ExtraRowProps {
   exercise: ExerciseDay['prescribed'][number];
@@ -68,7 +67,7 @@ export function ExtraRow({ exercise: { plan, version, extras }, day, onPress }: 
   const count = isOwed(prescription.schedule)
     ? extras.length > 0 && countOf(extras.length, 'extra')
     : `${extras.length} logged`;
-  const detail = lines(
+  const detail = joinLines(
     prescriptionText(prescription),
     joinDetails(scheduleText(prescription.schedule, formats), count),
     prescription.note,

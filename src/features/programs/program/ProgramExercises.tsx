@@ -11,7 +11,7 @@ import {
   type Program,
 } from '@/core/exercises';
 import type { Formats, LocalDate } from '@/core/time';
-import { capitalised, joinDetails } from '@/core/wording';
+import { capitalised, joinDetails, joinLines } from '@/core/wording';
 import { swapExercises } from '@/data/exercises';
 import { useToday } from '@/state/moment';
 import { useNavigator } from '@/state/routes';
@@ -23,7 +23,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { AddExerciseSheet } from '../editor/AddExerciseSheet';
 import { blankExerciseAfter } from '../editor/exercise-form';
-import { lines, prescriptionLines } from '../wording';
+import { prescriptionLines } from '../wording';
 
 function datesNote({ exercise, versions, pauses }: ExercisePlan, today: LocalDate, formats: Formats): string {
   const nextChange = versions.slice(1).find(({ effectiveFrom }) => effectiveFrom > today);
@@ -93,7 +93,7 @@ export function ProgramExercises({ program, plans, adherence }: ProgramExercises
       <ListRow
         key={id}
         title={name}
-        detail={lines(
+        detail={joinLines(
           prescriptionLines(versionOn(plan, today).prescription, formats),
           datesNote(plan, today, formats),
         )}
