@@ -28,6 +28,7 @@ import { Card } from '@/ui/Card';
 import { Chips } from '@/ui/Chips';
 import { DateField } from '@/ui/DateField';
 import { useFormats } from '@/ui/formats';
+import { Gone } from '@/ui/Gone';
 import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
@@ -37,7 +38,6 @@ import { TextField } from '@/ui/TextField';
 import { TimeField } from '@/ui/TimeField';
 import { outcomeOf, timeInView } from './dose-wording';
 import { useEarlyDoseCheck } from './early-dose-check';
-import { Gone } from './Gone';
 
 const ANSWERS = [
   { value: 'taken', label: 'Taken' },

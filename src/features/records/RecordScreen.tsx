@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
-import Folder from 'lucide-react-native/icons/folder';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { isUpcoming, leadInWords, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
@@ -16,8 +15,8 @@ import type { ScreenProps } from '@/state/routes';
 import { useAttempt, useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
 import { useFormats } from '@/ui/formats';
+import { Gone } from '@/ui/Gone';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -31,13 +30,7 @@ export function RecordScreen({ navigation, route }: ScreenProps<'Record'>): Reac
   const save = useSave();
   const attempt = useAttempt();
   if (record === undefined) return null;
-  if (record === null) {
-    return (
-      <Screen title="Record" onBack={navigation.goBack}>
-        <EmptyState icon={Folder} title="This record is gone" message="It has been deleted" />
-      </Screen>
-    );
-  }
+  if (record === null) return <Gone what="Record" />;
 
   const { id } = record;
   const isAhead = isUpcoming(record, moment);

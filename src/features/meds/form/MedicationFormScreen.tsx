@@ -10,7 +10,7 @@ import { readMedicationPlan, readSupplies } from '@/data/medications';
 import type { Db } from '@/data/store';
 import { useRead } from '@/state/read';
 import type { ScreenProps } from '@/state/routes';
-import { Gone } from '../Gone';
+import { Gone } from '@/ui/Gone';
 import { MedicationForm, type MedicationFormProps } from './MedicationForm';
 
 function editOf(plan: MedicationPlan, step: string | undefined, moment: Moment): MedicationEdit | null {

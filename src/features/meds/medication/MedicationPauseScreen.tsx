@@ -12,9 +12,9 @@ import { bound } from '@/ui/bound';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { DateField } from '@/ui/DateField';
+import { Gone } from '@/ui/Gone';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Gone } from '../Gone';
 
 export function MedicationPauseScreen({ navigation, route }: ScreenProps<'MedicationPause'>): ReactElement {
   const { id } = route.params;

@@ -21,10 +21,10 @@ import { useSave } from '@/state/save';
 import { bound } from '@/ui/bound';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Gone } from '@/ui/Gone';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Gone } from '../Gone';
 
 export function MedicationSupplyScreen({ route }: ScreenProps<'MedicationSupply'>): ReactElement | null {
   const detail = useRead(readMedicationDetail, route.params.id);

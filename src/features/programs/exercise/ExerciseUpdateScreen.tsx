@@ -16,10 +16,10 @@ import { useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useFormats } from '@/ui/formats';
+import { Gone } from '@/ui/Gone';
 import { Screen } from '@/ui/Screen';
 import { useExerciseForm } from '../editor/exercise-form';
 import { ExerciseFieldset } from '../editor/ExerciseFieldset';
-import { Gone } from '../Gone';
 import { ReviewSheet } from './ReviewSheet';
 
 function UpdateForm({ plan, corrected }: { plan: ExercisePlan; corrected: LocalDate | null }): ReactElement {

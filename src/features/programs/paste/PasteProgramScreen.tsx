@@ -10,9 +10,9 @@ import type { ScreenProps } from '@/state/routes';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useFeedback } from '@/ui/feedback';
+import { Gone } from '@/ui/Gone';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
-import { Gone } from '../Gone';
 import { PastePreview } from './PastePreview';
 
 const NOTHING_FOUND =
