@@ -22,11 +22,12 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** The form in which text is compared when searching: no case, no accents. */
+/** The form in which text is compared when searching: no case, no accents, no curly apostrophes. */
 export function searchForm(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('’', "'")
     .toLowerCase();
 }
 

@@ -51,6 +51,12 @@ test('search ignores case, accents and word order, and takes wildcards literally
   ).toEqual([['Physio'], ['Physio'], [], ['MRI']]);
 });
 
+test('an apostrophe is found whether a phone or a keyboard typed it', () => {
+  const all = [visit('St Mary’s', '2026-03-02', null), visit("St John's", '2026-03-03', null)];
+  const found = ["mary's", 'john’s'].map((query) => searchRecords(all, query).map(({ title }) => title));
+  expect(found).toEqual([['St Mary’s'], ["St John's"]]);
+});
+
 test('zones are found by city or by full name', () => {
   expect([
     findZones('new york', 5),
