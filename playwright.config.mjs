@@ -19,6 +19,8 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     // Storing the app for offline use costs each test a second. The tests of that allow it.
     serviceWorkers: 'block',
+    // A sheet that is still rising can move between a click's press and its release.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

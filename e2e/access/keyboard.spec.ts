@@ -128,6 +128,26 @@ test('a sheet stays with its tab when the browser goes back', async ({ page }) =
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('a toast covers neither the focus nor a tall sheet’s Close', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await startDemo(page);
+  await use(page, page.getByRole('radio', { name: 'Pain 0 of 10' }), 'Space');
+  const toast = page.getByRole('alert').locator('..');
+  await expect(toast).toBeVisible();
+  // The toast stays for as long as the clock stands still.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 4000));
+  await tabTo(page, button(page, /^Step-downs/));
+  const row = await button(page, /^Step-downs/).boundingBox();
+  expect(row.y + row.height).toBeLessThanOrEqual((await toast.boundingBox()).y);
+
+  await keys(page, 'Enter');
+  await expect(async () => {
+    await page.clock.runFor(20);
+    const [notice, close] = [await toast.boundingBox(), await button(page, 'Close').boundingBox()];
+    expect(notice.x + notice.width).toBeLessThanOrEqual(close.x);
+  }).toPass();
+});
+
 test('a sheet rises as it opens, unless motion is reduced', async ({ page }) => {
   await startDemo(page);
   const hasMoved = async () => {
@@ -144,7 +164,7 @@ test('a sheet rises as it opens, unless motion is reduced', async ({ page }) => 
     await button(page, 'Close').click();
     return moved.evaluate((seen) => seen.moved);
   };
-  expect(await hasMoved()).toBe(true);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   expect(await hasMoved()).toBe(false);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  expect(await hasMoved()).toBe(true);
 });

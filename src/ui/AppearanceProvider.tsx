@@ -2,6 +2,7 @@ import { shallowEqual } from 'fast-equals';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { manualTextScale } from '@/platform/text-scale';
+import { ReducedMotionContext, useReducedMotionSetting } from './reduced-motion';
 import { IsDarkContext } from './theme';
 import { WindowSizeContext, windowSizeOf } from './window-size';
 
@@ -14,7 +15,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   if (!shallowEqual(size, latest)) setSize(latest);
   return (
     <IsDarkContext value={useColorScheme() === 'dark'}>
-      <WindowSizeContext value={size}>{children}</WindowSizeContext>
+      <ReducedMotionContext value={useReducedMotionSetting()}>
+        <WindowSizeContext value={size}>{children}</WindowSizeContext>
+      </ReducedMotionContext>
     </IsDarkContext>
   );
 }

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { holdFocus, OUT_OF_REACH } from '@/platform/focus';
+import { focusClearOf, holdFocus, OUT_OF_REACH } from '@/platform/focus';
 import { useAndroidBack } from './android-back';
 import { useOutlet } from './feedback-state';
 import { useIsInFront } from './in-front';
@@ -112,7 +112,7 @@ export function Screen({
                     ? undefined
                     : ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.section)
                 }
-                style={{ outlineColor: colors.accent, outlineOffset: -2 }}
+                style={[{ outlineColor: colors.accent, outlineOffset: -2 }, focusClearOf(toastRoom)]}
                 contentContainerStyle={{
                   flexGrow: 1,
                   paddingBottom: toastRoom + (footer ? 0 : bottomInset),

@@ -54,11 +54,9 @@ export function SheetFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isStill = useReducedMotion();
-  const [drop] = useState(() => new Animated.Value(0));
+  const [drop] = useState(() => new Animated.Value(isStill ? 0 : 32));
   useEffect(() => {
-    if (isStill) return;
-    drop.setValue(32);
-    Animated.timing(drop, RISE).start();
+    if (!isStill) Animated.timing(drop, RISE).start();
   }, [drop, isStill]);
 
   // A dialog in the middle would cover what an undimmed sheet is there to leave on show.

@@ -7,6 +7,8 @@ interface WindowSize {
   isNarrow: boolean;
   /** A tablet or a desktop. A phone on its side is wide, but too low for a centred dialog. */
   isRoomy: boolean;
+  /** A phone on its side. */
+  isLow: boolean;
   hasRail: boolean;
   /** Two columns, each as wide as a phone, fit beside the rail. */
   hasTwoColumns: boolean;
@@ -18,6 +20,7 @@ export function windowSizeOf(width: number, height: number, textScale: number): 
     isLargeText,
     isNarrow: width < 352,
     isRoomy: width >= 700 && height >= 600,
+    isLow: width >= 560 && height < 480,
     hasRail: width >= 768,
     hasTwoColumns: width >= 880 && !isLargeText,
   };

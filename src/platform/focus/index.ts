@@ -22,3 +22,8 @@ export const SKIPPED_BY_TAB: { tabIndex?: -1 } = {};
 
 /** For a tab that is not showing. */
 export const OUT_OF_REACH: object = {};
+
+/** For a scrolling view, so that a control that gets the focus is not left under something at the bottom. */
+export function focusClearOf(_height: number): object {
+  return {};
+}

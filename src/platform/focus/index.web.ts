@@ -65,3 +65,7 @@ export const SKIPPED_BY_TAB: { tabIndex?: -1 } = { tabIndex: -1 };
 
 // The navigator only stacks the tabs, which leaves the covered ones' controls in the Tab order.
 export const OUT_OF_REACH: object = { visibility: 'hidden' };
+
+export function focusClearOf(height: number): object {
+  return { scrollPaddingBottom: height };
+}

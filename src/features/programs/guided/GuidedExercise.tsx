@@ -20,9 +20,10 @@ import { useFeedback } from '@/ui/feedback';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import type { ScreenHeaderProps } from '@/ui/ScreenHeader';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useLargeText } from '@/ui/text-size';
 import { space } from '@/ui/theme';
+import { useWindowSize } from '@/ui/window-size';
 import { VideoButton } from '../VideoButton';
 import { ExerciseTitle } from './ExerciseTitle';
 import { useGuideTimer } from './guide-timer';
@@ -100,29 +101,43 @@ export function GuidedExercise({
       <Text>{prescription.note}</Text>
     </Card>
   );
-  const isLarge = useLargeText();
+  const ring = shown ? (
+    <StepView step={shown} elapsedMs={isUnstarted ? null : elapsedMs} />
+  ) : (
+    <TimerRing label="Finished" figure="0" unit="left to do" share={1} isResting={false} />
+  );
+  const { isLargeText, isLow } = useWindowSize();
+  const areResultsPinned = !isLargeText && !isLow;
   // A note can be a caution, so where both cannot be seen at once it comes before the timer.
-  const isCramped = useIsShortScreen() || isLarge;
+  const isCramped = useIsShortScreen() || isLargeText;
 
   return (
     <Screen
       {...header}
       footer={
         <>
-          {!isLarge && results}
+          {areResultsPinned && results}
           <StepControls steps={steps} timer={timer} onDone={() => onAnswer(AS_PRESCRIBED)} />
         </>
       }
     >
-      <ExerciseTitle slot={slot} />
-      {isCramped && note}
-      {shown ? (
-        <StepView step={shown} elapsedMs={isUnstarted ? null : elapsedMs} />
+      {isLow ? (
+        <Row equal gap="page">
+          {ring}
+          <Stack>
+            <ExerciseTitle slot={slot} />
+            {note}
+          </Stack>
+        </Row>
       ) : (
-        <TimerRing label="Finished" figure="0" unit="left to do" share={1} isResting={false} />
+        <>
+          <ExerciseTitle slot={slot} />
+          {isCramped && note}
+          {ring}
+          {!isCramped && note}
+        </>
       )}
-      {!isCramped && note}
-      {isLarge && results}
+      {!areResultsPinned && results}
       {exercise.videoLink && <VideoButton link={exercise.videoLink} />}
       {photos.length > 0 && <Attachments ownerId={exercise.id} title="Photos" />}
       {children}

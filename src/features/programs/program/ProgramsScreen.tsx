@@ -70,6 +70,28 @@ export function ProgramsScreen(): ReactElement {
   return (
     <Screen
       title="Programs"
+      beside={
+        <>
+          {overview && (
+            <>
+              {' '}
+              <Card list>
+                <ListRow
+                  icon={ClipboardPaste}
+                  title="Paste a program"
+                  detail="From a handout or a message"
+                  onPress={() => navigator.navigate('PasteProgram')}
+                />
+              </Card>
+              <ProgressEntryCard />
+              {over.length > 0 && <SectionHeader title="Earlier programs" />}
+              {over.map((summary) => (
+                <ProgramCard key={summary.program.id} summary={summary} />
+              ))}
+            </>
+          )}
+        </>
+      }
       actions={
         <Button
           label="Add"
@@ -83,19 +105,6 @@ export function ProgramsScreen(): ReactElement {
         <>
           {overview.programs.length === 0 ? <NoPrograms /> : <WeekCard week={overview.week} />}
           {current.map((summary) => (
-            <ProgramCard key={summary.program.id} summary={summary} />
-          ))}
-          <Card list>
-            <ListRow
-              icon={ClipboardPaste}
-              title="Paste a program"
-              detail="From a handout or a message"
-              onPress={() => navigator.navigate('PasteProgram')}
-            />
-          </Card>
-          <ProgressEntryCard />
-          {over.length > 0 && <SectionHeader title="Earlier programs" />}
-          {over.map((summary) => (
             <ProgramCard key={summary.program.id} summary={summary} />
           ))}
         </>
