@@ -123,6 +123,7 @@ const config: ExpoConfig = {
     ['./plugins/with-policy-link.ts', { link: POLICY_LINK }],
     './plugins/with-backup-rules.ts',
     './plugins/with-least-access.ts',
+    './plugins/with-no-request-cache.ts',
     ...(iCloud ? ['react-native-cloud-storage'] : []),
   ],
 };

@@ -157,6 +157,12 @@ describe('Android', () => {
     expect(attributesOf(onAndroid8.exclude)).toContainEqual({ domain: 'file', path: '.' });
   });
 
+  test('has iOS keep no request on disk, from before any code runs', () => {
+    expect(project.text('ios/RecoveryTracker/AppDelegate.swift')).toMatch(
+      /didFinishLaunching[^}]*URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)[^}]*ReactNativeDelegate\(\)/,
+    );
+  });
+
   test('turns both of Health Connect’s requests for the policy into the privacy link, running or not', async () => {
     const [{ activity, 'activity-alias': aliases }] = (await project.android('AndroidManifest.xml'))
       .application;
