@@ -8,6 +8,8 @@ import { locateChanges, recordFiles, type VerifiedFile } from './ledger';
 import { noteDamaged, type Run } from './run';
 
 const READS_AT_ONCE = 4;
+/** Files share a transaction, since each commit rewrites much of the log's index and makes the screen read again. */
+const CHANGES_PER_COMMIT = 10 * CHANGES_PER_FILE;
 
 interface Arrival {
   name: string;
@@ -63,9 +65,8 @@ export async function pullChanges(
       if (typeof opened === 'string') unread.push(opened);
       else held.push(opened);
       done += 1;
-      // Small files share a transaction, since every commit makes the screen read again.
       const heldChanges = held.reduce((total, arrival) => total + arrival.changes.length, 0);
-      if (heldChanges >= CHANGES_PER_FILE || (done === names.length && held.length > 0)) {
+      if (heldChanges >= CHANGES_PER_COMMIT || (done === names.length && held.length > 0)) {
         verified.push(...(await takeIn(run, held)));
         held = [];
       }
