@@ -20,7 +20,7 @@ import { march, marchDays } from './programs';
 import { testServices } from './services';
 import { british, LONDON } from './time';
 
-export const AWKWARD_TEXT = '膝が痛い, болит, ألم and pain <3 & easing';
+const AWKWARD_TEXT = '膝が痛い, болит, ألم and pain <3 & easing';
 
 export const putCheckIns = (tx: Tx, rows: (Partial<CheckIn> & { date: string })[]) =>
   tx.putAll(

@@ -27,7 +27,7 @@ export function readDayScores(db: Db, { from, to }: DateRange): Promise<DayScore
     fields: { date, pain, stiffness, sleep, energy, mood, flare },
     from: checkIns,
     where: and(between(checkIns.id, from, to), hasAnswer),
-    orderBy: checkIns.id,
+    orderBy: [checkIns.id],
   });
 }
 
@@ -37,7 +37,7 @@ function readMarks(db: Db, { from, to }: DateRange): Promise<MarkedPlace[]> {
     fields: { date, view, region, intensity, kind },
     from: painMarks,
     where: between(date, from, to),
-    orderBy: date,
+    orderBy: [date],
   });
 }
 

@@ -1,8 +1,9 @@
-import { and, between, countDistinct, eq, max, min } from 'drizzle-orm';
+import { and, between, countDistinct, eq, getTableColumns, max, min } from 'drizzle-orm';
 import * as v from 'valibot';
 import { inBatches } from '@/core/batches';
 import { fillGaps, HEALTH_METRICS, type HealthDay } from '@/core/health';
 import { InstantSchema, type DateRange, type LocalDate } from '@/core/time';
+import { readPackedRows } from './packed-rows';
 import { healthDays } from './schema';
 import { defineSetting } from './settings';
 import { BATCH_SIZE, replaceRows, type Db, type Tx } from './store';
@@ -26,10 +27,12 @@ export const healthLink = defineSetting('healthLink', HealthLinkSchema, {
 });
 
 async function readByOrigin(db: Db, range?: DateRange): Promise<DaysByOrigin> {
-  const rows = await db
-    .select()
-    .from(healthDays)
-    .where(range && between(healthDays.date, range.from, range.to));
+  const rows = await readPackedRows(db, {
+    fields: getTableColumns(healthDays),
+    from: healthDays,
+    where: range && between(healthDays.date, range.from, range.to),
+    orderBy: [healthDays.date],
+  });
   const days: DaysByOrigin = { store: new Map(), file: new Map() };
   for (const { origin, ...day } of rows) days[origin].set(day.date, day);
   return days;

@@ -3,11 +3,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './store';
 
 interface PackedQuery<Fields> {
-  /** Text and whole numbers only: JSON would round other numbers. */
+  /** A number keeps 15 digits. */
   fields: Fields;
   from: SQLiteTable;
   where: SQL | undefined;
-  orderBy: SQLiteColumn;
+  orderBy: SQLiteColumn[];
 }
 
 /** Thousands of small rows as one JSON value, which crosses from the database's thread several times faster. */
@@ -18,7 +18,9 @@ export async function readPackedRows<Fields extends Record<string, SQLiteColumn>
   const columns = Object.entries(fields);
   const cells = sql.join(Object.values(fields), sql`, `);
   const [result] = await db
-    .select({ rows: sql<string>`json_group_array(json_array(${cells}) order by ${orderBy})` })
+    .select({
+      rows: sql<string>`json_group_array(json_array(${cells}) order by ${sql.join(orderBy, sql`, `)})`,
+    })
     .from(from)
     .where(where);
   return (JSON.parse(result?.rows ?? '[]') as unknown[][]).map((values) => {

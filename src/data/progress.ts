@@ -1,4 +1,4 @@
-import { asc, between, count, desc, eq } from 'drizzle-orm';
+import { asc, between, count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type {
   Measure,
   MeasureFields,
@@ -10,6 +10,7 @@ import type {
 } from '@/core/progress';
 import type { DateRange } from '@/core/time';
 import { Refusal } from '@/core/wording';
+import { readPackedRows } from './packed-rows';
 import { measures, milestones, readings } from './schema';
 import type { Db, Tx } from './store';
 
@@ -52,11 +53,12 @@ export function readMilestones(db: Db, limit: number): Promise<Milestone[]> {
 }
 
 export async function readProgressIn(db: Db, { from, to }: DateRange): Promise<ProgressInRange> {
-  const inRange = await db
-    .select()
-    .from(readings)
-    .where(between(readings.date, from, to))
-    .orderBy(asc(readings.date), asc(readings.recordedAt));
+  const inRange = await readPackedRows(db, {
+    fields: getTableColumns(readings),
+    from: readings,
+    where: between(readings.date, from, to),
+    orderBy: [readings.date, readings.recordedAt],
+  });
   const series = (await readMeasures(db)).map((measure) => ({
     measure,
     readings: inRange.filter(({ measureId }) => measureId === measure.id),

@@ -28,7 +28,7 @@ export interface Logged {
   health: HealthDay[];
 }
 
-export interface ScoreFigures {
+interface ScoreFigures {
   /** One for each day on which this score was answered. */
   values: DatedValue[];
   mean: number | null;

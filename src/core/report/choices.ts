@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { IdSchema } from '../fields';
 import { lastDays, lengthInDays, type DateRange, type LocalDate } from '../time';
 
-export const MOST_DAYS_IN_A_REPORT = 365;
+const MOST_DAYS_IN_A_REPORT = 365;
 
 export const REPORT_PARTS = [
   'identity',
@@ -32,7 +32,7 @@ export const PART_NAMES: Record<ReportPart, string> = {
   notes: 'private notes',
 };
 
-export const REPORT_PERIODS = ['sinceAppointment', '7', '30', '90'] as const;
+const REPORT_PERIODS = ['sinceAppointment', '7', '30', '90'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
 export const ReportChoicesSchema = v.object({

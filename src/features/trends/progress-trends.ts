@@ -6,7 +6,7 @@ import { loadChart, readingsChart } from './chart/charts';
 import type { Chart } from './chart/model';
 
 /** One side of a measurement or an exercise. Loads that are words, or in mixed units, are lines in place of a chart. */
-export type SideTrend = { name: string; summary: string } & ({ chart: Chart } | { lines: string[] });
+type SideTrend = { name: string; summary: string } & ({ chart: Chart } | { lines: string[] });
 
 /** A measurement, a goal or an exercise's load, with left and right apart. */
 export interface ProgressTrend {

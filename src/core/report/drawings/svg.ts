@@ -1,7 +1,7 @@
 import type { Block } from '../layout/blocks';
 import { markup, type Markup } from '../layout/markup';
 
-export const GREY = '#b4b4b4';
+const GREY = '#b4b4b4';
 /** From the middle of a line of 10 pt text down to its baseline. */
 export const TO_BASELINE = 3.6;
 

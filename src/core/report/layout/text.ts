@@ -1,7 +1,7 @@
 import { markup, type Markup } from './markup';
 
 /** A stretch of text in one weight. `quoted` is a passage that the person wrote. A newline starts a new line. */
-export type Run = string | { bold: string } | { quoted: string };
+type Run = string | { bold: string } | { quoted: string };
 export type Text = Run | readonly (Run | null | false)[];
 
 /** In points. Nothing in the report is smaller. */
