@@ -15,7 +15,7 @@ import { fontFamily, typeScale, useTheme } from '@/ui/theme';
 import type { Chart, Drawing } from './model';
 
 export const FLAG_SIZE = 20;
-export const DATE_LABEL_ROOM = 24;
+const DATE_LABEL_ROOM = 24;
 const TICK_SPACING = 58;
 const CURSOR_WIDTH = { least: 5, most: 30 };
 const HALF_A_LABEL = 22;

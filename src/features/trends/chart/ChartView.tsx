@@ -1,6 +1,6 @@
 import TableIcon from 'lucide-react-native/icons/table';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { dateAxis, flagsOf, nearestIndex } from '@/core/charts';
 import type { Marker } from '@/core/figures';
 import { includesDate, type DateRange, type LocalDate } from '@/core/time';
@@ -10,7 +10,8 @@ import { useFormats } from '@/ui/formats';
 import { useMeasured } from '@/ui/measured';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { ChartDrawing, DATE_LABEL_ROOM, FLAG_SIZE } from './ChartDrawing';
+import { size, space } from '@/ui/theme';
+import { ChartDrawing, FLAG_SIZE } from './ChartDrawing';
 import { ChartTable } from './ChartTable';
 import { FlagKey } from './FlagKey';
 import { Lane } from './Lane';
@@ -42,7 +43,10 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
   const { chart, height, caption, lanes = NONE, markers = NONE, actions, onOpenDay } = props;
   const formats = useFormats();
   const today = useToday();
-  const { width, onLayout } = useMeasured();
+  const { width: measured, onLayout } = useMeasured();
+  // A card's width on a phone, so that the first frame already has its chart.
+  const expected = Math.min(useWindowDimensions().width, size.page) - 4 * space.page;
+  const width = measured || expected;
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const [table, setTable] = useState<{ within?: DateRange } | null>(null);
 
@@ -100,13 +104,11 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
         count={points.length}
         reading={[`${period}: ${point.text}`, ...beside].join('. ')}
         onStep={step}
-        onTouch={(x) => width > 0 && touch(x)}
+        onTouch={touch}
         onOpen={open}
         onLayout={onLayout}
       >
-        <View style={{ height: plot.bottom + DATE_LABEL_ROOM }}>
-          {width > 0 && <ChartDrawing {...marks} color={chart.color} width={width} cursor={point} />}
-        </View>
+        <ChartDrawing {...marks} color={chart.color} width={width} cursor={point} />
         {lanePoints.map((lane) => (
           <Lane key={lane.name} {...lane} cursor={index} dates={dates} plot={plot} width={width} />
         ))}
@@ -119,7 +121,7 @@ export function ChartView(props: ChartViewProps): ReactElement | null {
         onOpen={open}
         onStep={step}
       />
-      {width > 0 && flags.length > 0 && <FlagKey flags={flags} x={dates.x(point.from, point.to)} />}
+      {flags.length > 0 && <FlagKey flags={flags} x={dates.x(point.from, point.to)} />}
       <Row style={{ justifyContent: 'flex-end' }}>
         <Text variant="caption" style={{ flexGrow: 1, flexBasis: 150 }}>
           {flagged === markers ? caption : `${caption} Changes and events are in the table.`}

@@ -54,7 +54,7 @@ export function Scrubber(props: ScrubberProps): ReactElement {
       {...useTapOrSlide(onTouch)}
       style={{ borderRadius: radius.bar, outlineColor: colors.accent, outlineOffset: 2, cursor: 'pointer' }}
     >
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <View aria-hidden style={{ pointerEvents: 'none', overflow: 'hidden' }}>
         {children}
       </View>
     </View>
