@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import config from '../app.config';
+import { addCompileHints } from './web/compile-hints';
 import { finishPage } from './web/page';
 import { writeServiceWorker } from './web/service-worker';
 import { suitStaticHosts } from './web/static-hosts';
@@ -43,6 +44,7 @@ if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !==
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   suitStaticHosts(output);
+  addCompileHints(output);
   finishPage(output, basePath);
   writeServiceWorker(output);
   writeFileSync(stamp, sources);
