@@ -59,6 +59,12 @@ describe('iOS', () => {
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
 
+  test('keeps no request on disk, from before any code runs', () => {
+    expect(project.text('ios/RecoveryTracker/AppDelegate.swift')).toMatch(
+      /didFinishLaunching[^}]*URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)[^}]*ReactNativeDelegate\(\)/,
+    );
+  });
+
   test('declares no tracking, no collected data, and each watched API that a linked library calls', async () => {
     const WATCHED = {
       ActiveKeyboards: /activeInputModes/,
@@ -155,12 +161,6 @@ describe('Android', () => {
     const onAndroid8 = await rules('android:fullBackupContent');
     expect(onAndroid8.include).toBeUndefined();
     expect(attributesOf(onAndroid8.exclude)).toContainEqual({ domain: 'file', path: '.' });
-  });
-
-  test('has iOS keep no request on disk, from before any code runs', () => {
-    expect(project.text('ios/RecoveryTracker/AppDelegate.swift')).toMatch(
-      /didFinishLaunching[^}]*URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)[^}]*ReactNativeDelegate\(\)/,
-    );
   });
 
   test('turns both of Health Connect’s requests for the policy into the privacy link, running or not', async () => {
