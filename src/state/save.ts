@@ -25,7 +25,7 @@ export function useAttempt(): Attempt {
   );
 }
 
-export interface SaveOptions {
+interface SaveOptions {
   /** Shown, and read out, with an Undo button. */
   toast?: string;
   /** Read out only, for a screen that shows the result in place. */

@@ -3,7 +3,7 @@ import { everythingOn } from '../backup/device';
 
 export const FROZEN_FOLDER = 'test/formats/frozen';
 export const FROZEN_AT = '2026-03-12 21:00';
-export const FROZEN_RANGE = { from: '2026-03-01', to: '2026-03-12' };
+const FROZEN_RANGE = { from: '2026-03-01', to: '2026-03-12' };
 
 /** All that a device shows: its rows, its attached files, and what the rows add up to. */
 export async function contentsOf(device) {

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../listeners';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqlConnection {
   /** Runs one statement and gives each row as an array. */
