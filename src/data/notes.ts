@@ -1,7 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
-import { byDate } from '@/core/health';
 import type { Note } from '@/core/search';
-import { wallClockAt } from '@/core/time';
+import { byDate, wallClockAt } from '@/core/time';
 import { joinDetails } from '@/core/wording';
 import { readDoseNotes } from './medications';
 import { checkIns, milestones, questions, records } from './schema';

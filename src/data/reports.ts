@@ -3,7 +3,6 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { and, between, desc, eq, isNotNull } from 'drizzle-orm';
 import type { DatedValue } from '@/core/charts';
 import { conditionsDuring, type Condition } from '@/core/conditions';
-import { byDate } from '@/core/health';
 import {
   coveredConditions,
   DEFAULT_CHOICES,
@@ -21,7 +20,7 @@ import {
   type SavedReport,
 } from '@/core/report';
 import type { FileStorage } from '@/core/storage';
-import type { DateRange } from '@/core/time';
+import { byDate, type DateRange } from '@/core/time';
 import { Refusal } from '@/core/wording';
 import { readConditions } from './conditions';
 import { readDayScores, readFigures } from './figures';

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { dayNumber, lengthInDays, type DateRange, type Formats, type LocalDate } from '../time';
+import { dayNumber, lengthInDays, monthNumber, type DateRange, type Formats, type LocalDate } from '../time';
 import { periodsOf, type PeriodUnit } from './periods';
 
 /** The rectangle that holds the data, in the drawing's own units. Labels sit outside it. */
@@ -81,7 +81,6 @@ export function dateTicks(axis: DateAxis, formats: Formats, spacing: number): Da
     TICK_STEPS.find((step) => FEWEST_DAYS_IN[step.unit] * step.every * axis.dayWidth >= spacing) ??
     WIDEST_TICK_STEP;
   const periods = periodsOf(axis.range, formats.firstWeekday, unit);
-  const monthNumber = (date: LocalDate): number => +date.slice(0, 4) * 12 + +date.slice(5, 7) - 1;
   const ticked =
     unit === 'month'
       ? periods.filter(({ from }) => from.endsWith('-01') && monthNumber(from) % every === 0)

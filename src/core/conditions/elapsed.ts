@@ -1,4 +1,4 @@
-import { daysBetween, type LocalDate } from '../time';
+import { daysBetween, monthNumber, type LocalDate } from '../time';
 import { capitalised, countOf } from '../wording';
 import { START_KINDS, type Condition, type StartKind } from './condition';
 
@@ -31,8 +31,7 @@ function weeksAndDays(days: number): string {
 function spanInWords(from: LocalDate, to: LocalDate): string {
   const days = daysBetween(from, to);
   if (days < (WEEKS_IN_TWO_YEARS + 1) * 7) return weeksAndDays(days);
-  const monthOf = (date: LocalDate): number => +date.slice(0, 4) * 12 + +date.slice(5, 7);
-  const months = monthOf(to) - monthOf(from) - (to.slice(8) < from.slice(8) ? 1 : 0);
+  const months = monthNumber(to) - monthNumber(from) - (to.slice(8) < from.slice(8) ? 1 : 0);
   const years = countOf(Math.floor(months / 12), 'year');
   return months % 12 === 0 ? years : `${years} ${countOf(months % 12, 'month')}`;
 }

@@ -1,4 +1,12 @@
-import { addDays, includesDate, laterOf, type DateRange, type Formats, type LocalDate } from '@/core/time';
+import {
+  addDays,
+  byDate,
+  includesDate,
+  laterOf,
+  type DateRange,
+  type Formats,
+  type LocalDate,
+} from '@/core/time';
 import { dayItApplies, lastDateOf, lastDayInUse, type ExercisePlan } from './plan';
 import type { Load, Prescription } from './prescription';
 import type { Program, ProgramPause } from './rows';
@@ -140,7 +148,7 @@ export function planChanges(
     ...[...pauses.values()].flat(),
   ]
     .filter(({ date }) => includesDate(range, date))
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+    .sort(byDate);
 }
 
 export interface LoadStep {

@@ -1,5 +1,5 @@
 import { lastDayInUse, loadOverTime, type ExerciseAdherence, type Load, type Side } from '../exercises';
-import { addDays, type DateRange } from '../time';
+import { addDays, compareDates, type DateRange } from '../time';
 
 export interface LoadStretch extends DateRange {
   load: Load;
@@ -29,7 +29,7 @@ export function loadHistories({ exercises, range }: ExerciseAdherence): LoadHist
     });
   }
   for (const { stretches } of histories.values()) {
-    stretches.sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
+    stretches.sort((a, b) => compareDates(a.from, b.from));
   }
   return [...histories.values()];
 }

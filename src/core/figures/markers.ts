@@ -1,7 +1,6 @@
 import { planChanges } from '../exercises';
-import { byDate } from '../health';
 import { medicationChanges } from '../medications';
-import { addDays, type Formats, type LocalDate } from '../time';
+import { addDays, byDate, type Formats, type LocalDate } from '../time';
 import type { Figures } from './figures';
 
 export type MarkerKind = 'exercises' | 'doses' | 'appointment' | 'milestone' | 'flare';

@@ -1,5 +1,5 @@
 import type { ExerciseDraft, Prescription } from '@/core/exercises';
-import { addDays, laterOf, type LocalDate } from '@/core/time';
+import { addDays, compareDates, laterOf, type LocalDate } from '@/core/time';
 import { prescriptionOf } from './prescriptions';
 import type { HandoutExercise } from './sheet/exercises';
 
@@ -49,7 +49,7 @@ export function datesOf(
   });
   const ahead = spans
     .filter(({ from, until }) => !until || from <= until)
-    .sort((a, b) => a.from.localeCompare(b.from));
+    .sort((a, b) => compareDates(a.from, b.from));
   return {
     versions: ahead.map(({ from, prescription }) => ({ effectiveFrom: from, prescription })),
     stageOfVersion: ahead.map(({ index }) => index),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LocalDateSchema, type LocalDate } from '../time';
+import { byDate, LocalDateSchema, type LocalDate } from '../time';
 
 const FigureSchema = v.nullable(v.pipe(v.number(), v.finite(), v.minValue(0)));
 
@@ -46,10 +46,6 @@ export type DailyValues = ReadonlyMap<LocalDate, number>;
 
 export function emptyHealthDay(date: LocalDate): HealthDay {
   return { date, steps: null, activeMin: null, restingHr: null, sleepHours: null, walkingSpeed: null };
-}
-
-export function byDate(a: { date: LocalDate }, b: { date: LocalDate }): number {
-  return a.date < b.date ? -1 : Number(a.date > b.date);
 }
 
 /** Turns one series per metric into rounded rows, oldest first. */

@@ -1,5 +1,6 @@
 import {
   addDays,
+  byDate,
   earlierOf,
   includesDate,
   laterOf,
@@ -115,5 +116,5 @@ export function medicationChanges(
     for (const { at, kind } of interruptionEvents(plan)) add(dateOfPlanTime(at), kind, `${name} ${kind}`);
     if (endDate && endDate === lastDayOfPlan(plan)) add(endDate, 'ended', `${name} ended`);
   }
-  return changes.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  return changes.sort(byDate);
 }

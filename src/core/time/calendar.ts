@@ -27,6 +27,11 @@ export function dateOfDayNumber(day: number): LocalDate {
   return date;
 }
 
+/** Months since the year 0, so that every January is a multiple of 12. */
+export function monthNumber(date: LocalDate): number {
+  return +date.slice(0, 4) * 12 + +date.slice(5, 7) - 1;
+}
+
 export function isLocalDate(text: string): boolean {
   return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && dateOfDayNumber(dayNumber(text)) === text;
 }
@@ -62,6 +67,15 @@ export function earlierOf(a: LocalDate, b: LocalDate): LocalDate {
 
 export function laterOf(a: LocalDate, b: LocalDate): LocalDate {
   return a > b ? a : b;
+}
+
+/** For sorting, earliest first. */
+export function compareDates(a: LocalDate, b: LocalDate): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+export function byDate(a: { date: LocalDate }, b: { date: LocalDate }): number {
+  return compareDates(a.date, b.date);
 }
 
 /** The last 7 days on 8 Mar are 2 to 8 Mar. */

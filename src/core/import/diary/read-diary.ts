@@ -1,7 +1,6 @@
 import { hasAnswer, NO_ANSWERS, SCORE_KEYS, type CheckInAnswers } from '../../check-ins';
 import { NOTE_LIMIT } from '../../fields';
-import { byDate } from '../../health';
-import type { LocalDate } from '../../time';
+import { byDate, type LocalDate } from '../../time';
 import { Refusal } from '../../wording';
 import type { Problem } from '../problem';
 import { quoted, readFlare, readNote, readScore } from './cells';
