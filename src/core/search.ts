@@ -14,14 +14,12 @@ export interface Note {
   text: string;
 }
 
-/** Phones type a curly apostrophe where a keyboard types a straight one. */
-const folded = (text: string): string => searchForm(text).replaceAll('’', "'");
-const wordsOf = (query: string): string[] => folded(query).split(/\s+/).filter(Boolean);
+const wordsOf = (query: string): string[] => searchForm(query).split(/\s+/).filter(Boolean);
 
 /** Finds the notes that hold every word of a query, in any order, case or accent. No character is special. */
 export function noteSearch(notes: readonly Note[]): (query: string) => Note[] {
   const texts = notes.map(({ kind, subject, text }) =>
-    folded(kind === 'dose' || kind === 'record' ? `${subject} ${text}` : text),
+    searchForm(kind === 'dose' || kind === 'record' ? `${subject} ${text}` : text),
   );
   return (query) => {
     const words = wordsOf(query);
@@ -33,7 +31,7 @@ export function noteSearch(notes: readonly Note[]): (query: string) => Note[] {
 export function excerptOf(text: string, query: string): string {
   const characters = [...text.replace(/\s+/g, ' ')];
   if (characters.length <= EXCERPT_LENGTH) return characters.join('');
-  const forms = characters.map(folded);
+  const forms = characters.map(searchForm);
   const found = forms.join('').indexOf(wordsOf(query)[0] ?? '');
   let passed = 0;
   const at = forms.findIndex((form) => (passed += form.length) > found);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SCALES, SCORE_KEYS } from '@/core/check-ins';
+import { directionText, SCALES, SCORE_KEYS } from '@/core/check-ins';
 import type { LocalDate } from '@/core/time';
 import { readCheckIn, readPainMarks } from '@/data/check-ins';
 import { checkIns } from '@/data/schema';
@@ -15,7 +15,7 @@ export function CheckInSummary({ date }: { date: LocalDate }): ReactElement | nu
   const marks = useRead(readPainMarks, date);
   if (!answers || !marks) return null;
   const scores = SCORE_KEYS.filter((key) => key !== 'pain' && answers[key] !== null).map(
-    (key) => `${SCALES[key].name} ${answers[key]} (10 = ${SCALES[key].tenMeans})`,
+    (key) => `${SCALES[key].name} ${answers[key]} (${directionText(key)})`,
   );
   const lines = [...scores, marksInWords(marks), answers.flare && 'Tagged as a flare'].filter(Boolean);
   if (lines.length === 0 && !answers.note) return null;

@@ -10,7 +10,7 @@ import {
   type MedicationTally,
 } from '@/core/medications';
 import type { DateRange, Formats } from '@/core/time';
-import { countOf } from '@/core/wording';
+import { countOf, joinLines } from '@/core/wording';
 
 /** One exercise or medicine. */
 export interface Part {
@@ -31,8 +31,6 @@ export interface AdherenceTrend {
   parts(): Part[];
 }
 
-const inLines = (...lines: (string | false | null)[]): string => lines.filter(Boolean).join('\n');
-
 function exerciseDetails({ tally, pausedDays, painDuring }: ExerciseFigures, formats: Formats): string {
   const counts = [
     tally.scheduled > 0 && `${tally.done} done`,
@@ -43,7 +41,7 @@ function exerciseDetails({ tally, pausedDays, painDuring }: ExerciseFigures, for
     tally.extra > 0 && `${tally.extra} extra`,
     pausedDays > 0 && `${countOf(pausedDays, 'day')} paused`,
   ];
-  return inLines(
+  return joinLines(
     counts.filter(Boolean).join(', ') || 'Nothing to count yet',
     painDuring &&
       `Pain during ${formats.number(painDuring.mean, 1)} (${countOf(painDuring.ratings, 'rating')}), peak ${painDuring.peak}`,
@@ -71,7 +69,7 @@ export function exerciseTrend(adherence: ExerciseAdherence, formats: Formats): A
             .filter(Boolean)
             .join(', '),
           adherence: tally,
-          details: inLines(!hasOneProgram && plan.program.name, exerciseDetails(figures, formats)),
+          details: joinLines(!hasOneProgram && plan.program.name, exerciseDetails(figures, formats)),
         };
       }),
   };
@@ -79,7 +77,7 @@ export function exerciseTrend(adherence: ExerciseAdherence, formats: Formats): A
 
 function doseDetails(tally: MedicationTally): string {
   const { counts } = tally;
-  const lines = inLines(
+  const lines = joinLines(
     doseAdherence(counts).scheduled + counts.extra > 0 && doseSplitInWords(tally),
     counts.asNeeded > 0 && `As needed: ${asNeededInWords(tally)}`,
   );

@@ -1,5 +1,6 @@
 import { loadText, SIDE_WORDS } from '@/core/exercises';
 import { loadHistories, type Figures, type LoadHistory } from '@/core/figures';
+import { groupBy } from '@/core/groups';
 import { firstToLast, GOAL_SCALE, measureTitle, type MeasureSeries } from '@/core/progress';
 import type { DateRange, Formats } from '@/core/time';
 import { loadChart, readingsChart } from './chart/charts';
@@ -17,22 +18,9 @@ export interface ProgressTrend {
   sides(): SideTrend[];
 }
 
-function groupedBy<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-): [string, [Item, ...Item[]]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups];
-}
-
 function measureTrends(series: MeasureSeries[], range: DateRange, formats: Formats): ProgressTrend[] {
-  const groups = groupedBy(series, ({ measure }) => [measure.kind, measure.name, measure.unit].join('/'));
-  return groups.map(([value, sides]) => {
+  const groups = groupBy(series, ({ measure }) => [measure.kind, measure.name, measure.unit].join('/'));
+  return [...groups].map(([value, sides]) => {
     const { measure } = sides[0];
     const isGoal = measure.kind === 'goal';
     return {
@@ -81,7 +69,7 @@ function loadSides(sides: LoadHistory[], range: DateRange, formats: Formats): Si
 }
 
 export function progressTrends({ progress, exercises, range }: Figures, formats: Formats): ProgressTrend[] {
-  const loads = groupedBy(loadHistories(exercises), ({ name }) => `load/${name}`).map(
+  const loads = [...groupBy(loadHistories(exercises), ({ name }) => `load/${name}`)].map(
     ([value, sides]): ProgressTrend => ({
       value,
       title: sides.length > 1 ? sides[0].name : loadTitle(sides[0]),
