@@ -10,13 +10,13 @@ const SHEET = `Pendulums, out of sling: 30 seconds each direction, twice a day. 
 Table slides 2x10, twice a day`;
 
 async function markShoulder(page: Page, intensity: number) {
-  await button(page, 'Where it hurts').tap();
-  await button(page, 'Show as a list').tap();
-  await button(page, 'Right shoulder').tap();
+  await button(page, 'Where it hurts').click();
+  await button(page, 'Show as a list').click();
+  await button(page, 'Right shoulder').click();
   await choose(page, `Intensity ${intensity} of 10`);
   await look(page, 'shoulder-mark');
   await log(page, 'Save mark');
-  await button(page, 'Done').tap();
+  await button(page, 'Done').click();
 }
 
 /** Pain 8 and 5, and the shoulder at 8 and 4. Of 8 sessions, 5 were done and one in part. */
@@ -31,7 +31,7 @@ async function expectTheRecord(page: Page) {
   await openTab(page, 'Today');
 }
 
-test.use({ viewport: { width: 360, height: 740 }, hasTouch: true });
+test.use({ viewport: { width: 360, height: 740 } });
 test.slow();
 
 test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ page, browser }) => {
@@ -41,10 +41,10 @@ test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ p
     await describeCondition(page, 'Rotator cuff repair', '2026-03-02', 'Surgery');
     await addMedicine(page, 'Ibuprofen', '400 mg');
     await openTab(page, 'Programs');
-    await button(page, /^Paste a program/).tap();
+    await button(page, /^Paste a program/).click();
     await pasteText(page, SHEET);
     await look(page, 'shoulder-sheet');
-    await button(page, 'Save program').tap();
+    await button(page, 'Save program').click();
     await openTab(page, 'Today');
     await expect(card(page, 'Exercises')).toContainText('do NOT lift the arm yourself');
   });
@@ -54,7 +54,10 @@ test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ p
     await markShoulder(page, 8);
     await log(page, /^All done: mark 2 exercises, round 1/);
     await returnAt(page, '2026-03-03 19:00');
-    await button(page, /^Table slides/).tap();
+    // The second half of a double tap lands on the sheet that the first has opened, and must answer nothing.
+    await button(page, /^Table slides/).dblclick({ delay: 100 });
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toHaveCount(0);
     await choose(page, 'Partial');
     await look(page, 'shoulder-partial');
     await choose(page, 'Pain during 6 of 10');
@@ -73,21 +76,21 @@ test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ p
   });
 
   await test.step('the new phone shows the same record, and carries it on', async () => {
-    await button(page, 'Settings').tap();
-    await button(page, /^Backup and export/).tap();
+    await button(page, 'Settings').click();
+    await button(page, /^Backup and export/).click();
     const backup = await download(page, 'Make a backup');
     await page.close();
 
     const newPhone = await (await browser.newContext()).newPage();
     await doubleTextSize(newPhone);
     await install(newPhone, '2026-03-05 09:00');
-    await button(newPhone, 'Restore a backup').tap();
+    await button(newPhone, 'Restore a backup').click();
     await chooseFile(newPhone, 'Choose a backup', backup);
     await expect(card(newPhone, 'Adds')).toBeVisible();
     await look(newPhone, 'shoulder-restore');
-    await button(newPhone, 'Restore').tap();
-    await button(newPhone, 'Continue').tap();
-    await button(newPhone, 'Go to Today').tap();
+    await button(newPhone, 'Restore').click();
+    await button(newPhone, 'Continue').click();
+    await button(newPhone, 'Go to Today').click();
     await expect(heading(newPhone, 'Today')).toBeVisible();
     await expect(newPhone.getByText('3 days since surgery')).toBeVisible();
     await expectTheRecord(newPhone);

@@ -3,6 +3,7 @@ import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import type { BodyView, Region } from '@/core/body';
 import { FIGURE_BOX, FIGURES, regionAt, sideLetters, type RegionShape } from '@/core/body/figure';
+import { isSecondTap } from '@/platform/taps';
 import { fontFamily, useTheme } from './theme';
 
 export interface FigureMark {
@@ -73,7 +74,9 @@ export function BodyFigure({
   const fillOf = (intensity: number | null): string =>
     intensity === null ? colors.accent : intensity === 0 ? 'none' : ramp(intensity).fill;
 
-  function press({ nativeEvent }: GestureResponderEvent): void {
+  function press(event: GestureResponderEvent): void {
+    if (isSecondTap(event)) return;
+    const { nativeEvent } = event;
     // On the web a press is a click, which has its own names for the place.
     const { offsetX = nativeEvent.locationX, offsetY = nativeEvent.locationY } = nativeEvent as {
       offsetX?: number;

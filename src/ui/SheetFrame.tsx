@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { holdFocus, rememberFocus } from '@/platform/focus';
+import { useSteadyPress } from './double-tap';
 import { PlacementContext } from './placement';
 import { useReducedMotion } from './reduced-motion';
 import { Scroller } from './Scroller';
@@ -61,6 +62,7 @@ export function SheetFrame({
 
   // A dialog in the middle would cover what an undimmed sheet is there to leave on show.
   const isDialog = useWindowSize().isRoomy && !undimmed;
+  const pressOutside = useSteadyPress(onClose, false);
   const [isTall, setTall] = useState(false);
   const panel = useRef<HostInstance>(null);
   // Read before a field in the sheet can take the focus.
@@ -120,7 +122,7 @@ export function SheetFrame({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={pressOutside}
           style={[StyleSheet.absoluteFill, !undimmed && { backgroundColor: colors.scrim }]}
         />
         <View

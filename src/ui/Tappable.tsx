@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { moveFocusInGroup } from '@/platform/focus';
+import { useSteadyPress } from './double-tap';
 import { useTheme } from './theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -18,11 +19,12 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactElement {
   const { colors } = useTheme();
+  const press = useSteadyPress(onPress, role === 'button');
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       onKeyDown={(event) => {
         if (moveFocusInGroup(event.nativeEvent.key)) return event.preventDefault();
         // The browser gives the space bar to buttons only.
