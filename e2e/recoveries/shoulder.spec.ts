@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { doubleTextSize } from '../access/layout';
+import { doubleTextSize, settled } from '../access/layout';
 import { button, card, expect, heading, openTab, returnAt, test } from '../app';
 import { chooseFile, download } from '../files';
 import { addMedicine, choose } from '../medicines';
@@ -52,7 +52,15 @@ test('a shoulder in a sling: one hand, text at 200% and a new phone', async ({ p
   await test.step('two days with one thumb', async () => {
     await recordPain(page, 8);
     await markShoulder(page, 8);
-    await log(page, /^All done: mark 2 exercises, round 1/);
+    const nextRowTop = async () =>
+      (await button(page, /^Mark Table slides/).boundingBox()).y -
+      (await card(page, 'Exercises').boundingBox()).y;
+    // Nothing moves under the thumb, at this size too.
+    await settled(page);
+    const before = await nextRowTop();
+    await log(page, /^Mark Pendulums/);
+    expect(await nextRowTop()).toBe(before);
+    await log(page, /^Mark Table slides/);
     await returnAt(page, '2026-03-03 19:00');
     // The second half of a double tap lands on the sheet that the first has opened, and must answer nothing.
     await button(page, /^Table slides/).dblclick({ delay: 100 });

@@ -2,11 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { useMeasured } from './measured';
 import { StatusMark, type Status } from './StatusMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useLargeText } from './text-size';
 import { radius, size, space } from './theme';
+import { useWindowSize } from './window-size';
 
 interface LogRowProps {
   title: string;
@@ -22,7 +23,10 @@ interface LogRowProps {
 
 /** A thing to log. It keeps its height once logged, so nothing moves under the thumb. */
 export function LogRow({ title, detail, logged, onPress, spokenLabel, children }: LogRowProps): ReactElement {
-  const isStacked = useLargeText();
+  const { isLargeText: isStacked, isNarrow } = useWindowSize();
+  // Buttons on lines of their own are taller than the answer that replaces them.
+  const mayShrink = isStacked || isNarrow;
+  const tallest = useMeasured();
   const content = (
     <>
       <View style={[styles.words, isStacked && styles.wholeLine]}>
@@ -42,7 +46,10 @@ export function LogRow({ title, detail, logged, onPress, spokenLabel, children }
   );
   const mainStyle = [styles.row, styles.main, isStacked && styles.wholeLine];
   return (
-    <View style={styles.row}>
+    <View
+      style={[styles.row, mayShrink && { minHeight: tallest.height }]}
+      onLayout={mayShrink ? tallest.onLayout : undefined}
+    >
       {onPress ? (
         <Tappable onPress={onPress} aria-label={spokenLabel} style={mainStyle}>
           {content}
@@ -65,8 +72,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: space.buttons,
   },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minHeight: size.control, borderRadius: radius.bar },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 108, minHeight: size.control, borderRadius: radius.bar },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
   wholeLine: { flexBasis: '100%' },
   end: {
     flexDirection: 'row',

@@ -7,8 +7,9 @@ import { Field, useInputBox, type FieldProps } from './Field';
 import { useFormats } from './formats';
 import { Row } from './Row';
 import { Stack } from './Stack';
-import { fontOf, useLargeText } from './text-size';
-import { useTheme } from './theme';
+import { fontOf } from './text-size';
+import { space, useTheme } from './theme';
+import { useWindowSize } from './window-size';
 
 /** Only an optional field can be cleared, so only it reports null. */
 export type PickerProps<Value> = Omit<FieldProps, 'optional'> & {
@@ -32,7 +33,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
   const [wasIncomplete, setIncomplete] = useState(false);
   const error = wasIncomplete ? `That was not a whole ${mode}, so nothing changed.` : props.error;
   const box = useInputBox(Boolean(error));
-  const isLarge = useLargeText();
+  const { isLargeText: isLarge, isNarrow } = useWindowSize();
   const clear = props.optional ? () => props.onChange(null) : undefined;
 
   return (
@@ -42,7 +43,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
           <DateTimeInput
             {...{ mode, label, value, min, max, formats }}
             look={{
-              box,
+              box: isNarrow ? { ...box, paddingHorizontal: space.keys } : box,
               text: { ...fontOf('body', MAX_DATE_SCALE), color: value ? colors.ink : colors.ink2 },
               accent: colors.accent,
               isDark,

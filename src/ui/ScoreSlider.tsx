@@ -8,8 +8,8 @@ import { ScorePin } from './ScorePin';
 import { Stack } from './Stack';
 import { useTapOrSlide } from './tap-or-slide';
 import { Text } from './Text';
-import { useLargeText } from './text-size';
 import { radius, size, useTheme } from './theme';
+import { useWindowSize } from './window-size';
 
 const TRACK_HEIGHT = 30;
 const KEY_STEPS: Record<string, number> = {
@@ -25,12 +25,13 @@ type ScoreSliderProps = ScoreInputProps & { ends: readonly [string, string] };
 
 const onScale = (score: number): number => Math.min(10, Math.max(0, score));
 
-/** 0 to 10 with no thumb until answered. At large text sizes it becomes a number pad. */
+/** 0 to 10 with no thumb until answered. At large text sizes, or where its stops would be too narrow, it becomes a number pad. */
 export function ScoreSlider(props: ScoreSliderProps): ReactElement {
   const { label, value, ends } = props;
-  const isLarge = useLargeText();
+  const { isLargeText, isNarrow } = useWindowSize();
+  const isPad = isLargeText || isNarrow;
   return (
-    <Stack gap={isLarge ? 'keys' : 'none'}>
+    <Stack gap={isPad ? 'keys' : 'none'}>
       <Row spread aria-hidden style={styles.heading}>
         <Text variant="row">{label}</Text>
         <Text variant="secondary">
@@ -38,7 +39,7 @@ export function ScoreSlider(props: ScoreSliderProps): ReactElement {
           {value === null ? 'Not answered' : ' of 10'}
         </Text>
       </Row>
-      {isLarge ? (
+      {isPad ? (
         <ScorePad {...props} />
       ) : (
         <>

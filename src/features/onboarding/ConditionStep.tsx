@@ -6,6 +6,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { ConditionSchema, START_KIND_OPTIONS } from '@/core/conditions';
 import { readConditions, saveCondition } from '@/data/conditions';
+import { useLeaveGuard } from '@/state/leave-guard';
 import { useRead } from '@/state/read';
 import { useNavigator } from '@/state/routes';
 import { useSave } from '@/state/save';
@@ -35,6 +36,8 @@ export function ConditionStep({ onDone }: { onDone(): void }): ReactElement {
   });
   const [title, startDate] = useWatch({ control, name: ['title', 'startDate'] });
   const isAnswered = Boolean(title.trim() || startDate);
+
+  useLeaveGuard(isAnswered);
 
   const submit = handleSubmit(async (entered) => {
     if (await save((tx) => saveCondition(tx, entered))) onDone();
