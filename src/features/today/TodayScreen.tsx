@@ -26,7 +26,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
   const [condition, another] =
     useRead(readConditions)?.filter(({ endDate }) => !endDate || today <= endDate) ?? [];
   const elapsed = condition && timeSinceStart(condition, today);
-  const areRead = useHaveCardsRead('today');
+  const areRead = useHaveCardsRead(today);
   return (
     <Screen
       title="Today"
