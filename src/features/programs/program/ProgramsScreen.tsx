@@ -74,7 +74,6 @@ export function ProgramsScreen(): ReactElement {
         <>
           {overview && (
             <>
-              {' '}
               <Card list>
                 <ListRow
                   icon={ClipboardPaste}
