@@ -97,6 +97,19 @@ test('every screen mounts with eight weeks of entries', async () => {
   expect(faults).toEqual([]);
 });
 
+test('the address of something deleted says that it is gone', async () => {
+  const { store } = await installApp(`${TODAY} 09:00`);
+  await onboard();
+  const said = [];
+  for (const name of ['Medication', 'Program', 'Record'])
+    said.push(...(await visit(store, name, { id: 'deleted' })));
+  expect(said).toEqual([
+    'Medication: This medicine is gone',
+    'Program: This program is gone',
+    'Record: This record is gone',
+  ]);
+});
+
 test('what only a browser accepts is noticed', async () => {
   await render(
     <View role="textbox" aria-valuenow={0.5} style={{ position: 'fixed', width: '100vw' }}>
