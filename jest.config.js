@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const esmPackages = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -36,6 +38,8 @@ function phoneProject(platform) {
 }
 
 module.exports = {
+  // By default Jest leaves a core idle, which on two cores is half.
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
   // A worker that has run the app holds a gigabyte, and can take longer than Jest's half a second to give it back.
   workerGracefulExitTimeout: 10_000,

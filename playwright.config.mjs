@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/setup/programs.mjs';
 
@@ -8,7 +9,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // A percentage would count the cores of a container's host.
+  workers: Math.min(availableParallelism(), 6),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

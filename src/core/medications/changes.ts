@@ -35,12 +35,10 @@ export function withSlotIds(times: readonly Omit<Slot, 'id'>[], previous: Regime
     usedIds.add(String(number));
     return String(number);
   };
-  return [...times]
-    .sort(inTimeOrder)
-    .map((slot) => ({
-      ...slot,
-      id: (atTimeOf(oldSlots, slot) ?? replaced[replacing.indexOf(slot)])?.id ?? freshId(),
-    }));
+  return [...times].sort(inTimeOrder).map((slot) => ({
+    ...slot,
+    id: (atTimeOf(oldSlots, slot) ?? replaced[replacing.indexOf(slot)])?.id ?? freshId(),
+  }));
 }
 
 export function versionId(medicationId: string, startsAt: PlanTime): string {
