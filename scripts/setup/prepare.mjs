@@ -2,7 +2,9 @@
 // checkout's own dependencies, a phone build's included, where nobody wants to wait for it.
 import { install, stop } from './programs.mjs';
 
-const { npm_command: command, npm_config_global: isGlobal, INIT_CWD: startedIn } = process.env;
-const isOwnInstall = ['install', 'ci'].includes(command) && !isGlobal && startedIn === process.cwd();
+const isOwnInstall =
+  ['install', 'ci'].includes(process.env.npm_command) &&
+  !process.env.npm_config_global &&
+  process.env.INIT_CWD === process.cwd();
 if (!isOwnInstall && !install('npm', 'run', '-s', 'build:web'))
   stop('The web app could not be built; the reason is above.');
