@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -14,11 +14,16 @@ interface IconProps {
 }
 
 /** Decoration: the words beside it carry the meaning. */
-export function Icon({ icon: Shape, size = 22, color = 'accent', strokeWidth = 2 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 22,
+  color = 'accent',
+  strokeWidth = 2,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Shape size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from './theme';
@@ -12,7 +12,7 @@ interface StatusMarkProps {
 }
 
 /** Each status has its own shape, and none is red. */
-export function StatusMark({ status, label }: StatusMarkProps): ReactElement {
+export const StatusMark = memo(function StatusMark({ status, label }: StatusMarkProps): ReactElement {
   const { colors } = useTheme();
   const ring = { cx: 12, cy: 12, r: 11, fill: 'none', strokeWidth: 1.5 };
   const pen = { fill: 'none', strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -42,4 +42,4 @@ export function StatusMark({ status, label }: StatusMarkProps): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { fontOf, MAX_TEXT_SCALE } from './text-size';
 import { useTheme, type ColorName, type TextVariant } from './theme';
 
@@ -13,6 +18,18 @@ interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
   /** For a numeral inside a shape of fixed size. */
   maxScale?: number;
+}
+
+const lettering = new Map<string, TextStyle>();
+
+/** On the web a registered style is a CSS class, which costs far less than seven inline properties on each text. */
+function letteringOf(variant: TextVariant, maxScale?: number): TextStyle {
+  const key = `${variant} ${maxScale}`;
+  const style =
+    lettering.get(key) ??
+    StyleSheet.create({ text: { ...fontOf(variant, maxScale), flexShrink: 1, maxWidth: '100%' } }).text;
+  lettering.set(key, style);
+  return style;
 }
 
 export function Text({
@@ -33,8 +50,8 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[
-        fontOf(variant, maxScale),
-        { color: colors[color ?? (quiet ? 'ink2' : 'ink')], flexShrink: 1, maxWidth: '100%' },
+        letteringOf(variant, maxScale),
+        { color: colors[color ?? (quiet ? 'ink2' : 'ink')] },
         variant === 'timer' && { fontVariant: ['tabular-nums'] },
         strong && { fontWeight: '600' },
         centered && { textAlign: 'center' },

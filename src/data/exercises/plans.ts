@@ -48,12 +48,11 @@ export async function readPlansWhere(
     .where(where)
     .orderBy(asc(programs.startDate), asc(programs.id), asc(exercises.position), asc(exercises.id));
   if (rows.length === 0) return [];
-  const versions = await readVersions(
-    db,
-    rows.map(({ exercise }) => exercise.id),
-    range,
-  );
-  const allPauses = await db.select().from(programPauses).orderBy(asc(programPauses.from));
+  const exerciseIds = rows.map(({ exercise }) => exercise.id);
+  const [versions, allPauses] = await Promise.all([
+    readVersions(db, exerciseIds, range),
+    db.select().from(programPauses).orderBy(asc(programPauses.from)),
+  ]);
 
   return rows.flatMap(({ program, exercise }): ExercisePlan[] => {
     const [first, ...later] = versions

@@ -65,13 +65,8 @@ async function readDosesNamed(db: Db, keys: readonly DoseKey[]): Promise<Schedul
   const dates = keys.map(({ date }) => date);
   const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
   const ids = new Set(keys.map(doseId));
-  const doses = scheduledDoses(
-    await readPlansSince(db, range.from),
-    await readDoseEntries(db, range),
-    range,
-    db.moment,
-  );
-  return doses.filter(({ id }) => ids.has(id));
+  const [plans, entries] = await Promise.all([readPlansSince(db, range.from), readDoseEntries(db, range)]);
+  return scheduledDoses(plans, entries, range, db.moment).filter(({ id }) => ids.has(id));
 }
 
 /**

@@ -12,16 +12,17 @@ interface Filters {
 }
 
 async function readPlans(db: Db, filters: Filters): Promise<MedicationPlan[]> {
-  const rows = await db.select().from(medications).where(filters.medication);
-  if (rows.length === 0) return [];
-  const versions = await db
-    .select(getTableColumns(medicationVersions))
-    // SQLite keeps a cross join's order, and so looks each medication's versions up in their index.
-    .from(medications)
-    .crossJoin(medicationVersions)
-    .where(and(eq(medicationVersions.medicationId, medications.id), filters.version))
-    .orderBy(asc(medicationVersions.startsAt));
-  const interruptions = await db.select().from(medicationInterruptions).where(filters.interruption);
+  const [rows, versions, interruptions] = await Promise.all([
+    db.select().from(medications).where(filters.medication),
+    db
+      .select(getTableColumns(medicationVersions))
+      // SQLite keeps a cross join's order, and so looks each medication's versions up in their index.
+      .from(medications)
+      .crossJoin(medicationVersions)
+      .where(and(eq(medicationVersions.medicationId, medications.id), filters.version))
+      .orderBy(asc(medicationVersions.startsAt)),
+    db.select().from(medicationInterruptions).where(filters.interruption),
+  ]);
 
   return rows
     .sort((a, b) => (searchForm(a.name) + a.id < searchForm(b.name) + b.id ? -1 : 1))

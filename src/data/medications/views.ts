@@ -38,12 +38,11 @@ export interface AsNeededUse extends RecentUse {
   plan: MedicationPlan;
 }
 
-async function readAsNeededUses(db: Db, plans: MedicationPlan[], date: LocalDate): Promise<AsNeededUse[]> {
-  const uses: AsNeededUse[] = [];
-  for (const plan of plans.filter((each) => isAsNeededOn(each, date, db.moment))) {
-    uses.push({ plan, ...(await readRecentUse(db, plan.medication.id)) });
-  }
-  return uses;
+function readAsNeededUses(db: Db, plans: MedicationPlan[], date: LocalDate): Promise<AsNeededUse[]> {
+  const offered = plans.filter((plan) => isAsNeededOn(plan, date, db.moment));
+  return Promise.all(
+    offered.map(async (plan) => ({ plan, ...(await readRecentUse(db, plan.medication.id)) })),
+  );
 }
 
 export interface DoseDay {
@@ -63,16 +62,22 @@ export async function readDoseDay(db: Db, date: LocalDate): Promise<DoseDay> {
   const { moment } = db;
   const isToday = date === moment.today;
   const range = datesListedOn(date);
-  const plans = isToday ? await readCurrentPlans(db) : await readPlansSince(db, range.from);
-  const entries = await readDoseEntries(db, range);
-  const lastZone = isToday ? await lastDoseZone.read(db) : null;
+  const [plans, entries, lastZone] = await Promise.all([
+    isToday ? readCurrentPlans(db) : readPlansSince(db, range.from),
+    readDoseEntries(db, range),
+    isToday ? lastDoseZone.read(db) : null,
+  ]);
+  const [asNeeded, supplies] = await Promise.all([
+    readAsNeededUses(db, plans, date),
+    isToday ? readSupplies(db, plans) : [],
+  ]);
   return {
     moment,
     plans,
     scheduled: dosesListedOn(date, plans, entries, moment),
     unscheduled: unscheduledDoses(plans, entries, { from: date, to: date }),
-    asNeeded: await readAsNeededUses(db, plans, date),
-    lowSupplies: isToday ? (await readSupplies(db, plans)).filter(({ isLow }) => isLow) : [],
+    asNeeded,
+    lowSupplies: supplies.filter(({ isLow }) => isLow),
     zoneChoice: zoneChoice(plans, lastZone, moment),
     lastZone,
   };
@@ -91,15 +96,19 @@ export interface MedicineCabinet {
 export async function readMedicineCabinet(db: Db): Promise<MedicineCabinet> {
   const { moment } = db;
   const range = lastDays(7, moment.today);
-  const plans = await readCurrentPlans(db);
-  const entries = await readDoseEntries(db, range);
+  const [plans, entries] = await Promise.all([readCurrentPlans(db), readDoseEntries(db, range)]);
+  const [week, asNeeded, supplies] = await Promise.all([
+    readDoseTally(db, range, plans),
+    readAsNeededUses(db, plans, moment.today),
+    readSupplies(db, plans),
+  ]);
   return {
     moment,
-    week: await readDoseTally(db, range, plans),
+    week,
     weekDoses: scheduledDoses(plans, entries, range, moment),
     history: doseHistory(plans, entries, range, moment),
-    asNeeded: await readAsNeededUses(db, plans, moment.today),
-    supplies: await readSupplies(db, plans),
+    asNeeded,
+    supplies,
   };
 }
 
