@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { button, card, expect, heading, openTab, startDemo, startFresh, test } from './app';
+import { button, card, expect, heading, openTab, returnAt, startDemo, startFresh, test } from './app';
 import { chooseFile, download } from './files';
 
 test.describe('in New York', () => {
@@ -26,6 +26,22 @@ test.describe('in New York', () => {
     await openTab(page, 'Today');
     await expect(card(page, 'Next appointment')).toContainText('Mon 15 Jun 10:00 London time');
   });
+});
+
+test('a visit booked for the same day gets a reminder that can still ring', async ({ page }) => {
+  await startFresh(page, '2026-03-02 09:00');
+  await openTab(page, 'Records');
+  await button(page, 'Add a record').click();
+  await page.getByLabel('Title').fill('Physio');
+  await page.getByLabel('Time', { exact: true }).fill('10:30');
+  const choices = page.getByRole('radiogroup', { name: 'Reminder' }).getByRole('radio');
+  await expect(choices).toHaveText(['None', '30 minutes before', '1 hour before']);
+  await expect(choices.last()).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Add to calendar')).toBeVisible();
+  await expect(page.getByText('1 hour before')).toBeVisible();
+  await returnAt(page, '2026-03-02 09:45');
+  await expect(page.getByText('1 hour before')).toBeHidden();
 });
 
 test('a changed form is not left without a question, by its button or the browser’s', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { deepEqual } from 'fast-equals';
 import * as v from 'valibot';
-import { addDays, dayNumber, earlierOf, laterOf, LocalDateSchema, type Moment } from '../time';
+import { addDays, DAY_MINUTES, dayNumber, earlierOf, laterOf, LocalDateSchema, type Moment } from '../time';
 import { startOfChangeNow, versionId, withVersion } from './changes';
 import {
   MedicationSchema,
@@ -10,7 +10,7 @@ import {
   type MedicationVersion,
 } from './model';
 import { currentVersion, planTimeAt, versionAt } from './plan';
-import { DAY_MINUTES, dateOfPlanTime, minuteOfPlanTime, planTime, type PlanTime } from './plan-time';
+import { dateOfPlanTime, minuteOfPlanTime, planTime, type PlanTime } from './plan-time';
 import {
   NEW_SCHEDULE,
   regimenOfDraft,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  DAY_MINUTES,
   dayNumber,
   isLocalDate,
   minutesIntoDay,
@@ -12,7 +13,6 @@ import {
 export type PlanTime = string;
 
 const MIDNIGHT: WallTime = '00:00';
-export const DAY_MINUTES = 1440;
 
 export function planTime(date: LocalDate, time: WallTime = MIDNIGHT): PlanTime {
   return `${date} ${time}`;

@@ -1,6 +1,6 @@
-import { dayNumber, minutesIntoDay, weekdayOfDayNumber } from '../time';
+import { DAY_MINUTES, dayNumber, minutesIntoDay, weekdayOfDayNumber } from '../time';
 import type { MedicationPlan, Regimen, Repeat, Slot } from './model';
-import { DAY_MINUTES, minuteOfPlanTime } from './plan-time';
+import { minuteOfPlanTime } from './plan-time';
 
 interface TimedSlot extends Slot {
   /** Minutes into the day. */

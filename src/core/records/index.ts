@@ -1,3 +1,4 @@
 export * from './listing';
 export * from './model';
+export * from './reminder-leads';
 export * from './wording';

@@ -1,6 +1,5 @@
 import { safeFileName } from '../storage';
 import { placeOfZone, wallClockAt, type Formats, type Moment } from '../time';
-import { countOf } from '../wording';
 import type { Attachment, AttachmentType, CareRecord } from './model';
 
 /** "Tomorrow 10:30", or for a record kept in another zone "Tomorrow 10:00 London time". */
@@ -26,13 +25,4 @@ export const EXTENSIONS: Record<AttachmentType, string> = {
 /** Ends in the extension of what the file really is, since Android names HEIC photos `.jpeg`. */
 export function attachmentFileName({ name, mime }: Pick<Attachment, 'name' | 'mime'>): string {
   return safeFileName(name.replace(/\.\w{2,4}$/, ''), EXTENSIONS[mime]);
-}
-
-/** The reminders on offer, in minutes before a record. */
-export const REMINDER_LEADS = [30, 60, 120, 1440, 2880];
-
-/** "2 hours before" */
-export function leadInWords(minutes: number): string {
-  if (minutes % 1440 === 0) return `${countOf(minutes / 1440, 'day')} before`;
-  return `${minutes % 60 === 0 ? countOf(minutes / 60, 'hour') : countOf(minutes, 'minute')} before`;
 }

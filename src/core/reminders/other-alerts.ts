@@ -1,15 +1,7 @@
 import { isOpen, roundsOn } from '../exercises';
 import type { Supply } from '../medications';
-import {
-  addDays,
-  eachDate,
-  instantAt,
-  MINUTE_MS,
-  placeOfZone,
-  wallClockAt,
-  type LocalDate,
-  type Zone,
-} from '../time';
+import { reminderAt } from '../records';
+import { addDays, eachDate, instantAt, placeOfZone, wallClockAt, type LocalDate, type Zone } from '../time';
 import { countOf, joinDetails, listInWords } from '../wording';
 import { oneOff, type OneOffAlert } from './alert';
 import { reminderDates, type PlanningInput } from './facts';
@@ -91,7 +83,7 @@ export function appointmentAlerts({
   formats,
 }: PlanningInput): OneOffAlert[] {
   return appointments.map(({ id, title, place, at, zone, reminderMin }) => {
-    const ringAt = at - reminderMin * MINUTE_MS;
+    const ringAt = reminderAt(at, reminderMin);
     const { date, time } = wallClockAt(at, zone);
     const isElsewhere = time !== wallClockAt(at, moment.zone).time;
     const day = formats.relativeDay(date, wallClockAt(ringAt, zone).date);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MINUTE_MS, WallTimeSchema } from '../time';
+import { DAY_MINUTES, MINUTE_MS, WallTimeSchema } from '../time';
 
 export const SNOOZE_MINUTES = 15;
 export const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
@@ -22,5 +22,5 @@ export const DEFAULT_REMINDER_PREFERENCES: ReminderPreferences = {
   followUpMinutes: null,
   checkInTime: null,
   supplyOn: true,
-  appointmentLeadMin: 1440,
+  appointmentLeadMin: DAY_MINUTES,
 };

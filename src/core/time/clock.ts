@@ -23,7 +23,7 @@ export interface Moment {
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 
 const DAY_AND_TIME: Intl.DateTimeFormatOptions = {
   day: 'numeric',

@@ -5,18 +5,20 @@ import * as v from 'valibot';
 import {
   CareRecordSchema,
   leadInWords,
-  REMINDER_LEADS,
+  leadsStillAhead,
+  leadThatRings,
   RECORD_KIND_NAMES,
   RECORD_KINDS,
   RECORD_NOTES_LIMIT,
 } from '@/core/records';
+import { instantAt, isLocalDate } from '@/core/time';
 import { attach, type StoredFile } from '@/data/attachments';
 import { readRecord, saveRecord } from '@/data/records';
 import { reminderPreferences } from '@/data/reminders';
 import type { Db } from '@/data/store';
 import { editedValues } from '@/state/edited-values';
 import { useLeaveGuard } from '@/state/leave-guard';
-import { useToday } from '@/state/moment';
+import { useMoment } from '@/state/moment';
 import { useRead } from '@/state/read';
 import { useNavigator, type ScreenProps } from '@/state/routes';
 import { useSave } from '@/state/save';
@@ -37,10 +39,7 @@ const FormSchema = v.omit(CareRecordSchema, ['id', 'at']);
 type FormValues = v.InferOutput<typeof FormSchema>;
 
 const KINDS = RECORD_KINDS.map((kind) => ({ value: kind, label: RECORD_KIND_NAMES[kind].one }));
-const LEADS = [
-  { value: null, label: 'None' },
-  ...REMINDER_LEADS.map((minutes) => ({ value: minutes, label: leadInWords(minutes) })),
-];
+const NO_REMINDER = { value: null, label: 'None' };
 
 async function readStartingValues(
   db: Db,
@@ -71,13 +70,16 @@ export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactEle
 function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactElement {
   const navigator = useNavigator();
   const save = useSave();
-  const today = useToday();
+  const { now } = useMoment();
   const { control, handleSubmit, formState } = useForm<FormValues>({
     defaultValues: values,
     resolver: valibotResolver(FormSchema),
   });
   const { dirtyFields } = formState;
-  const [date, time] = useWatch({ control, name: ['date', 'time'] });
+  const [date, time, zone, wantedLead] = useWatch({ control, name: ['date', 'time', 'zone', 'reminderMin'] });
+  const startsAt = time && isLocalDate(date) ? instantAt(date, time, zone) : now;
+  const leads = leadsStillAhead(startsAt, now).map((value) => ({ value, label: leadInWords(value) }));
+  const lead = leadThatRings(wantedLead, startsAt, now);
   const [newFiles, setNewFiles] = useState<StoredFile[]>([]);
   const leave = useLeaveGuard(formState.isDirty || newFiles.length > 0);
   const without = (file: StoredFile): StoredFile[] => newFiles.filter((other) => other.hash !== file.hash);
@@ -87,7 +89,11 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
       async (tx) => {
         const recordId = id ?? tx.newId();
         const stored = await readRecord(tx, recordId);
-        await saveRecord(tx, { ...entered, ...stored, ...editedValues(entered, dirtyFields), id: recordId });
+        const edited = {
+          ...editedValues(entered, dirtyFields),
+          ...(lead !== wantedLead && { reminderMin: lead }),
+        };
+        await saveRecord(tx, { ...entered, ...stored, ...edited, id: recordId });
         for (const file of newFiles) await attach(tx, recordId, file);
         return recordId;
       },
@@ -128,11 +134,13 @@ function RecordForm({ id, values }: { id?: string; values: FormValues }): ReactE
         {time && (
           <Controller control={control} name="zone" render={(state) => <ZoneField {...bound(state)} />} />
         )}
-        {time && date >= today && (
+        {leads.length > 0 && (
           <Controller
             control={control}
             name="reminderMin"
-            render={(state) => <Chips label="Reminder" options={LEADS} {...bound(state)} />}
+            render={(state) => (
+              <Chips label="Reminder" options={[NO_REMINDER, ...leads]} {...bound(state)} value={lead} />
+            )}
           />
         )}
       </Card>

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { isUpcoming, leadInWords, RECORD_KIND_NAMES, whenInWords } from '@/core/records';
+import { isUpcoming, leadInWords, RECORD_KIND_NAMES, reminderAt, whenInWords } from '@/core/records';
 import { calendarFile } from '@/core/records/calendar-file';
 import { deleteRecord, readRecord } from '@/data/records';
 import { records } from '@/data/schema';
@@ -47,7 +47,7 @@ export function RecordScreen({ navigation, route }: ScreenProps<'Record'>): Reac
       <Card list title={record.title}>
         <ListRow icon={Clock} title={whenInWords(record, moment, formats)} />
         {record.place && <ListRow icon={MapPin} title={record.place} />}
-        {isAhead && record.reminderMin !== null && (
+        {record.reminderMin !== null && reminderAt(record.at, record.reminderMin) > moment.now && (
           <ListRow icon={Bell} title={leadInWords(record.reminderMin)} />
         )}
       </Card>

@@ -1,5 +1,5 @@
 import { amountOf, type NamedRound } from '@/core/exercises';
-import { wallTimeOfMinutes } from '@/core/time';
+import { DAY_MINUTES, wallTimeOfMinutes } from '@/core/time';
 import { capitalised } from '@/core/wording';
 import type { Facts } from '../facts';
 import { WEEKDAY_RULES } from './days';
@@ -33,7 +33,7 @@ function partsOfDay({ tokens, before, after }: Match): Facts | null {
 
 function timesOfDay({ tokens }: Match): Facts | null {
   const minutes = [...new Set(tokens.flatMap(({ values }) => values))].sort((a, b) => a - b);
-  if (minutes.some((minute) => minute >= 1440 || !Number.isInteger(minute))) return null;
+  if (minutes.some((minute) => minute >= DAY_MINUTES || !Number.isInteger(minute))) return null;
   const rounds = minutes.map((minute): NamedRound => ({ name: null, time: wallTimeOfMinutes(minute) }));
   const [first, last] = rounds;
   if (!tokens.some(({ key }) => /^(-|to|until|between)$/.test(key))) return { namedRounds: rounds };
