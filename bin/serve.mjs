@@ -36,6 +36,8 @@ function serve(port) {
   if (!/^\d+$/.test(port) || +port < 1 || +port > 65535)
     stop(`The port must be a number from 1 to 65535, not "${port}".`);
   const files = sirv(fileURLToPath(new URL('../dist/web', import.meta.url)), {
+    // Looks each file up afresh. Otherwise a rebuild would end the server at the next request.
+    dev: true,
     single: true,
     ignores: false,
     etag: true,
