@@ -139,16 +139,21 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     };
   }, [setAnnouncement, setToast]);
 
-  const state: FeedbackState = {
-    toast,
-    problem,
-    announcement,
-    question: questions[0] ?? null,
-    frontOutlet: outlets.find(({ kind }) => kind === 'sheet') ?? outlets[0],
-    dismiss: (notice) => (notice === 'toast' ? setToast : setProblem)(null),
-  };
-
-  const isInSheet = state.frontOutlet?.kind === 'sheet';
+  const frontOutlet = outlets.find(({ kind }) => kind === 'sheet') ?? outlets[0];
+  const isInSheet = frontOutlet?.kind === 'sheet';
+  // Only a sheet needs it, so that announcing a logged dose renders no screen again.
+  const sheetAnnouncement = isInSheet ? announcement : null;
+  const state = useMemo(
+    (): FeedbackState => ({
+      toast,
+      problem,
+      announcement: sheetAnnouncement,
+      question: questions[0] ?? null,
+      frontOutlet,
+      dismiss: (notice) => (notice === 'toast' ? setToast : setProblem)(null),
+    }),
+    [toast, problem, sheetAnnouncement, questions, frontOutlet, setToast],
+  );
 
   return (
     <FeedbackContext value={feedback}>

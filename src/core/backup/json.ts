@@ -100,13 +100,13 @@ async function parseInPieces(bytes: Uint8Array, onProgress?: OnProgress): Promis
   parser.onValue = ({ value }) => (parsed = value);
   const isOurs = new TextDecoder().decode(bytes.subarray(0, 200)).includes(BACKUP_FORMAT);
   for (let start = 0; start < bytes.length; start += PARSED_AT_ONCE) {
+    onProgress?.(start / bytes.length);
+    await breathe();
     try {
       parser.write(bytes.subarray(start, start + PARSED_AT_ONCE));
     } catch (cause) {
       throw new Refusal(isOurs ? ALTERED : NOT_A_BACKUP, { cause });
     }
-    onProgress?.(start / bytes.length);
-    await breathe();
   }
   if (parsed === undefined)
     throw new Refusal(isOurs ? 'This file is cut off before its end. Copy it again.' : NOT_A_BACKUP);
