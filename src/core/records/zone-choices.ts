@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-import { ZoneSchema, type Zone } from '../time';
+import { isKnownZone, type Zone } from '../time';
 import { searchForm } from '../wording';
 
 /** Hermes cannot list its time zones, so these large cities stand for them. */
@@ -24,5 +23,5 @@ export function findZones(query: string, limit: number): Zone[] {
   const typed = query.trim().replaceAll(' ', '_');
   const listed = ZONES.filter((zone) => searchForm(zone).includes(searchForm(typed))).slice(0, limit);
   const candidates = listed.length === 0 && typed.includes('/') ? [typed] : listed;
-  return candidates.filter((zone) => v.is(ZoneSchema, zone));
+  return candidates.filter(isKnownZone);
 }

@@ -36,12 +36,25 @@ const DAY_AND_TIME: Intl.DateTimeFormatOptions = {
 const zoneClocks = new Map<Zone, Intl.DateTimeFormat>();
 const offsetsAtUtcMidnight = new Map<Zone, Map<number, number>>();
 
+const clockIn = (timeZone: Zone | undefined): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat('en-US', { ...DAY_AND_TIME, timeZone });
+
+function knownClockIn(zone: Zone): Intl.DateTimeFormat | null {
+  try {
+    return clockIn(zone);
+  } catch {
+    return null;
+  }
+}
+
+export const isKnownZone = (name: string): boolean => knownClockIn(name) !== null;
+
 /**
  * Reads the zone's clock from digits alone. Date libraries use `formatToParts`, which mislabels the parts on iOS as
  * soon as one is empty or has two words. iOS may also keep to its owner's 12-hour setting.
  */
 function lookUpOffset(instant: Instant, zone: Zone): number {
-  const clock = zoneClocks.get(zone) ?? new Intl.DateTimeFormat('en-US', { ...DAY_AND_TIME, timeZone: zone });
+  const clock = zoneClocks.get(zone) ?? knownClockIn(zone) ?? clockIn(undefined);
   zoneClocks.set(zone, clock);
   const utc = new Date(instant);
   const shown = clock.format(utc);
@@ -107,18 +120,16 @@ export function hasPassed({ now, zone }: Moment, clock: Clock): boolean {
   return Math.floor(now / MINUTE_MS) !== Math.floor(clock.now() / MINUTE_MS) || zone !== clock.zone();
 }
 
-function isZone(name: string): boolean {
-  try {
-    offsetAtUtcMidnight(0, name);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const InstantSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(32_503_680_000_000));
 export const WallTimeSchema = v.pipe(
   v.string('Choose a time.'),
   v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a real time.'),
 );
-export const ZoneSchema = v.pipe(v.string(), v.check(isZone, 'This time zone is not known.'));
+/**
+ * Zones get added and renamed, so another device may write one that this device doesn't know. Refusing it would hide
+ * a dose that was taken, so it is kept, and read on this device's own clock.
+ */
+export const ZoneSchema = v.pipe(
+  v.string(),
+  v.regex(/^[\w+:/-]{1,64}$/, 'This is not the name of a time zone.'),
+);

@@ -2,6 +2,8 @@ import { MARCH, secondDevice, taking, timesAt } from '@test/medicine-device';
 import { sendChanges } from '@test/services';
 import { at } from '@test/time';
 import { doseDraftOf, timeSinceInWords } from '@/core/medications';
+import { wallClockAt } from '@/core/time';
+import { doseEntries } from '../schema';
 import { logAsNeededDose, readDoseNotes, requirePlan, saveDose } from '.';
 
 describe('answering', () => {
@@ -24,6 +26,20 @@ describe('answering', () => {
     await app.answer('2026-03-03');
     await app.answer('2026-03-02', 'taken', '7');
     expect(await app.entries()).toEqual([]);
+  });
+
+  test('a dose taken in a zone that this device has never heard of is still taken', async () => {
+    const phone = await taking();
+    const older = await secondDevice(phone);
+    phone.clock.set('2026-03-02 08:05');
+    await phone.answer('2026-03-02');
+    const [entry] = await phone.entries();
+    await phone.store.write((tx) => tx.put(doseEntries, { ...entry, zone: 'Europe/Renamed' }));
+    await sendChanges(phone.store, older.store);
+
+    expect(await older.today()).toEqual(['08:00 250 mg taken']);
+    const takenAt = new Date(entry.takenAt);
+    expect(wallClockAt(entry.takenAt, 'Europe/Renamed').time).toBe(takenAt.toTimeString().slice(0, 5));
   });
 
   test.each([true, false])(
