@@ -11,8 +11,8 @@ export function PermissionsStep({ onBack }: { onBack(): void }): ReactElement {
   const save = useSave();
   return (
     <Screen
-      title="Reminders and health data"
-      subtitle="Optional. You can change these in Settings."
+      title="Before you start"
+      subtitle="All optional, and in Settings too"
       onBack={onBack}
       footer={<Button label="Go to Today" onPress={() => save((tx) => onboarded.write(tx, true))} />}
     >

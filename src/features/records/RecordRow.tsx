@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { isUpcoming, whenInWords, type CareRecord } from '@/core/records';
-import { joinDetails } from '@/core/wording';
+import { joinDetails, joinLines } from '@/core/wording';
 import { useMoment } from '@/state/moment';
 import { useNavigator } from '@/state/routes';
 import { useFormats } from '@/ui/formats';
@@ -21,9 +21,11 @@ export function RecordRow({ record, extra, withoutTime }: RecordRowProps): React
     <ListRow
       leading={<DateBadge date={record.date} upcoming={isUpcoming(record, moment)} />}
       title={record.title}
-      detail={joinDetails(
-        whenInWords(withoutTime ? { ...record, time: null } : record, moment, formats),
-        record.place,
+      detail={joinLines(
+        joinDetails(
+          whenInWords(withoutTime ? { ...record, time: null } : record, moment, formats),
+          record.place,
+        ),
         extra,
       )}
       onPress={() => navigator.navigate('Record', { id: record.id })}

@@ -35,12 +35,12 @@ import { VersionHistory } from './VersionHistory';
 
 function answersText({ painDuring, reasons, pausedDays }: ExerciseFigures, formats: Formats): string {
   const given = SESSION_REASONS.map((reason) =>
-    reasons[reason] ? `${REASON_WORDS[reason].toLowerCase()} ${reasons[reason]}` : null,
+    reasons[reason] ? `${REASON_WORDS[reason].toLowerCase()} (${reasons[reason]})` : null,
   );
   return joinLines(
     painDuring &&
       `Pain during: mean ${formats.number(painDuring.mean, 1)}, peak ${painDuring.peak} (${countOf(painDuring.ratings, 'rating')})`,
-    given.some(Boolean) ? `Reasons: ${joinDetails(...given)}` : null,
+    given.some(Boolean) ? `Skipped or stopped short: ${joinDetails(...given)}` : null,
     pausedDays > 0 ? `${countOf(pausedDays, 'day')} paused` : null,
   );
 }
