@@ -68,6 +68,17 @@ test.each([
   expect(readHandout(text).unread).toEqual([line]);
 });
 
+test.each([
+  ['Bridges 3x10 daily. Talk Monday!', 'Daily'],
+  ['Bridges 3x10 every other day, see u thurs', 'Every other day'],
+  ['Bridges 3x10. Let me know how it goes on Friday.', '?'],
+  ['Bridges 3x10 slowly on Friday', 'Fri'],
+  ['Bridges 3x10. Do them on Fridays.', 'Fri'],
+  ['Exercises for Friday:\nBridges 3x10', 'Fri'],
+])('a day that is only a date sets no schedule: %j', (text, schedule) => {
+  expect(summaries(text)).toEqual([`Bridges | 3 × 10 | ${schedule}`]);
+});
+
 test('20,000 characters are read, and one more is refused', () => {
   const text = 'Squats 3x10 2x daily\n'.repeat(1000).slice(0, 20_000);
   expect(readHandout(text).exercises).toHaveLength(953);

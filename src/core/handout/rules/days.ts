@@ -25,6 +25,14 @@ function daysNamed({ tokens }: Match): Weekday[] {
   );
 }
 
+/** One day that follows words and no dose is a date: "see u thurs", "let me know on Friday". */
+function isDate({ tokens, lead, trail: [next] }: Match): boolean {
+  const repeats = tokens.some(({ key }) => /^(every|each)$|days$/.test(key));
+  const leadsToDose = next !== undefined && (next.values.length > 0 || /^[:-]$/.test(next.key));
+  const nearest = lead.find(({ kind }) => kind !== 'word');
+  return !repeats && !leadsToDose && lead[0]?.kind === 'word' && !nearest?.values.length;
+}
+
 function weekdays(match: Match): Facts | null {
   const { tokens, trail } = match;
   const named = daysNamed(match);
@@ -34,7 +42,7 @@ function weekdays(match: Match): Facts | null {
     // "Sat on a chair" and "Prone T" name no day.
     const isInFull = tokens.some(({ key }) => /days?$/.test(key));
     const standsAlone = tokens.some(({ key }) => key.length > 2) && trail[0]?.kind !== 'word';
-    return isInFull || standsAlone ? { weekdays: named } : null;
+    return (isInFull || standsAlone) && !isDate(match) ? { weekdays: named } : null;
   }
   const isShapeOfArms = tokens.some(({ key }) => /^[tw]$/.test(key)) && named.join() === '2,3';
   const hasPronoun = named.length === 2 && tokens.some(({ text }) => text === 'we');
