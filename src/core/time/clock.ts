@@ -120,7 +120,13 @@ export function hasPassed({ now, zone }: Moment, clock: Clock): boolean {
   return Math.floor(now / MINUTE_MS) !== Math.floor(clock.now() / MINUTE_MS) || zone !== clock.zone();
 }
 
-export const InstantSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(32_503_680_000_000));
+/** Any time of any date that can be entered, in any zone. */
+export const InstantSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(Date.UTC(1899, 11, 31)),
+  v.maxValue(Date.UTC(3000, 0, 2)),
+);
 export const WallTimeSchema = v.pipe(
   v.string('Choose a time.'),
   v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a real time.'),
