@@ -43,3 +43,12 @@ test('a rating moves to a free day, but never over another rating', async () => 
   await goal.log('2026-03-10', 5, later);
   expect(await goal.values()).toEqual(['2026-03-08 3', '2026-03-10 5']);
 });
+
+test('editing a reading that was deleted meanwhile says so', async () => {
+  const bend = await following('measurement');
+  const { undo } = await bend.log('2026-03-09', 80);
+  const [{ id }] = (await bend.read()).readings;
+  await undo();
+  await expect(bend.log('2026-03-09', 85, id)).rejects.toThrow('has since been deleted');
+  expect(await bend.values()).toEqual([]);
+});

@@ -16,6 +16,8 @@ export function fieldsToSave(row: FoldedRow, patch: Fields, rules: RowRules): Fi
   for (const field in rules.fields) {
     const given = patch[field];
     if (given === undefined && (row.live || !rules.required.includes(field))) continue;
+    if (given === undefined && row.sources.deleted?.fields.deleted === true)
+      throw new Refusal('This entry has since been deleted. Add it again as a new one.');
     const value = checkedValue(field, given, rules);
     if (!deepEqual(value, row.values[field] ?? null) || (!row.live && value !== null)) fields[field] = value;
   }
