@@ -168,3 +168,15 @@ test('a sheet rises as it opens, unless motion is reduced', async ({ page }) => 
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   expect(await hasMoved()).toBe(true);
 });
+
+test('closing a sheet gives the focus back without scrolling the page', async ({ page }) => {
+  await startDemo(page);
+  const opener = button(page, /^Step-downs/);
+  await opener.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  const scroller = page.getByRole('main').locator('> *').first();
+  await scroller.evaluate((element) => (element.scrollTop = 0));
+  await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+  expect(await scroller.evaluate((element) => element.scrollTop)).toBe(0);
+});

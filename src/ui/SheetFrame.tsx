@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
@@ -12,7 +12,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { holdFocus, rememberFocus } from '@/platform/focus';
+import { dropFocusOutside, holdFocus, rememberFocus } from '@/platform/focus';
 import { useSteadyPress } from './double-tap';
 import { PlacementContext } from './placement';
 import { useReducedMotion } from './reduced-motion';
@@ -67,6 +67,7 @@ export function SheetFrame({
   const panel = useRef<HostInstance>(null);
   // Read before a field in the sheet can take the focus.
   const [returnFocus] = useState(rememberFocus);
+  useLayoutEffect(() => dropFocusOutside(panel.current), []);
   useEffect(() => returnFocus, [returnFocus]);
   useEffect(() => holdFocus(panel.current), []);
 

@@ -12,6 +12,9 @@ export function rememberFocus(): () => void {
   return () => {};
 }
 
+/** Takes the focus off the control that opened a sheet. */
+export function dropFocusOutside(_sheet: unknown): void {}
+
 /** Lets an arrow key move among the radio buttons or tabs of a group. Says whether it did. */
 export function moveFocusInGroup(_key: string): boolean {
   return false;

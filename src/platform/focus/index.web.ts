@@ -49,6 +49,12 @@ export function rememberFocus(): () => void {
   };
 }
 
+// Otherwise the browser's Modal notes that control too, and scrolls to it a moment after closing, under the next tap.
+export function dropFocusOutside(sheet: unknown): void {
+  const active = document.activeElement;
+  if (sheet instanceof HTMLElement && active instanceof HTMLElement && !sheet.contains(active)) active.blur();
+}
+
 const ARROWS: Record<string, number> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
 
 // An arrow chooses nothing, because choosing a pain score saves it.
