@@ -85,6 +85,8 @@ test.each([
   ['Squats 3x12 M/W/F', 'Squats | 3 × 12 | Mon, Wed, Fri'],
   ['Squats 3x12 M W F', 'Squats | 3 × 12 | Mon, Wed, Fri'],
   ['Squats 3x12 M, Th', 'Squats | 3 × 12 | Mon, Thu'],
+  ['Squats 3x10 and ice 10 min twice a day', 'Squats | 3 × 10 | ?'],
+  ['Log rolls daily', 'Log rolls |  | Daily'],
   ['Ice skaters 3x12 twice a week', 'Ice skaters | 3 × 12 | Twice a week'],
   ['Monday: squats 3x10\nFriday: squats 3x10', 'Squats | 3 × 10 | Mon, Fri'],
   ['Diagnosis: right ACL repair\nHeel slides 3 x 20 3/day', 'Heel slides | 3 × 20 | 3 times a day'],
@@ -112,4 +114,35 @@ test('"for a week, then" gives two spans of weeks', () => {
     { facts: { weeks: { first: 1, last: 1 }, reps: { min: 10 }, timesPerDay: { min: 2 } } },
     { facts: { weeks: { first: 2, last: null }, reps: { min: 10 }, timesPerDay: { min: 1 } } },
   ]);
+});
+
+describe.each(['\n', '. ', ', ', ' and '])('after %j', (joint) => {
+  test.each([
+    'log your pain every day',
+    'please check the wound twice a day',
+    'keep a diary daily',
+    'record your steps each evening',
+    'come to class on Tuesdays',
+    'moisturise your scar twice a day',
+    'drink water 6 times a day',
+    'take paracetamol 4 times a day',
+    'email me every Friday',
+  ])('%j is shown whole, and schedules no exercise', (remark) => {
+    const text = `Bridges 3x10${joint}${remark}`;
+    expect(summaries(text)).toEqual(['Bridges | 3 × 10 | ?']);
+    expect(readHandout(text).unread).toEqual([remark]);
+  });
+});
+
+test.each([
+  'Bridges 3x10 and do this twice a day',
+  'Bridges 3x10. Do it twice a day and note it in your diary',
+  'Bridges 3x10, twice a day and tick the chart',
+  'Please note these should be done twice a day\nBridges 3x10',
+  'Bridges 3x10, against the wall twice a day',
+  'Bridges 3x10, facing the mirror twice a day',
+  'Bridges 3x10, check your form in a mirror, twice a day',
+  'Bridges 3x10 twice a day and log your pain every evening',
+])('%j keeps the frequency that is its own', (text) => {
+  expect(summaries(text)).toEqual(['Bridges | 3 × 10 | Twice a day']);
 });

@@ -150,6 +150,11 @@ export const OTHER_CARE =
   wordSet(`ice icing heat hot cold wear apply elevate elevation sling brace boot splint
   crutches tens sleep drink eat compression stockings dressing wound tape shower`);
 
+/** Each opens a task that has a frequency of its own: "log your pain every day". */
+export const CHORE_VERBS = wordSet(`log record write rate score weigh measure check inspect monitor fill
+  email text message ring call phone attend clean wash`);
+export const CHORE_TOPICS = wordSet('diary journal chart questionnaire class wound dressing temperature');
+
 /** An exercise with one of these in its name is held still, so its time is a hold. */
 export const HELD_STILL =
   wordSet(`stretch stretches plank planks hold sit sits balance stand stands stance standing

@@ -19,14 +19,15 @@ const JOINING_WORD = /^(and|then|plus|also|but|followed)$/;
 const REACH = 24;
 
 /** "Clams 2x10 and side plank 30 s" is two exercises; "wrist flexion and extension x10" is one. */
-function joinsTwo(left: Piece[], right: Piece[]): boolean {
+function joinsTwo(left: Piece[], right: Piece[], line: string): boolean {
   const next = right.findIndex(
     ({ key }, index) => index > 1 && JOINING_WORD.test(key) && hasAmount(factsIn(right.slice(0, index))),
   );
   const following = next < 0 ? right : right.slice(0, next);
   const [before, after] = [subjectOf(left), subjectOf(following)];
   const facts = factsIn(following);
-  if (after.change) return true;
+  if (after.change || (hasFrequency(facts) && hasAmount(factsIn(left)) && asideOf(following, after, line)))
+    return true;
   if (
     hasAmount(factsIn(left)) &&
     hasAmount(facts) &&
@@ -107,7 +108,8 @@ export function clausesOf(sentence: Piece[], line: string): Clause[] {
       const clauseEnd = ahead.findIndex(({ role }) => role === 'break');
       const isJoint = piece.role === 'word' && JOINING_WORD.test(piece.key);
       const cut = isJoint ? null : startOfNextDose(open, piece);
-      if (isJoint && joinsTwo(open, ahead.slice(1, clauseEnd < 0 ? REACH : clauseEnd))) return close('and');
+      if (isJoint && joinsTwo(open, ahead.slice(1, clauseEnd < 0 ? REACH : clauseEnd), line))
+        return close('and');
       if (cut !== null) close('and', open.splice(cut));
     }
     open.push(piece);
