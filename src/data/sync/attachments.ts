@@ -1,11 +1,11 @@
-import { asc, eq } from 'drizzle-orm';
-import { foldRow } from '@/core/changes';
+import { and, asc, eq, not, notInArray } from 'drizzle-orm';
+import { foldRow, type Change } from '@/core/changes';
 import { ATTACHMENT_FOLDER, attachmentPath } from '@/core/records';
 import type { Unread } from '@/core/sync/activity';
 import { fileNames, isListedWhole, type Sizes } from '@/core/sync/folder';
 import type { Bytes } from '@/core/sync/transport';
-import { attachments, changes } from '../schema';
-import { readHistories, type Db } from '../store';
+import { attachments, changes, exercises, records } from '../schema';
+import { isAmong, readHistories, type Db } from '../store';
 import { forgetFiles } from './ledger';
 import { noteDamaged, upload, type Run } from './run';
 
@@ -29,7 +29,31 @@ async function send(run: Run, hash: string): Promise<void> {
 }
 
 /** Only a recorded delete counts. A row may also be missing because it is late, or from a newer version. */
-async function readDeletedHashes(db: Db): Promise<string[]> {
+function isDeleted(history: readonly Change[]): boolean {
+  const { sources } = foldRow(history, { fields: {}, required: [], together: [], keepRivals: [] });
+  return sources.deleted?.fields.deleted === true;
+}
+
+/** Deleted by a device that had not seen all their files. Those rows stay, since the owner may come back. */
+async function readDeletedOwners(db: Db): Promise<string[]> {
+  const missing = await db
+    .selectDistinct({ id: attachments.ownerId })
+    .from(attachments)
+    .where(
+      and(
+        notInArray(attachments.ownerId, db.select({ id: records.id }).from(records)),
+        notInArray(attachments.ownerId, db.select({ id: exercises.id }).from(exercises)),
+      ),
+    );
+  const ids = missing.map(({ id }) => id);
+  const histories = [
+    ...(await readHistories(db, 'records', ids)),
+    ...(await readHistories(db, 'exercises', ids)),
+  ];
+  return histories.filter(([, history]) => isDeleted(history)).map(([id]) => id);
+}
+
+async function readDeletedHashes(db: Db, deletedOwners: readonly unknown[]): Promise<string[]> {
   const rows = await db
     .selectDistinct({ id: changes.rowId })
     .from(changes)
@@ -42,19 +66,21 @@ async function readDeletedHashes(db: Db): Promise<string[]> {
   const deleted = new Set<unknown>();
   const kept = new Set<unknown>();
   for (const history of histories.values()) {
-    const { sources } = foldRow(history, { fields: {}, required: [], together: [], keepRivals: [] });
-    for (const { fields } of history) (sources.deleted?.fields.deleted ? deleted : kept).add(fields.hash);
+    const isGone = isDeleted(history) || history.some(({ fields }) => deletedOwners.includes(fields.ownerId));
+    for (const { fields } of history) (isGone ? deleted : kept).add(fields.hash);
   }
   return [...deleted].filter((hash): hash is string => typeof hash === 'string' && !kept.has(hash));
 }
 
 /** Fetches the attachments that this device lacks, sends those that the folder lacks, and removes deleted ones. */
 export async function syncAttachments(run: Run, sizes: Sizes): Promise<Unread[]> {
+  const deletedOwners = await run.store.read(readDeletedOwners);
   // Smallest first, so that a file which the server won't take holds up as few as possible.
   const wanted = await run.store.read((db) =>
     db
       .selectDistinct({ hash: attachments.hash, bytes: attachments.bytes })
       .from(attachments)
+      .where(not(isAmong(attachments.ownerId, deletedOwners)))
       .orderBy(asc(attachments.bytes)),
   );
   const here = new Set(await run.files.list(ATTACHMENT_FOLDER));
@@ -65,7 +91,8 @@ export async function syncAttachments(run: Run, sizes: Sizes): Promise<Unread[]>
   }));
 
   if (sizes.size > files.filter((file) => file.isThere).length) {
-    const deleted = (await run.store.read(readDeletedHashes)).map((hash) => nameOf(run, hash));
+    const hashes = await run.store.read((db) => readDeletedHashes(db, deletedOwners));
+    const deleted = hashes.map((hash) => nameOf(run, hash));
     for (const name of deleted) if (sizes.has(name)) await run.transport.remove(name);
   }
 

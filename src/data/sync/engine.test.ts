@@ -7,6 +7,7 @@ import { connectedDevice, CREDENTIALS, syncingDevice, type Device } from '@test/
 import { attach, removeUnusedFiles, storeFile } from '../attachments';
 import { seedDemo } from '../demo';
 import { deleteExercise, deleteProgram } from '../exercises';
+import { deleteRecord } from '../records';
 import { attachments, checkIns, exercises, questions, records } from '../schema';
 import { readRivals } from '../store';
 import { checkServer, acceptFolder, stopSyncing } from './choices';
@@ -166,6 +167,24 @@ test('the photo of a deleted exercise or program leaves the folder, and each dev
   expect(await copies()).toEqual([1, 1, 1]);
   await a.store.write((tx) => deleteProgram(tx, second.programId));
   expect(await copies()).toEqual([0, 0, 0]);
+});
+
+test('a file attached while its record is deleted elsewhere leaves the folder, and returns with the record', async () => {
+  const { cloud, a, b } = await pair('webdav');
+  await seedDemo(a.store);
+  for (const device of [a, b]) await device.sync();
+  const path = await b.attach('MRI', 'demo-mri');
+  await b.sync();
+  expect(cloud.namesLike('attachment')).toHaveLength(1);
+
+  const { undo } = await a.store.write((tx) => deleteRecord(tx, 'demo-mri'));
+  for (const device of [a, b]) await device.sync();
+  expect(cloud.namesLike('attachment')).toEqual([]);
+  expect(await a.files.list('attachments')).toEqual([]);
+
+  await undo();
+  for (const device of [a, b, a]) await device.sync();
+  expect(await a.files.read(path)).toEqual(await b.files.read(path));
 });
 
 test('a long history travels in batches, with progress', async () => {
