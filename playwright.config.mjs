@@ -1,9 +1,22 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/setup/programs.mjs';
+import { findChromium, findLightestChromium } from './scripts/setup/programs.mjs';
 
 const port = process.env.PORT ?? '8638';
 const baseURL = `http://127.0.0.1:${port}`;
+const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    // Hinted text has other widths than a phone's.
+    '--font-render-hinting=none',
+  ],
+};
+// The headless shell installs no app, shows no PDF and does not lead its process group.
+const NEEDS_WHOLE_BROWSER = ['installed-app.spec.ts', '08-attachments.spec.ts', 'killed.spec.ts'];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,16 +38,16 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-      ],
-    },
+    launchOptions,
   },
+  projects: [
+    {
+      name: 'pages',
+      testIgnore: NEEDS_WHOLE_BROWSER,
+      use: { launchOptions: { ...launchOptions, executablePath: findLightestChromium() } },
+    },
+    { name: 'whole browser', testMatch: NEEDS_WHOLE_BROWSER },
+  ],
   webServer: {
     command: `tsx scripts/build-web.ts && node bin/serve.mjs --port ${port}`,
     url: baseURL,

@@ -24,6 +24,11 @@ export function findChromium() {
   );
 }
 
+/** The whole browser builds a toolbar for each test's window, even when headless. Its headless shell has none. */
+export function findLightestChromium() {
+  return process.env.CHROMIUM ?? findProgram('chromium-headless-shell') ?? findChromium();
+}
+
 /** Runs an installer. Its output goes to stderr, which leaves stdout to the command that was asked for. */
 export function install(command, ...args) {
   console.error(`> ${command} ${args.join(' ')}`);

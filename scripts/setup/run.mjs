@@ -44,6 +44,8 @@ function ensureBrowserTools() {
       `Install ${missing.join(' and ')}, then try again. On Debian: sudo apt-get install ${missing.join(' ')}\nOn macOS: brew install poppler, and Google Chrome. CHROMIUM may name any Chromium-based browser.`,
     );
   }
+  if (missing.length > 0 && !fromDebian('chromium-headless-shell'))
+    console.error('Without chromium-headless-shell, the browser tests take longer.');
   if (!findProgram('rclone') && !fromCondaForge('rclone', 'rclone') && !fromDebian('rclone')) {
     stop(
       'The sync tests use rclone as their WebDAV server. Install it from https://rclone.org and try again.',

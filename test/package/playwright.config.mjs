@@ -9,5 +9,6 @@ export default defineConfig({
   workers: 1,
   timeout: 900_000,
   use: { ...app.use, serviceWorkers: 'allow' },
+  projects: undefined,
   webServer: undefined,
 });
