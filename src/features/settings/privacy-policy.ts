@@ -39,7 +39,7 @@ export const PRIVACY_POLICY: { heading: string; points: string[] }[] = [
     heading: 'After you delete one entry',
     points: [
       'It is in no screen, report, export or backup made afterwards. Backups note only that something with its id was deleted, and an id may hold a date.',
-      'Its earlier values stay in the edit history, here and in your sync folder, until you delete all data. Its attached files leave the sync folder at the next sync, and each device when the app next starts.',
+      'Its earlier values stay in the edit history, here and in your sync folder, until you delete all data. Its attached files leave the sync folder at the next sync, and each device when the app next starts. A file that had not yet synced to the device where you deleted the entry stays, unseen, on the devices that have it, until you delete all data.',
       'Reports that you made before stay as they were until you delete them.',
     ],
   },
