@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { newRecoveryCode } from '../src/core/sync/recovery-code';
+import { at } from '../test/time';
 import { startWebDavServer } from '../test/webdav-server';
 import { button, expect, expectAccessible, heading, openTab, startFresh } from './app';
-import { connect, enterCode, field, openSyncSettings, signIn, syncNow, test } from './sync';
+import { connect, enterCode, expectSyncStatus, field, openSyncSettings, signIn, syncNow, test } from './sync';
 
 const SCAN = Buffer.from('%PDF-1.4\nRadiology: partial tear\n%%EOF');
 
@@ -104,4 +105,32 @@ test('set-up names a CORS refusal, a wrong password and a wrong code, and overwr
   await enterCode(page, newRecoveryCode(randomBytes));
   await expect(page.getByText(/different recovery code/)).toBeVisible();
   expect(server.stored()).toEqual(before);
+});
+
+test('“Sync now” pressed during a sync looks at the server again', async ({ page, server }) => {
+  await startFresh(page);
+  await connect(page, server);
+  await openSyncSettings(page);
+  // With the clock still, only a press starts a sync.
+  await page.clock.pauseAt(at('2026-03-02 10:00'));
+  await button(page, 'Sync now').press('Enter');
+  await expect(page.getByText('Last synced: Today, 10:00')).toBeVisible();
+  await expectSyncStatus(page, 'Up to date');
+
+  const slowAnswer = Promise.withResolvers<void>();
+  let listings = 0;
+  await page.route(`${server.account.address}**`, async (route) => {
+    if (route.request().method() === 'PROPFIND') {
+      listings += 1;
+      await slowAnswer.promise;
+    }
+    await route.continue();
+  });
+  await button(page, 'Sync now').press('Enter');
+  await expect.poll(() => listings).toBe(1);
+  await expectSyncStatus(page, 'Syncing');
+  await button(page, 'Sync now').click();
+  slowAnswer.resolve();
+  await expect.poll(() => listings).toBe(2);
+  await expectSyncStatus(page, 'Up to date');
 });

@@ -67,8 +67,9 @@ export async function connect(page: Page, server: WebDavServer, knownCode?: stri
 /** From Today and back. */
 export async function syncNow(page: Page) {
   await openSyncSettings(page);
-  const listed = page.waitForResponse((response) => response.request().method() === 'PROPFIND');
-  await button(page, 'Sync now').click();
+  const listed = page.waitForRequest((request) => request.method() === 'PROPFIND');
+  // A sync that starts by itself can move the button between a click's press and its release.
+  await button(page, 'Sync now').press('Enter');
   await listed;
   await expectSyncStatus(page, 'Up to date');
   await backToToday(page);

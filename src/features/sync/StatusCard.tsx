@@ -39,9 +39,9 @@ export function StatusCard({ facts, onSignIn }: { facts: SyncFacts; onSignIn(): 
         (activity.phase === 'failed' && activity.needsSignIn ? (
           <Button label="Sign in again" variant="primary" onPress={onSignIn} />
         ) : (
+          // Never busy: a sync under way may have listed the folder before another device's latest entries.
           <Button
             label={link.member?.erasing ? 'Erase it now' : 'Sync now'}
-            busy={activity.phase === 'running'}
             onPress={() => deviceOf(services).engine.sync()}
           />
         ))}
