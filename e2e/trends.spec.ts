@@ -5,9 +5,6 @@ import { printToPdf, watchPrinting } from './report';
 const chart = (page: Page, name: string) => page.getByRole('slider', { name: `${name} chart` });
 const sheet = (page: Page) => page.getByRole('dialog').last();
 
-// A sheet that is still rising can move between the press and the release of a click.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function closeSheet(page: Page) {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);

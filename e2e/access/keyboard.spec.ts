@@ -150,23 +150,26 @@ test('a toast covers neither the focus nor a tall sheet’s Close', async ({ pag
 
 test('a sheet rises as it opens, unless motion is reduced', async ({ page }) => {
   await startDemo(page);
-  const hasMoved = async () => {
-    const moved = await page.evaluateHandle(() => {
-      const seen = { moved: false };
-      new MutationObserver((changes) => {
-        seen.moved ||= changes.some(({ target }) =>
-          /translateY\([1-9]/.test((target as HTMLElement).style.transform),
-        );
-      }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+  const panel = '[aria-modal] [style*=translateY]';
+  // A busy machine may draw no frame between the start and the end, so only those two are compared.
+  const openingDrop = async () => {
+    const opening = await page.evaluateHandle((selector) => {
+      const seen = { transform: undefined };
+      new MutationObserver(() => {
+        seen.transform ??= document.querySelector<HTMLElement>(selector)?.style.transform;
+      }).observe(document.body, { subtree: true, childList: true });
       return seen;
-    });
+    }, panel);
     await button(page, /^Step-downs/).click();
+    await expect(page.locator(panel)).toHaveAttribute('style', /translateY\(0px\)/);
     await button(page, 'Close').click();
-    return moved.evaluate((seen) => seen.moved);
+    return opening.evaluate(({ transform }) => transform);
   };
-  expect(await hasMoved()).toBe(false);
+  expect(await openingDrop()).toBe('translateY(0px)');
   await page.emulateMedia({ reducedMotion: 'no-preference' });
-  expect(await hasMoved()).toBe(true);
+  await page.reload();
+  await expect(heading(page, 'Today')).toBeVisible();
+  expect(await openingDrop()).toBe('translateY(32px)');
 });
 
 test('a control pressed the moment that a sheet closes keeps the focus', async ({ page }) => {
