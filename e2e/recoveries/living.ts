@@ -23,6 +23,8 @@ export async function describeCondition(page: Page, title: string, startDate: st
 
 /** Presses a button that logs something, and waits until it is stored and the button has gone. */
 export async function log(page: Page, name: string | RegExp) {
+  // A screen that has just come back into view shows its earlier rows until it has read again.
+  await settled(page);
   await button(page, name).click();
   await expect(button(page, name)).toBeHidden();
 }
