@@ -1,20 +1,20 @@
 import { strToU8, zipSync } from 'fflate';
 import { healthXml, steps } from '../test/health-export';
 import { button, card, expect, expectAccessible, startDemo, startFresh, test } from './app';
-import { chooseFile, openImport } from './import-file';
+import { chooseImport, openImport } from './import-file';
 
 const walk = steps('Watch', '2026-03-02 07:00', '2026-03-02 08:00', 6400);
 
 test('a diary’s questions are asked, its bad rows listed, and entered answers kept', async ({ page }) => {
   await startFresh(page, '2026-04-27 09:00');
   await openImport(page);
-  await chooseFile(page, 'first.csv', 'date,pain\n2026-03-02,6\n');
+  await chooseImport(page, 'first.csv', 'date,pain\n2026-03-02,6\n');
   await button(page, 'Import').click();
   await button(page, /^Import a file/).click();
 
   const diary = 'My knee\nDay;Pain AM;Pain PM;Mood\n02/03/2026;4;9;7\n03/03/2026;3;9;\n04/03/2026;2,5;9;8\n';
   const answerQuestions = async () => {
-    await chooseFile(page, 'knee.csv', diary);
+    await chooseImport(page, 'knee.csv', diary);
     await expect(button(page, 'Import')).toBeDisabled();
     await button(card(page, 'Columns'), /^Pain/).click();
     await button(page.getByRole('dialog'), /^Pain AM/).click();
@@ -39,12 +39,12 @@ test('a cut-off export is refused, and a long one can be cancelled, with nothing
 }) => {
   await startFresh(page);
   await openImport(page);
-  await chooseFile(page, 'export.xml', healthXml(walk, walk).slice(0, -40));
+  await chooseImport(page, 'export.xml', healthXml(walk, walk).slice(0, -40));
   await expect(page.getByRole('alert').filter({ hasText: 'cut off' })).toBeVisible();
   await expectAccessible(page);
 
   const long = zipSync({ 'export.xml': strToU8(healthXml(`${walk}\n`.repeat(900_000))) }, { level: 1 });
-  await chooseFile(page, 'export.zip', long);
+  await chooseImport(page, 'export.zip', long);
   await expect(page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
   await button(page, 'Cancel').click();
   await expect(button(page, 'Choose a file')).toBeVisible();

@@ -13,7 +13,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { chromium, test, type BrowserContext } from '@playwright/test';
 import { addDays } from '../src/core/time';
 import { button, expect, heading, onboard } from './app';
-import { chooseFile, openImport } from './import-file';
+import { chooseImport, openImport } from './import-file';
 
 /** Enough that writing the commit's pages takes long enough to be cut short. */
 const DAYS = 6000;
@@ -62,7 +62,7 @@ test('a browser killed in the middle of a write keeps all of it or none, and all
   await onboard(first.page);
   await first.page.getByRole('radio', { name: 'Pain 6 of 10' }).click();
   await openImport(first.page);
-  await chooseFile(first.page, 'diary.csv', DIARY);
+  await chooseImport(first.page, 'diary.csv', DIARY);
   const processGroup = await processGroupOf(first.context);
   await expect(button(first.page, 'Import')).toBeEnabled();
   const file = databaseFileIn(profile);

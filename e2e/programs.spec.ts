@@ -10,6 +10,7 @@ import {
   startFresh,
   test,
 } from './app';
+import { chooseFile } from './files';
 import { addProgram, choice, typeExercise, undo } from './programs';
 
 const SIX = ['Heel slides', 'Quad sets', 'Bridges', 'Clams', 'Calf raises', 'Squats'];
@@ -75,11 +76,7 @@ test('an as-needed exercise has a timer, and a photo from before it was saved', 
   await button(page, 'Add an exercise').click();
   await typeExercise(page, 'Child’s pose', { 'Hold in seconds': '30' });
   await choice(page, 'As needed').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Attach a photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'pose.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await chooseFile(page, 'Attach a photo', { name: 'pose.png', buffer: await page.screenshot() });
   await expect(card(page, 'Photos')).toContainText('pose.png');
   await button(page, 'Save exercise').click();
   await button(page, 'Save program').click();

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { button, card, expect, heading, openTab, returnAt, startDemo, startFresh, test } from './app';
 import { chooseFile, download } from './files';
 
@@ -89,12 +89,13 @@ test('a question is ticked off with what was said', async ({ page }) => {
 test('a rotated photo shows upright, and a HEIC photo is offered as a file', async ({ page }) => {
   const samples = `${process.env.SAMPLES_DIR}/attachments`;
   test.skip(!existsSync(samples), 'Needs SAMPLES_DIR');
+  const sample = (name: string) => ({ name, buffer: readFileSync(`${samples}/${name}`) });
   await startDemo(page, '/record/demo-mri');
-  await chooseFile(page, 'Attach a photo', `${samples}/Landscape_6.jpg`);
+  await chooseFile(page, 'Attach a photo', sample('Landscape_6.jpg'));
   await expect
     .poll(() => page.locator('img').evaluate((image) => image.naturalWidth / image.naturalHeight))
     .toBe(1.5);
-  await chooseFile(page, 'Attach a file', `${samples}/zPug_3.heic`);
+  await chooseFile(page, 'Attach a file', sample('zPug_3.heic'));
   expect((await download(page, 'Open zPug_3.heic')).name).toBe('zPug_3.heic');
   await expect(page.locator('img')).toHaveCount(1);
 });

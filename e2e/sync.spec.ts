@@ -5,6 +5,7 @@ import { newRecoveryCode } from '../src/core/sync/recovery-code';
 import { at } from '../test/time';
 import { startWebDavServer } from '../test/webdav-server';
 import { button, expect, expectAccessible, heading, openTab, startFresh } from './app';
+import { chooseFile } from './files';
 import { connect, enterCode, expectSyncStatus, field, openSyncSettings, signIn, syncNow, test } from './sync';
 
 const SCAN = Buffer.from('%PDF-1.4\nRadiology: partial tear\n%%EOF');
@@ -39,9 +40,7 @@ test('two profiles keep both offline edits of one day and an attachment, and the
   await openTab(page, 'Records');
   await button(page, 'Add a record').click();
   await field(page, 'Title').fill('Physio review');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Attach a file').click();
-  await (await chooser).setFiles({ name: 'knee-scan.pdf', mimeType: 'application/pdf', buffer: SCAN });
+  await chooseFile(page, 'Attach a file', { name: 'knee-scan.pdf', buffer: SCAN });
   await expect(button(page, 'Open knee-scan.pdf')).toBeVisible();
   await button(page, 'Save').click();
   await expect(heading(page, 'Appointment')).toBeVisible();

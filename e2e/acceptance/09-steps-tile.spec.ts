@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { healthXml, sleep, steps } from '../../test/health-export';
 import { button, card, expect, expectAccessible, startFresh, test } from '../app';
-import { chooseFile, openImport } from '../import-file';
+import { chooseImport, openImport } from '../import-file';
 
 test('check 9: after importing a Health export, the steps tile matches its total for the day', async ({
   page,
@@ -19,7 +19,7 @@ test('check 9: after importing a Health export, the steps tile matches its total
   await expect(tile('Steps')).toContainText('Not connected');
 
   await openImport(page);
-  await chooseFile(page, 'export.zip', zip);
+  await chooseImport(page, 'export.zip', zip);
   await expect(card(page, 'Apple Health export')).toContainText('New2 days');
   await expectAccessible(page);
   await button(page, 'Import').click();
@@ -31,6 +31,6 @@ test('check 9: after importing a Health export, the steps tile matches its total
   await expect(tile('Active minutes')).toContainText('No data');
 
   await openImport(page);
-  await chooseFile(page, 'export.zip', zip);
+  await chooseImport(page, 'export.zip', zip);
   await expect(page.getByText('There is nothing new to import.')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { WebDavServer } from '../../test/webdav-server';
 import { button, openTab } from '../app';
-import { chooseFile } from '../import-file';
+import { chooseImport } from '../import-file';
 import { enterCode, expectSyncStatus, shownCode, signIn } from '../sync';
 
 /** The name of a button to press, or anything else that a person does. */
@@ -107,7 +107,7 @@ export const LEGS: Record<string, Stop[]> = {
     stop('HealthSettings', 'Back', /^Health data/),
     stop('Backup', 'Back', /^Backup and export/),
     stop('Import', 'Back', /^Import a file/),
-    stop('Import', (page) => chooseFile(page, 'diary.csv', 'Day,Pain\n02/03/2026,4\n03/03/2026,lots')),
+    stop('Import', (page) => chooseImport(page, 'diary.csv', 'Day,Pain\n02/03/2026,4\n03/03/2026,lots')),
     stop('Privacy', 'Cancel', 'Back', 'Privacy'),
     stop('DeleteAll', 'Back', /^Delete all data/),
     stop('Onboarding', 'Leave the demo'),

@@ -1,6 +1,6 @@
 import { addDays } from '../../src/core/time';
 import { button, card, expect, heading, openTab, returnAt, test } from '../app';
-import { chooseFile, openImport } from '../import-file';
+import { chooseImport, openImport } from '../import-file';
 import { addMedicine, choose, field, openNewMedicine, saveMedicine } from '../medicines';
 import { describeCondition, expectShortToday, install, log, look, recordPain } from './living';
 
@@ -28,7 +28,7 @@ test('six years of back pain: eight doses a day, a weekly injection and night sh
 
     await returnAt(page, '2026-03-02 16:05');
     await openImport(page);
-    await chooseFile(page, 'diary.csv', ['date,pain', ...DIARY].join('\n'));
+    await chooseImport(page, 'diary.csv', ['date,pain', ...DIARY].join('\n'));
     await button(page, 'Import').click();
     await expect(heading(page, 'Settings')).toBeVisible({ timeout: 60_000 });
     await button(page, 'Back').click();
