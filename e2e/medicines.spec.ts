@@ -20,6 +20,13 @@ test('a group and an as-needed dose take one tap each, move nothing, and can be 
   await expect(medicines).toContainText('0 in 24 h');
   await expect(medicines).toContainText('Last logged Sat 21:');
   const before = await medicines.boundingBox();
+  // A jump that lasts one frame is enough to make the next tap miss.
+  const heights = await medicines.evaluateHandle((element) => {
+    const seen = new Set();
+    const note = () => seen.add(element.getBoundingClientRect().height);
+    new MutationObserver(note).observe(element, { subtree: true, childList: true });
+    return seen;
+  });
 
   await button(medicines, /^Both taken/).click();
   await expect(medicines).toContainText('2 of 2 taken');
@@ -34,6 +41,7 @@ test('a group and an as-needed dose take one tap each, move nothing, and can be 
   await button(medicines, 'Undo Paracetamol 1 g').click();
   await expect(button(medicines, /^Both taken/)).toBeVisible();
   await expect(medicines).toContainText('0 in 24 h');
+  expect(await heights.evaluate((seen) => [...seen])).toEqual([before.height]);
 });
 
 test('after midnight last night’s dose is carried over, and tonight’s asks first', async ({ page }) => {

@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { useFormats } from '@/ui/formats';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { size } from '@/ui/theme';
 import { UndoButton } from '@/ui/UndoButton';
 import { groupHeading, spokenDose } from '../dose-wording';
 import { useEarlyDoseCheck } from '../early-dose-check';
@@ -59,7 +60,8 @@ export function DoseGroupRows({
     if (saved?.value.length) setLast({ what: spoken(saved.value), undo: saved.undo });
   }
 
-  const undo = last && wasJustAnswered(group, moment) && (
+  const isJustAnswered = wasJustAnswered(group, moment);
+  const undo = last && isJustAnswered && (
     <UndoButton
       key={last.what}
       spokenLabel={`Undo ${last.what}`}
@@ -88,8 +90,9 @@ export function DoseGroupRows({
           undo={doses.length === 1 ? undo : null}
         />
       ))}
-      {doses.length > 1 && (open.length > 0 || undo) ? (
-        <Row spread>
+      {/* The row follows the doses alone: Undo leaves before they are read again. */}
+      {doses.length > 1 && (open.length > 0 || isJustAnswered) && (
+        <Row spread style={{ minHeight: size.control }}>
           {open.length > 0 ? (
             <Button
               grow
@@ -104,7 +107,7 @@ export function DoseGroupRows({
           )}
           {undo}
         </Row>
-      ) : null}
+      )}
     </>
   );
 }
