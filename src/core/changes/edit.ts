@@ -2,7 +2,7 @@ import { deepEqual } from 'fast-equals';
 import * as v from 'valibot';
 import { Refusal } from '../wording';
 import type { Change } from './change';
-import { headsOf, type Fields, type FoldedRow, type RowRules } from './fold';
+import { headsOf, isDeleted, type Fields, type FoldedRow, type RowRules } from './fold';
 
 export function checkedValue(field: string, value: unknown, rules: RowRules): unknown {
   const parsed = v.safeParse(rules.fields[field] ?? v.never(), value);
@@ -16,7 +16,7 @@ export function fieldsToSave(row: FoldedRow, patch: Fields, rules: RowRules): Fi
   for (const field in rules.fields) {
     const given = patch[field];
     if (given === undefined && (row.live || !rules.required.includes(field))) continue;
-    if (given === undefined && row.sources.deleted?.fields.deleted === true)
+    if (given === undefined && isDeleted(row))
       throw new Refusal('This entry has since been deleted. Add it again as a new one.');
     const value = checkedValue(field, given, rules);
     if (!deepEqual(value, row.values[field] ?? null) || (!row.live && value !== null)) fields[field] = value;

@@ -61,6 +61,11 @@ export function foldRow(history: readonly Change[], rules: RowRules): FoldedRow 
   return { live, values, sources };
 }
 
+/** Only a recorded delete counts. A row may also be missing because it is late, or from a newer version. */
+export function isDeleted({ sources }: FoldedRow): boolean {
+  return sources.deleted?.fields.deleted === true;
+}
+
 /** The original ids of the changes that some write of a field has seen and overwritten. */
 export function replacedIn(history: readonly Change[], field: string): Set<string> {
   const writes = history.filter((change) => field in change.fields);

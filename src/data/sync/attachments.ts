@@ -1,5 +1,5 @@
 import { and, asc, eq, not, notInArray } from 'drizzle-orm';
-import { foldRow, type Change } from '@/core/changes';
+import { foldRow, isDeleted, type Change } from '@/core/changes';
 import { ATTACHMENT_FOLDER, attachmentPath } from '@/core/records';
 import type { Unread } from '@/core/sync/activity';
 import { fileNames, isListedWhole, type Sizes } from '@/core/sync/folder';
@@ -28,10 +28,8 @@ async function send(run: Run, hash: string): Promise<void> {
   await run.store.write((tx) => forgetFiles(tx, [name]));
 }
 
-/** Only a recorded delete counts. A row may also be missing because it is late, or from a newer version. */
-function isDeleted(history: readonly Change[]): boolean {
-  const { sources } = foldRow(history, { fields: {}, required: [], together: [], keepRivals: [] });
-  return sources.deleted?.fields.deleted === true;
+function endsDeleted(history: readonly Change[]): boolean {
+  return isDeleted(foldRow(history, { fields: {}, required: [], together: [], keepRivals: [] }));
 }
 
 /** Deleted by a device that had not seen all their files. Those rows stay, since the owner may come back. */
@@ -50,7 +48,7 @@ async function readDeletedOwners(db: Db): Promise<string[]> {
     ...(await readHistories(db, 'records', ids)),
     ...(await readHistories(db, 'exercises', ids)),
   ];
-  return histories.filter(([, history]) => isDeleted(history)).map(([id]) => id);
+  return histories.filter(([, history]) => endsDeleted(history)).map(([id]) => id);
 }
 
 async function readDeletedHashes(db: Db, deletedOwners: readonly unknown[]): Promise<string[]> {
@@ -66,7 +64,8 @@ async function readDeletedHashes(db: Db, deletedOwners: readonly unknown[]): Pro
   const deleted = new Set<unknown>();
   const kept = new Set<unknown>();
   for (const history of histories.values()) {
-    const isGone = isDeleted(history) || history.some(({ fields }) => deletedOwners.includes(fields.ownerId));
+    const isGone =
+      endsDeleted(history) || history.some(({ fields }) => deletedOwners.includes(fields.ownerId));
     for (const { fields } of history) (isGone ? deleted : kept).add(fields.hash);
   }
   return [...deleted].filter((hash): hash is string => typeof hash === 'string' && !kept.has(hash));
