@@ -39,7 +39,7 @@ function allWords(pieces: Piece[], line: string): string[] {
 /** Something else to do, whose frequency is no exercise's. */
 function isChore(pieces: Piece[], { kind }: Subject): boolean {
   const frequencyAt = pieces.findIndex(({ facts }) => hasFrequency(facts));
-  if (frequencyAt < 0 || hasAmount(factsIn(pieces))) return false;
+  if (frequencyAt < 0) return false;
   const keys = keysOf(pieces.slice(0, frequencyAt));
   const [verb = '', next = ''] = keys.slice(keys.findIndex((key) => !LEAD_IN.has(key)));
   // "Log rolls" and "ring rows" are exercises.
@@ -62,7 +62,7 @@ export function asideOf(pieces: Piece[], subject: Subject, line: string): Aside 
   if (namesMedicine(words)) return 'medicine';
   const phrase = keys.join(' ');
   if (isCare || (USES_SOMETHING.test(phrase) && /\b(ice|heat|tens)\b/.test(phrase))) return 'care';
-  if (isChore(pieces, subject)) return 'chore';
+  if (!hasAmount(facts) && isChore(pieces, subject)) return 'chore';
   if (GREETINGS.has(keys[0] ?? '') || /^good (morning|afternoon|evening)/.test(words.join(' ')))
     return 'greeting';
   if (subject.kind === 'instruction' || subject.change || words.includes('exercises')) return null;

@@ -25,19 +25,15 @@ function joinsTwo(left: Piece[], right: Piece[], line: string): boolean {
   );
   const following = next < 0 ? right : right.slice(0, next);
   const [before, after] = [subjectOf(left), subjectOf(following)];
-  const facts = factsIn(following);
-  if (after.change || (hasFrequency(facts) && hasAmount(factsIn(left)) && asideOf(following, after, line)))
-    return true;
-  if (
-    hasAmount(factsIn(left)) &&
-    hasAmount(facts) &&
-    overlaps(factsIn(left), facts) &&
-    before.kind !== 'instruction'
-  )
-    return true;
+  const [leftFacts, facts] = [factsIn(left), factsIn(following)];
+  if (after.change) return true;
+  if (hasAmount(leftFacts)) {
+    if (hasFrequency(facts) && asideOf(following, after, line)) return true;
+    if (hasAmount(facts) && overlaps(leftFacts, facts) && before.kind !== 'instruction') return true;
+  }
   if (after.kind !== 'exercise') return false;
   if (before.change === 'end') return true;
-  const hasOwnDose = hasAmount(factsIn(left)) || hasFrequency(factsIn(left));
+  const hasOwnDose = hasAmount(leftFacts) || hasFrequency(leftFacts);
   if (hasOwnDose) return hasAmount(facts) || hasFrequency(facts);
   return before.kind === 'talk' || (hasCommonName(before) && hasCommonName(after));
 }
